@@ -1,0 +1,32 @@
+const { readdirSync } = require('node:fs');
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const NATIVE = `${__dirname}/src/__tests__/support/native`;
+const nativeModules = readdirSync(NATIVE).map((name) => `${NATIVE}/${name}`);
+const ON_PHONES = ['acceptance', 'screens'].map((folder) => `<rootDir>/src/__tests__/${folder}/`);
+
+/** Screen tests mount the whole app, once as each phone. */
+const phone = ({ watchPlugins: _unused, ...preset }) => ({
+  ...preset,
+  testMatch: ON_PHONES.map((folder) => `${folder}**/*.test.ts?(x)`),
+  moduleNameMapper: { ...alias, ...preset.moduleNameMapper },
+  setupFiles: [...preset.setupFiles, ...nativeModules],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/eachTest.ts'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'Node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,server}/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ON_PHONES,
+      moduleNameMapper: alias,
+      transformIgnorePatterns: ['/node_modules/(?!netcdfjs|iobuffer)'],
+    },
+    phone(getIOSPreset()),
+    phone(getAndroidPreset()),
+  ],
+};
