@@ -1,0 +1,125 @@
+import { DAY_MS, shiftDate, type DateKey, type DateRange } from './dates';
+import { EARS, type Episode, type Kind } from './records';
+import { HOUR_MS, dateOf, futureError, instantOf, msBetween, type Timestamp } from './timestamps';
+
+const ACCIDENTAL_MS = 5_000;
+const REPEAT_TAP_MS = 60_000;
+const FORGOTTEN_MS = 12 * HOUR_MS;
+const OPEN_HEADACHE_MS = 72 * HOUR_MS;
+
+export function newEpisode(
+  id: string,
+  kind: Kind,
+  startedAt: Timestamp,
+  now: Timestamp = startedAt,
+): Episode {
+  return {
+    id,
+    kind,
+    startedAt,
+    symptoms: [],
+    painSites: [],
+    triggers: [],
+    notes: '',
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+const isOpen = (episode: Episode): boolean => !episode.endedAt && !episode.endUnknown;
+
+export const isRunning = (episode: Episode): boolean => episode.kind === 'vertigo' && isOpen(episode);
+
+/** Whole seconds, or undefined for an episode that was not timed. */
+export const durationSec = ({ startedAt, endedAt }: Episode): number | undefined =>
+  endedAt ? Math.floor(msBetween(startedAt, endedAt) / 1000) : undefined;
+
+/** Never negative, even if the device's clock was set back. */
+export const elapsedSec = ({ startedAt }: Episode, now: Timestamp): number =>
+  Math.max(0, Math.floor(msBetween(startedAt, now) / 1000));
+
+/** Every date from the start to the end. An end at exactly 00:00 adds no date, and no end covers the start only. */
+export function coveredDates({ startedAt, endedAt }: Episode): DateRange {
+  const from = dateOf(startedAt);
+  if (!endedAt) return { from, to: from };
+  const atMidnight = /T00:00(:00(\.0+)?)?[Z+-]/.test(endedAt);
+  const last = atMidnight ? shiftDate(dateOf(endedAt), -1) : dateOf(endedAt);
+  return { from, to: last > from ? last : from };
+}
+
+export const startDate = (episode: Episode): DateKey => dateOf(episode.startedAt);
+
+export const byStart = (a: Episode, b: Episode): number => instantOf(a.startedAt) - instantOf(b.startedAt);
+
+/** Ends an episode at a time, or with "don't know" when there is none. */
+export function ended(episode: Episode, endedAt: Timestamp | undefined, now: Timestamp): Episode {
+  return { ...episode, endedAt, endUnknown: endedAt ? undefined : true, updatedAt: now };
+}
+
+/** What a tap on Stop must do. */
+export function stopOutcome(spell: Episode, now: Timestamp): 'askForEnd' | 'askToDiscard' | 'done' {
+  const elapsed = msBetween(spell.startedAt, now);
+  if (elapsed < 0) return 'askForEnd';
+  return elapsed < ACCIDENTAL_MS ? 'askToDiscard' : 'done';
+}
+
+export const mayBeForgotten = (spell: Episode, now: Timestamp): boolean =>
+  msBetween(spell.startedAt, now) > FORGOTTEN_MS;
+
+/** The entry that a tap on the log button returns to, if it should not start a new one. */
+export function episodeToResume(
+  episodes: readonly Episode[],
+  kind: Kind,
+  tappedAt: Timestamp,
+): Episode | undefined {
+  if (kind === 'vertigo') return episodes.find(isRunning);
+  return episodes.find(
+    (episode) =>
+      episode.kind === 'headache' && Math.abs(msBetween(episode.startedAt, tappedAt)) <= REPEAT_TAP_MS,
+  );
+}
+
+/** Headaches for which Home offers "It's over", newest first. */
+export function openHeadaches(episodes: readonly Episode[], now: Timestamp): Episode[] {
+  return episodes
+    .filter(
+      (episode) =>
+        episode.kind === 'headache' &&
+        isOpen(episode) &&
+        msBetween(episode.startedAt, now) <= OPEN_HEADACHE_MS,
+    )
+    .sort((a, b) => byStart(b, a));
+}
+
+/** True while an episode holds nothing but its times. */
+export function isBare(episode: Episode): boolean {
+  const { severity, symptoms, painSites, triggers, notes } = episode;
+  const anyEar = EARS.some((side) => Object.values(episode[side] ?? {}).some((level) => level !== undefined));
+  return (
+    severity === undefined && symptoms.length + painSites.length + triggers.length === 0 && !notes && !anyEar
+  );
+}
+
+export interface TimeErrors {
+  start?: string;
+  end?: string;
+}
+
+type Times = Pick<Episode, 'startedAt' | 'endedAt'>;
+
+/** A time that is already `stored` is never refused as future: the device's clock may have been set back since. */
+export function timeErrors({ startedAt, endedAt }: Times, now: Timestamp, stored?: Times): TimeErrors {
+  const future = (at: Timestamp | undefined, kept: Timestamp | undefined): string | undefined =>
+    at && at !== kept ? futureError(at, now) : undefined;
+  const endsTooEarly = endedAt && msBetween(startedAt, endedAt) < 0;
+  return {
+    start: future(startedAt, stored?.startedAt),
+    end: endsTooEarly ? 'The end is before the start.' : future(endedAt, stored?.endedAt),
+  };
+}
+
+/** Where the end picker starts out: now for an episode of the last day, else at its start. */
+export function likelyEnd({ startedAt }: Episode, now: Timestamp): Timestamp {
+  const elapsed = msBetween(startedAt, now);
+  return elapsed >= 0 && elapsed < DAY_MS ? now : startedAt;
+}

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { answer, between, flag, oneOf, text, texts, timestamp } from './fields';
+import { KINDS } from './records';
+
+export const EMERGENCY_NUMBER = /^\+?\d{2,15}$/;
+
+export const SETTINGS_SCHEMA = v.object({
+  mode: v.nullish(oneOf(KINDS), 'vertigo'),
+  firstLaunchAt: answer(timestamp),
+  locationLat: answer(between(-90, 90)),
+  locationLon: answer(between(-180, 180)),
+  placeName: answer(text),
+  /** Pre-drop alerts. */
+  alertsOn: v.nullish(flag, true),
+  eveningAlertsOn: v.nullish(flag, true),
+  reminderTime: answer(v.pipe(text, v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time such as 20:30'))),
+  usageOptIn: v.nullish(flag, false),
+  /** The last entitlement that a receipt showed. */
+  entitlement: v.nullish(oneOf(['free', 'pro']), 'free'),
+  /** When a subscription lapses; missing for a one-time purchase. */
+  proUntil: answer(timestamp),
+  /** Stored only when the user edits it, with the country where it applies. */
+  emergencyNumber: answer(v.pipe(text, v.regex(EMERGENCY_NUMBER, 'must be a phone number'))),
+  emergencyCountry: answer(text),
+  timerDimmed: v.nullish(flag, false),
+  lastBackupAt: answer(timestamp),
+  customSymptoms: texts,
+  customTriggers: texts,
+  customPainSites: texts,
+  customSigns: texts,
+});
+
+export type Settings = v.InferOutput<typeof SETTINGS_SCHEMA>;
+export type CustomChipList = Extract<keyof Settings, `custom${string}`>;
+
+export const DEFAULT_SETTINGS: Settings = v.parse(SETTINGS_SCHEMA, {});
