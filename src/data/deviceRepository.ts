@@ -1,0 +1,4 @@
+import { createRepository } from './repository';
+import { openDeviceStore } from './storage/deviceStore';
+
+export const repository = createRepository(openDeviceStore());

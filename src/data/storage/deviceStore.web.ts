@@ -1,0 +1,36 @@
+import { createStore, get, keys, promisifyRequest } from 'idb-keyval';
+import type { KeyValueStore } from './keyValueStore';
+
+const NAME = 'vertigo-headache-diary';
+
+/** IndexedDB, since localStorage holds only about 5 MB. */
+export function openDeviceStore(): KeyValueStore {
+  const database = createStore(NAME, 'values');
+  const otherTabs = new BroadcastChannel(NAME);
+
+  return {
+    get: async (key) => (await get<string>(key, database)) ?? null,
+    keys: () => keys<string>(database),
+    async write(writes) {
+      await database('readwrite', (store) => {
+        try {
+          for (const [key, value] of writes) {
+            if (value === null) store.delete(key);
+            else store.put(value, key);
+          }
+        } catch (error) {
+          store.transaction.abort();
+          throw error;
+        }
+        return promisifyRequest(store.transaction);
+      });
+      otherTabs.postMessage([...writes.keys()]);
+    },
+    exclusive: async (task) => await navigator.locks.request(NAME, task),
+    watch(listener) {
+      const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
+      otherTabs.addEventListener('message', onMessage);
+      return () => otherTabs.removeEventListener('message', onMessage);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { SingleKeyStore } from './keyValueStore';
+
+/** In characters, of up to three bytes each. Android cannot read back a value over about 2 MB. */
+export const PAGE_SIZE = 200_000;
+
+const PAGE_MARK = '#';
+const POINTER = /^#pages ([ab]) (\d+)$/;
+
+interface Pages {
+  side: string;
+  keys: string[];
+}
+
+const pagesFor = (key: string, side: string, count: number): Pages => ({
+  side,
+  keys: Array.from({ length: count }, (_, index) => `${key}${PAGE_MARK}${side}${index}`),
+});
+
+function pagesOf(key: string, head: string | null): Pages | undefined {
+  const [, side, count] = POINTER.exec(head ?? '') ?? [];
+  return side ? pagesFor(key, side, Number(count)) : undefined;
+}
+
+/** Never cuts between the two halves of an emoji, which would not survive being stored as UTF-8. */
+function cut(value: string, size: number): string[] {
+  const pages: string[] = [];
+  for (let start = 0; start < value.length;) {
+    const end = start + size + (/[\ud800-\udbff]/.test(value.charAt(start + size - 1)) ? 1 : 0);
+    pages.push(value.slice(start, end));
+    start = end;
+  }
+  return pages;
+}
+
+/** Stores a long value as pages. They are written beside the old ones, and one small write switches to them. */
+export function paged(store: SingleKeyStore, pageSize = PAGE_SIZE): SingleKeyStore {
+  const drop = async (pages: Pages | undefined): Promise<void> => {
+    await Promise.allSettled(pages?.keys.map((key) => store.removeItem(key)) ?? []);
+  };
+
+  return {
+    async getItem(key) {
+      const head = await store.getItem(key);
+      const pages = pagesOf(key, head);
+      if (!pages) return head;
+      const texts = await Promise.all(pages.keys.map((page) => store.getItem(page)));
+      // With a page gone, the caller gets text that it cannot parse, and treats the value as damaged.
+      return texts.includes(null) ? head : texts.join('');
+    },
+    async setItem(key, value) {
+      const old = pagesOf(key, await store.getItem(key));
+      if (value.length <= pageSize) {
+        await store.setItem(key, value);
+      } else {
+        const texts = cut(value, pageSize);
+        const next = pagesFor(key, old?.side === 'a' ? 'b' : 'a', texts.length);
+        for (const [index, page] of next.keys.entries()) await store.setItem(page, texts[index] ?? '');
+        await store.setItem(key, `#pages ${next.side} ${texts.length}`);
+      }
+      await drop(old);
+    },
+    async removeItem(key) {
+      const old = pagesOf(key, await store.getItem(key));
+      await store.removeItem(key);
+      await drop(old);
+    },
+    // Pages are listed too, so that clearing a prefix also removes those that an interrupted write left behind.
+    getAllKeys: () => store.getAllKeys(),
+  };
+}
