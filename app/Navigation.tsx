@@ -1,0 +1,98 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { colors } from '@/constants/colors';
+import type { StackRoutes } from '@/constants/routes';
+import { isRunning } from '@/domain/episodes';
+import { recentRecords, useDiary } from '@/stores/diary';
+import { useSheet } from '@/stores/sheets';
+import { crashScreen } from './crashScreen';
+import { laterPart, laterScreen, loadLaterCode } from './later';
+import { linking } from './links';
+import { LogLinkScreen } from './log/LogLinkScreen';
+import { SpellScreen } from './log/SpellScreen';
+import { Tabs } from './tabs/Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.gold,
+    background: colors.page,
+    card: colors.page,
+    text: colors.text,
+    border: colors.divider,
+  },
+};
+
+const LATER_SCREENS = (
+  [
+    'Episode',
+    'NewEpisode',
+    'Day',
+    'DailyLog',
+    'Medications',
+    'LookBack',
+    'Reports',
+    'Visit',
+    'Paywall',
+    'Place',
+    'About',
+  ] as const
+).map((name) => ({ name, component: laterScreen(name) }));
+const SheetHost = laterPart('SheetHost');
+const Upkeep = laterPart('Upkeep');
+
+function Sheets(): ReactElement | null {
+  const sheet = useSheet((state) => state.sheet);
+  return sheet ? <SheetHost sheet={sheet} /> : null;
+}
+
+export function Navigation(): ReactElement {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
+  const open = useDiary(({ status }) => status === 'open');
+  const launched = useRef(false);
+
+  useEffect(loadLaterCode, []);
+  useEffect(() => {
+    if (!ready || !open || launched.current) return;
+    launched.current = true;
+    // A relaunch goes straight back to a running timer, unless a link asked for something else.
+    const linked = (navigation.getCurrentRoute()?.path ?? '/') !== '/' || navigation.canGoBack();
+    if (!linked && recentRecords().episodes.some(isRunning)) navigation.navigate('Spell');
+  }, [navigation, open, ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}
+        screenLayout={({ children }) => <ErrorBoundary fallback={crashScreen}>{children}</ErrorBoundary>}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="LogDizzy" component={LogLinkScreen} />
+        <Stack.Screen name="LogHeadache" component={LogLinkScreen} />
+        <Stack.Screen name="Spell" component={SpellScreen} />
+        {LATER_SCREENS.map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+      <Sheets />
+      {ready && open && <Upkeep />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { BackAndDim, StopButton } from '@/components/spell/SpellControls';
+import { SpellFrame } from '@/components/spell/SpellFrame';
+import { SpellTimer } from '@/components/spell/SpellTimer';
+import { EPISODE_WORDS } from '@/constants/words';
+import { mayBeForgotten, startDate, stopOutcome } from '@/domain/episodes';
+import type { Episode } from '@/domain/records';
+import { isTimestamp, type Timestamp } from '@/domain/timestamps';
+import { useRunningSpell, useSecondHand } from '@/hooks/useRunningSpell';
+import { hapticConfirm } from '@/services/haptics';
+import { now } from '@/stores/clock';
+import { useDiary } from '@/stores/diary';
+import { endEpisode } from '@/stores/logging';
+import { deleteWithUndo } from '@/stores/saving';
+import { laterPart } from '../later';
+import { useParams, useStack } from '../useScreen';
+
+const EndQuestion = laterPart('EndQuestion');
+
+function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episode) => void }): ReactElement {
+  const navigation = useStack();
+  const linkedTap = useParams<'Spell'>()?.tappedAt;
+  const time = useSecondHand(spell.startedAt);
+  const [stillGoing, setStillGoing] = useState(false);
+  const [asking, setAsking] = useState<'askForEnd' | 'askToDiscard'>();
+  const forgotten = !stillGoing && !spell.endedAt && mayBeForgotten(spell, time);
+  const nextSpellAt =
+    forgotten && linkedTap && isTimestamp(linkedTap) && mayBeForgotten(spell, linkedTap)
+      ? linkedTap
+      : undefined;
+
+  const openDetails = (): void =>
+    navigation.replace('Episode', { date: startDate(spell), id: spell.id, after: 'logging' });
+
+  function end(endedAt: Timestamp | undefined): void {
+    void endEpisode(spell, endedAt, nextSpellAt);
+    if (nextSpellAt) return navigation.setParams({ tappedAt: undefined });
+    onStopped({ ...spell, endedAt });
+    openDetails();
+  }
+
+  function stop(): void {
+    const endedAt = now();
+    const outcome = stopOutcome(spell, endedAt);
+    hapticConfirm();
+    if (outcome === 'done') return end(endedAt);
+    setAsking(outcome);
+    if (outcome === 'askToDiscard') {
+      void endEpisode(spell, endedAt);
+      onStopped({ ...spell, endedAt });
+    }
+  }
+
+  function discard(): void {
+    void deleteWithUndo(EPISODE_WORDS.vertigo, 'episodes', spell);
+    navigation.goBack();
+  }
+
+  function carryOn(): void {
+    setStillGoing(forgotten);
+    setAsking(undefined);
+  }
+
+  const questioned = forgotten || asking === 'askForEnd';
+  return (
+    <SpellFrame footer={!questioned && <StopButton onPress={stop} />}>
+      {questioned ? (
+        <EndQuestion
+          spell={spell}
+          latest={forgotten ? (nextSpellAt ?? time) : undefined}
+          onStillGoing={carryOn}
+          onEnd={end}
+        />
+      ) : (
+        <SpellTimer spell={spell} now={time} />
+      )}
+      <BackAndDim onBack={() => navigation.goBack()} />
+      {asking === 'askToDiscard' && (
+        <Dialog title="Discard?" message="This spell lasted under 5 seconds." onClose={openDetails}>
+          <Button look="outline" label="Keep" onPress={openDetails} />
+          <Button look="danger" label="Discard" onPress={discard} />
+        </Dialog>
+      )}
+    </SpellFrame>
+  );
+}
+
+export function SpellScreen(): ReactElement {
+  const navigation = useStack();
+  const running = useRunningSpell();
+  const known = useDiary(({ status }) => status === 'open');
+  // A spell that was stopped here stays on screen until the next one has taken over.
+  const [stopped, setStopped] = useState<Episode>();
+  const spell = running ?? stopped;
+  useEffect(() => {
+    if (!spell && known) void Promise.resolve().then(() => navigation.goBack());
+  }, [known, navigation, spell]);
+  return spell ? (
+    <Spell key={spell.id} spell={spell} onStopped={setStopped} />
+  ) : (
+    <SpellFrame>
+      <BackAndDim onBack={() => navigation.goBack()} />
+    </SpellFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/common/Screen';
+import { LogButton } from '@/components/home/LogButton';
+import { ModeSwitch } from '@/components/home/ModeSwitch';
+import { OpenHeadache } from '@/components/home/OpenHeadache';
+import { TodayCard } from '@/components/home/TodayCard';
+import { TodayEntries } from '@/components/home/TodayEntries';
+import { size } from '@/constants/layout';
+import { useSetting } from '@/hooks/useSetting';
+import { changeSettings } from '@/stores/settings';
+import { laterPart } from '../later';
+
+const PressureStrip = laterPart('PressureStrip');
+const HomeExtras = laterPart('HomeExtras');
+
+export function HomeScreen(): ReactElement {
+  const mode = useSetting('mode');
+  return (
+    <Screen tab>
+      <View style={{ height: size.pressureStrip }}>
+        <PressureStrip />
+      </View>
+      <ModeSwitch value={mode} onChange={(next) => void changeSettings({ mode: next })} />
+      <LogButton kind={mode} />
+      <OpenHeadache />
+      <TodayEntries />
+      <TodayCard mode={mode} />
+      <HomeExtras />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { App } from '../../../app/App';
+import { recordsIn, repositoryOver } from './memoryStorage';
+import { phone } from './phone';
+import { resetStores } from './restartableStores';
+import { NOW } from './samples';
+import { PRO_RECEIPT, storedValues, type Start } from './startingDiary';
+
+export { phone, screen };
+
+const SCHEME = 'vertigo-headache-diary:/';
+const appStateListeners = new Set<(state: string) => void>();
+const linkListeners = new Set<(event: { url: string }) => void>();
+
+const collectInto = (listeners: Set<never>) => (_: string, listener: never) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+/** Lets promises, and the effects and renders that follow from them, run out. No time passes. */
+export async function settle() {
+  for (let round = 0; round < 6; round++) await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Lets time pass with the app open. */
+export async function wait(ms: number) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await settle();
+}
+
+async function start(path?: string) {
+  resetStores();
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation(collectInto(appStateListeners as Set<never>) as never);
+  jest.mocked(Linking.addEventListener).mockImplementation(collectInto(linkListeners as Set<never>) as never);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? SCHEME + path : null);
+  render(<App />);
+  await settle();
+}
+
+/** Puts the phone in a state without opening the app. */
+export async function prepare(state: Start = {}) {
+  jest.setSystemTime(Date.parse(state.now ?? NOW));
+  phone.storage.values = await storedValues(state);
+  if (state.pro) phone.secrets.set('receipt', PRO_RECEIPT);
+}
+
+/** Mounts the whole app over the real repository, at a `path` such as `/history`. */
+export async function launch({ path, ...state }: Start & { path?: string } = {}) {
+  await prepare(state);
+  await start(path);
+}
+
+/** Kills the app if it runs, and opens it on what storage holds. */
+export async function relaunch({ now, path }: { now?: string; path?: string } = {}) {
+  if (!screen.isDetached) screen.unmount();
+  jest.clearAllTimers();
+  if (now) jest.setSystemTime(Date.parse(now));
+  await start(path);
+}
+
+export async function setAppState(state: 'active' | 'inactive' | 'background') {
+  act(() => [...appStateListeners].forEach((listener) => listener(state)));
+  await settle();
+}
+
+/** Leaves the app in the background, where no timer runs, and comes back at `now`. */
+export async function returnAt(now: string) {
+  await setAppState('background');
+  jest.setSystemTime(Date.parse(now));
+  await setAppState('active');
+}
+
+export async function openLink(path: string) {
+  act(() => [...linkListeners].forEach((listener) => listener({ url: SCHEME + path })));
+  await settle();
+}
+
+/** A control by its accessible name. A sheet's or dialog's control wins over one of the same name under it. */
+export const control = (name: string | RegExp) => screen.getAllByLabelText(name).at(-1)!;
+
+export async function tap(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    fireEvent.press(control(name));
+    await settle();
+  }
+}
+
+export async function type(name: string, text: string) {
+  fireEvent.changeText(control(name), text);
+  await settle();
+}
+
+/** Chooses the option with this label in a picker. */
+export async function pick(name: string, label: string) {
+  const picker = screen.UNSAFE_getAllByProps({ accessibilityLabel: name })[0]!;
+  const options = picker.props.children as { props: { label: string; value: unknown } }[];
+  const index = options.findIndex(({ props }) => props.label === label);
+  act(() => picker.props.onValueChange(options[index]!.props.value, index));
+  await settle();
+}
+
+export const stored = () => recordsIn(phone.storage);
+
+export const storedSettings = async () => (await repositoryOver(phone.storage).read([])).settings;

@@ -1,0 +1,61 @@
+import { phone as mockPhone } from '../phone';
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: mockPhone.storage,
+}));
+
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [
+    {
+      timeZone: mockPhone.zone,
+      uses24hourClock: mockPhone.uses24hourClock,
+      firstWeekday: mockPhone.firstWeekday,
+    },
+  ],
+  getLocales: () => [{ languageTag: mockPhone.languageTag, regionCode: mockPhone.region }],
+}));
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => `id-${++mockPhone.ids}` }));
+
+jest.mock('expo-secure-store', () => {
+  const secrets = () => {
+    if (mockPhone.secretsFail) throw new Error('The keychain is locked');
+    return mockPhone.secrets;
+  };
+  return {
+    getItemAsync: async (name: string) => secrets().get(name) ?? null,
+    setItemAsync: async (name: string, value: string) => void secrets().set(name, value),
+    deleteItemAsync: async (name: string) => void secrets().delete(name),
+  };
+});
+
+jest.mock('expo-linking', () => {
+  const openURL = async (url: string) => {
+    if (!mockPhone.canOpenUrls) throw new Error('No app opens this');
+    mockPhone.openedUrls.push(url);
+  };
+  return { openURL, openSettings: () => openURL('app-settings:') };
+});
+
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success' },
+  selectionAsync: async () => void mockPhone.haptics.push('tick'),
+  notificationAsync: async (type: string) => void mockPhone.haptics.push(type),
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => void (mockPhone.awake = true),
+  deactivateKeepAwake: async () => void (mockPhone.awake = false),
+}));
+
+jest.mock('expo-quick-actions', () => ({
+  get initial() {
+    return mockPhone.launchShortcut && { id: mockPhone.launchShortcut };
+  },
+  setItems: async (items: never[]) => void (mockPhone.shortcuts = items),
+  addListener: (listener: never) => {
+    mockPhone.pressShortcut = listener;
+    return { remove: () => (mockPhone.pressShortcut = undefined) };
+  },
+}));

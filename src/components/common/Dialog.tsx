@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { AppText } from './AppText';
+import { Overlay } from './Overlay';
+
+interface Props {
+  title: string;
+  message?: string;
+  /** Dismissing must always be the harmless answer. */
+  onClose: () => void;
+  /** Fields, then buttons. */
+  children: ReactNode;
+}
+
+/** On screen for as long as it is mounted. */
+export function Dialog({ title, message, onClose, children }: Props): ReactElement {
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <ScrollView
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        <AppText variant="screenTitle">{title}</AppText>
+        {message !== undefined && <AppText muted>{message}</AppText>}
+        {children}
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flexGrow: 0, margin: space.lg, borderRadius: radius.sheet, backgroundColor: colors.raised },
+  content: { gap: space.md, padding: space.lg },
+});

@@ -1,0 +1,112 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/constants/colors';
+import { radius, size, space } from '@/constants/layout';
+import { useSheetShowing } from '@/stores/sheets';
+import { AppText } from './AppText';
+import { Column, Row } from './Box';
+import { IconButton } from './Button';
+import { ToastBar, UnsavedBar } from './Notices';
+import { Overlay } from './Overlay';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Pinned at the bottom. */
+  footer?: ReactNode;
+  /** For a moment, taps this far from the top are ignored, so that a double tap on what opened it answers nothing. */
+  shieldHeight?: number;
+  children: ReactNode;
+}
+
+const DOUBLE_TAP_MS = 400;
+const FULL_HEIGHT = ['100%'];
+
+/** A bottom sheet that appears without sliding, and is on screen for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, shieldHeight, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useEffect(() => {
+    useSheetShowing.setState(true);
+    return () => useSheetShowing.setState(false);
+  }, []);
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View style={styles.above}>
+        <ToastBar />
+        <UnsavedBar />
+      </View>
+      <View style={[styles.panel, { paddingBottom: bottom }]}>
+        <Row style={styles.header}>
+          <AppText variant="screenTitle" maxScale={1.4} style={styles.fill}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        <GestureHandlerRootView style={styles.fill}>
+          <BottomSheet
+            snapPoints={FULL_HEIGHT}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            animateOnMount={false}
+            overrideReduceMotion={ReduceMotion.Always}
+            handleComponent={null}
+            backgroundComponent={null}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Column gap="lg" style={styles.content}>
+                {children}
+              </Column>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+        {footer !== undefined && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+      {justOpened && shieldHeight !== undefined && (
+        <View style={[styles.shield, { height: top + shieldHeight }]} />
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shield: { position: 'absolute', top: 0, left: 0, right: 0 },
+  above: {
+    flexGrow: 1,
+    minHeight: size.button + space.lg + space.xs,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexBasis: 660,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  content: { padding: space.lg, paddingTop: space.xs },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

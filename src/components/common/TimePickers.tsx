@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { daysInMonth, type DateKey } from '@/domain/dates';
+import { MONTH_NAMES, formatClock } from '@/domain/formats';
+import { twoDigits } from '@/domain/timestamps';
+import { useCalendar } from '@/hooks/useCalendar';
+import { Row } from './Box';
+import { Select, type Option } from './Select';
+
+const YEARS_BACK = 30;
+
+const numbers = (
+  first: number,
+  last: number,
+  label: (value: number) => string = twoDigits,
+): Option<string>[] =>
+  Array.from({ length: last - first + 1 }, (_, index) => ({
+    value: twoDigits(first + index),
+    label: label(first + index),
+  }));
+
+const MONTHS = numbers(1, 12, (month) => MONTH_NAMES[month - 1]?.slice(0, 3) ?? '');
+const SIXTY = numbers(0, 59);
+
+interface Props<T> {
+  /** Begins each picker's accessible name: "Start" gives "Start day". */
+  subject: string;
+  value: T;
+  onChange: (value: T) => void;
+}
+
+export function DatePicker({
+  subject,
+  value,
+  onChange,
+  yearsAhead = 0,
+}: Props<DateKey> & { yearsAhead?: number }): ReactElement {
+  const { today, conventions } = useCalendar();
+  const [year = '', month = '', day = ''] = value.split('-');
+  const thisYear = Number(today.slice(0, 4));
+  const years = numbers(
+    Math.min(Number(year), thisYear - YEARS_BACK),
+    Math.max(Number(year), thisYear + yearsAhead),
+  );
+  const pick = (y: string, m: string, d: string): void =>
+    onChange(`${y}-${m}-${twoDigits(Math.min(Number(d), daysInMonth(`${y}-${m}`)))}`);
+  const pickers = {
+    d: (
+      <Select
+        key="d"
+        share={1}
+        label="Day"
+        spoken={`${subject} day`}
+        options={numbers(1, daysInMonth(`${year}-${month}`), String)}
+        value={day}
+        onChange={(d) => pick(year, month, d)}
+      />
+    ),
+    m: (
+      <Select
+        key="m"
+        share={1}
+        label="Month"
+        spoken={`${subject} month`}
+        options={MONTHS}
+        value={month}
+        onChange={(m) => pick(year, m, day)}
+      />
+    ),
+    y: (
+      <Select
+        key="y"
+        share={1.2}
+        label="Year"
+        spoken={`${subject} year`}
+        options={years}
+        value={year}
+        onChange={(y) => pick(y, month, day)}
+      />
+    ),
+  };
+  return (
+    <Row wrap>{[...conventions.dateOrder].map((letter) => pickers[letter as keyof typeof pickers])}</Row>
+  );
+}
+
+/** Picks `14:32`, or `14:32:05` when the value has seconds. */
+export function ClockPicker({ subject, value, onChange }: Props<string>): ReactElement {
+  const { conventions } = useCalendar();
+  const fields = value.split(':');
+  const hours = numbers(0, 23, (hour) =>
+    formatClock(`${twoDigits(hour)}:00`, conventions).replace(':00', ''),
+  );
+  return (
+    <Row wrap>
+      {['Hour', 'Minute', 'Second'].slice(0, fields.length).map((label, index) => (
+        <Select
+          key={label}
+          share={index === 0 ? 1.2 : 1}
+          label={label}
+          spoken={`${subject} ${label.toLowerCase()}`}
+          options={index === 0 ? hours : SIXTY}
+          value={fields[index] ?? ''}
+          onChange={(picked) =>
+            onChange(fields.map((field, at) => (at === index ? picked : field)).join(':'))
+          }
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export function LookBackBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MedicationDaysCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuickActions(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TipCard(): null {
+  return null;
+}

@@ -1,0 +1,126 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Screen } from '@/components/common/Screen';
+import { EmergencyNumberField } from '@/components/emergency/EmergencyNumberField';
+import { PlaceChooser } from '@/components/pressure/PlaceChooser';
+import { accents } from '@/constants/colors';
+import { size, space } from '@/constants/layout';
+import { DISCLAIMER, KIND_WORDS, NO_ACCOUNT, USAGE_EXPLANATION } from '@/constants/words';
+import { KINDS } from '@/domain/records';
+import { useEmergencyNumberForm } from '@/hooks/useEmergencyNumber';
+import { now } from '@/stores/clock';
+import { changeSettings } from '@/stores/settings';
+
+interface StepProps {
+  number: number;
+  icon: IconName;
+  title: string;
+  text: string;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+function Step({ number, icon, title, text, footer, children }: StepProps): ReactElement {
+  return (
+    <Screen footer={footer}>
+      <AppText variant="section" role={undefined} style={styles.count}>
+        Step {number} of 4
+      </AppText>
+      <View style={styles.above} />
+      <Icon name={icon} size="huge" />
+      <AppText variant="tabTitle" maxScale={1.4}>
+        {title}
+      </AppText>
+      <AppText muted>{text}</AppText>
+      {children}
+      <View style={styles.below} />
+    </Screen>
+  );
+}
+
+export function FirstLaunch(): ReactElement {
+  const [step, setStep] = useState(1);
+  const [usageOptIn, setUsageOptIn] = useState(false);
+  const emergency = useEmergencyNumberForm();
+  const next = (): void => setStep(step + 1);
+  const chooseUsage = (send: boolean): void => {
+    setUsageOptIn(send);
+    next();
+  };
+
+  if (step === 1) {
+    return (
+      <Step
+        key={step}
+        number={step}
+        icon="book-outline"
+        title="A diary for vertigo and headaches"
+        text={`${DISCLAIMER} ${NO_ACCOUNT}`}
+        footer={<Button label="I understand" onPress={() => emergency.submit() && next()} />}
+      >
+        <EmergencyNumberField form={emergency} />
+      </Step>
+    );
+  }
+  if (step === 2) {
+    const answers = (
+      <>
+        <Button look="outline" label="Send" onPress={() => chooseUsage(true)} />
+        <Button look="outline" label="Don't send" onPress={() => chooseUsage(false)} />
+      </>
+    );
+    return (
+      <Step
+        key={step}
+        number={step}
+        icon="shield-checkmark-outline"
+        title="Share anonymous usage data?"
+        text={`${USAGE_EXPLANATION} You can change this in Settings.`}
+        footer={answers}
+      />
+    );
+  }
+  if (step === 3) {
+    return (
+      <Step
+        key={step}
+        number={step}
+        icon="location-outline"
+        title="Where are you?"
+        text="For the air-pressure forecast only. The place is rounded to about 10 km."
+        footer={<Button look="quiet" label="Skip" onPress={next} />}
+      >
+        <PlaceChooser onChosen={next} />
+      </Step>
+    );
+  }
+  const modes = KINDS.map((mode) => (
+    <Button
+      key={mode}
+      look="outline"
+      label={KIND_WORDS[mode]}
+      style={[styles.mode, { borderColor: accents[mode].fill, backgroundColor: accents[mode].tint }]}
+      onPress={() => void changeSettings({ mode, usageOptIn, firstLaunchAt: now() })}
+    />
+  ));
+  return (
+    <Step
+      key={step}
+      number={step}
+      icon="swap-horizontal-outline"
+      title="What will you log most?"
+      text="Home starts in this mode. One tap switches it, and records of both are always kept."
+      footer={modes}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { marginTop: space.sm },
+  above: { flexGrow: 1 },
+  below: { flexGrow: 2 },
+  mode: { minHeight: size.button + space.md },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { UnsavedBar } from '@/components/common/Notices';
+import { LOG_WORDS } from '@/constants/words';
+import { KINDS } from '@/domain/records';
+import { useLogAction } from '@/hooks/useLogAction';
+import { openDiary, useDiary } from '@/stores/diary';
+import { Trouble } from './Trouble';
+
+/** The diary could not be opened. A tap still notes its time, and is stored when storage answers again. */
+export function StorageTrouble(): ReactElement {
+  const slow = useDiary(({ status }) => status === 'slow');
+  const cause = useDiary((state) => (state.cause instanceof Error ? ` (${state.cause.message})` : ''));
+  const log = useLogAction();
+  return (
+    <Trouble
+      title={slow ? 'Still opening your diary' : 'Your diary could not be read'}
+      message={slow ? 'The device’s storage is slow to answer.' : `Nothing was changed or deleted.${cause}`}
+      onRetry={() => void openDiary()}
+    >
+      <UnsavedBar />
+      {KINDS.map((kind) => (
+        <Button key={kind} look="outline" label={LOG_WORDS[kind]} onPress={() => log(kind)} />
+      ))}
+    </Trouble>
+  );
+}

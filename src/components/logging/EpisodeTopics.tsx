@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { FoldCard } from '@/components/common/Card';
+import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS } from '@/constants/chips';
+import { accents } from '@/constants/colors';
+import { describeEars } from '@/constants/earWords';
+import type { Episode, Kind } from '@/domain/records';
+import type { EpisodeForm } from '@/hooks/useEpisodeForm';
+import { ChipPicker, rememberChips } from './ChipPicker';
+import { EarScales } from './EarScales';
+
+const chipTopics = (kind: Kind) =>
+  [
+    {
+      field: 'symptoms',
+      title: 'Symptoms',
+      noun: 'symptom',
+      presets: SYMPTOM_CHIPS[kind],
+      remember: 'customSymptoms',
+      open: true,
+    },
+    {
+      field: 'painSites',
+      title: 'Pain location',
+      noun: 'place',
+      presets: PAIN_SITE_CHIPS,
+      remember: 'customPainSites',
+      open: false,
+    },
+    {
+      field: 'triggers',
+      title: 'Triggers',
+      noun: 'trigger',
+      presets: TRIGGER_CHIPS[kind],
+      remember: 'customTriggers',
+      open: false,
+    },
+  ] as const;
+
+export function rememberEpisodeChips(episode: Episode): void {
+  for (const { field, presets, remember } of chipTopics(episode.kind))
+    rememberChips(remember, presets, episode[field]);
+}
+
+/** Symptoms, pain location, triggers and ears. All but the first start folded, showing what is chosen. */
+export function EpisodeTopics({ form: { episode, change } }: { form: EpisodeForm }): ReactElement {
+  return (
+    <>
+      {chipTopics(episode.kind).map(({ field, title, open, ...picker }) => (
+        <FoldCard key={field} title={title} summary={episode[field].join(', ')} startOpen={open}>
+          <ChipPicker
+            {...picker}
+            accent={accents[episode.kind]}
+            chosen={episode[field]}
+            onChange={(chosen) => change({ [field]: chosen })}
+          />
+        </FoldCard>
+      ))}
+      <FoldCard title="Ears" summary={describeEars(episode).join('. ')}>
+        <EarScales
+          ears={episode}
+          onChange={(side, symptom, level) => change({ [side]: { ...episode[side], [symptom]: level } })}
+        />
+      </FoldCard>
+    </>
+  );
+}

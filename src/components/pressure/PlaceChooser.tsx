@@ -1,0 +1,3 @@
+export function PlaceChooser(_props: { onChosen: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeatherWatcher(): null {
+  return null;
+}

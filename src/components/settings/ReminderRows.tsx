@@ -1,0 +1,3 @@
+export function ReminderRows(): null {
+  return null;
+}

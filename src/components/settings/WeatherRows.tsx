@@ -1,0 +1,3 @@
+export function WeatherRows(): null {
+  return null;
+}

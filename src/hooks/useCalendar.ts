@@ -1,0 +1,8 @@
+import { useShallow } from 'zustand/react/shallow';
+import type { DateKey } from '@/domain/dates';
+import type { Conventions } from '@/domain/formats';
+import { useClock } from '@/stores/clock';
+
+/** Today's date, and what is needed to write dates and times as the device does. */
+export const useCalendar = (): { today: DateKey; zone: string; conventions: Conventions } =>
+  useClock(useShallow(({ today, zone, conventions }) => ({ today, zone, conventions })));

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Entry } from '@/domain/entries';
+import { isRunning, startDate } from '@/domain/episodes';
+import { openSheet } from '@/stores/sheets';
+
+/** Opens an entry to edit or delete it. */
+export function useOpenEntry(): (entry: Entry) => void {
+  const navigation = useNavigation();
+  return ({ type, record }) => {
+    if (type === 'dose') openSheet({ name: 'dose', dose: record });
+    else if (type === 'warningSign') openSheet({ name: 'warningSign', sign: record });
+    else if (isRunning(record)) navigation.navigate('Spell');
+    else navigation.navigate('Episode', { date: startDate(record), id: record.id });
+  };
+}

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { isRunning } from '@/domain/episodes';
+import type { Episode } from '@/domain/records';
+import { instantOf, type Timestamp } from '@/domain/timestamps';
+import { onForeground } from '@/services/foreground';
+import { now } from '@/stores/clock';
+import { useStandingRecords } from './useRecords';
+
+export const useRunningSpell = (): Episode | undefined =>
+  useStandingRecords().records.episodes.find(isRunning);
+
+/** The time, renewed on each whole second after `startedAt`. Nothing is counted up, so sleep changes nothing. */
+export function useSecondHand(startedAt: Timestamp): Timestamp {
+  const [time, setTime] = useState(now);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const tick = (): void => {
+      clearTimeout(timer);
+      setTime(now());
+      timer = setTimeout(tick, 1000 - (Math.abs(Date.now() - instantOf(startedAt)) % 1000));
+    };
+    tick();
+    const stopListening = onForeground(tick);
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, [startedAt]);
+  return time;
+}

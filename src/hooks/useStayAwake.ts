@@ -1,0 +1,18 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { onForeground } from '@/services/foreground';
+
+const TAG = 'spell';
+
+/** Keeps the screen on. A browser may refuse, and lets go whenever the page is hidden. */
+export function useStayAwake(): void {
+  useEffect(() => {
+    const hold = (): void => void activateKeepAwakeAsync(TAG).catch(() => undefined);
+    hold();
+    const stopListening = onForeground(hold);
+    return () => {
+      stopListening();
+      deactivateKeepAwake(TAG).catch(() => undefined);
+    };
+  }, []);
+}

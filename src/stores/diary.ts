@@ -1,0 +1,132 @@
+import { create } from 'zustand';
+import { repository } from '@/data/deviceRepository';
+import { changedParts, outcomeOf, partsCovering, type PartName, type Parts } from '@/data/parts';
+import type { PartReads } from '@/data/repository';
+import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/dates';
+import type { Edit } from '@/domain/edits';
+import { mergeRecords, type Records } from '@/domain/records';
+import { useClock } from './clock';
+import { receiveSettings } from './settings';
+
+/** Edits that belong together and are not yet stored. */
+export interface Unsaved {
+  edits: readonly Edit[];
+  /** What the user did, such as "Headache at 14:32". */
+  label: string;
+  failed: boolean;
+}
+
+interface DiaryState {
+  status: 'opening' | 'slow' | 'open' | 'failed';
+  /** Why the diary could not be opened. */
+  cause?: unknown;
+  /** The parts that were read so far. */
+  reads: PartReads;
+  unsaved: readonly Unsaved[];
+  /** What screens show: the parts that were read, with unsaved edits made. */
+  view: Parts;
+  /** Grows whenever the stored diary may have changed. */
+  revision: number;
+}
+
+const SLOW_MS = 2_000;
+const RECENT_DAYS = 30;
+/** Reading many parts is split up, so that a tap never waits long for its turn. */
+const PARTS_PER_READ = 24;
+
+export const useDiary = create<DiaryState>(() => ({
+  status: 'opening',
+  reads: {},
+  unsaved: [],
+  view: {},
+  revision: 0,
+}));
+
+const useReading = create(() => ({ parts: new Set<PartName>() }));
+
+/** What launch reads, whatever the diary's size. */
+export const recentRange = (today: DateKey): DateRange => windowEndingToday(today, RECENT_DAYS);
+
+function viewOf(reads: PartReads, unsaved: readonly Unsaved[]): Parts {
+  const stored: Parts = Object.fromEntries(
+    Object.entries(reads).flatMap(([name, read]) => (read.state === 'failed' ? [] : [[name, read.records]])),
+  );
+  return unsaved
+    .flatMap(({ edits }) => edits)
+    .reduce((parts, edit) => ({ ...parts, ...changedParts(parts, edit, outcomeOf(parts, edit)) }), stored);
+}
+
+export function updateDiary(update: (state: DiaryState) => Partial<Omit<DiaryState, 'view'>>): void {
+  useDiary.setState((state) => {
+    const next = { ...state, ...update(state) };
+    return { ...next, view: viewOf(next.reads, next.unsaved) };
+  });
+}
+
+/** Opens the diary, or reads it again: after Retry, a restore, or a change in another tab. */
+export async function openDiary(): Promise<void> {
+  const slow = setTimeout(
+    () => useDiary.setState(({ status }) => ({ status: status === 'opening' ? 'slow' : status })),
+    SLOW_MS,
+  );
+  try {
+    const names = new Set([
+      ...partsCovering(recentRange(useClock.getState().today)),
+      ...Object.keys(useDiary.getState().reads),
+    ]);
+    const { parts, ...settings } = await repository.read([...names]);
+    receiveSettings(settings);
+    updateDiary(({ revision }) => ({
+      status: 'open',
+      cause: undefined,
+      reads: parts,
+      revision: revision + 1,
+    }));
+  } catch (cause) {
+    updateDiary(() => ({ status: 'failed', cause }));
+  } finally {
+    clearTimeout(slow);
+  }
+}
+
+/** Reads those of the parts that have not been read yet. */
+export async function loadParts(names: readonly PartName[]): Promise<void> {
+  const reading = useReading.getState().parts;
+  const missing = names.filter((name) => !(name in useDiary.getState().reads) && !reading.has(name));
+  if (missing.length === 0) return;
+  useReading.setState({ parts: new Set([...reading, ...missing]) });
+  for (let start = 0; start < missing.length; start += PARTS_PER_READ) {
+    const batch = missing.slice(start, start + PARTS_PER_READ);
+    const parts = await repository.read(batch).then(
+      (read) => read.parts,
+      (cause: unknown): PartReads =>
+        Object.fromEntries(batch.map((name) => [name, { state: 'failed', cause }])),
+    );
+    useReading.setState((state) => ({
+      parts: new Set([...state.parts].filter((name) => !batch.includes(name))),
+    }));
+    updateDiary(({ reads }) => ({ reads: { ...reads, ...parts } }));
+  }
+}
+
+export const storedMonths = (): Promise<MonthKey[]> => repository.months();
+
+export const recordsIn = (view: Parts, names: readonly PartName[]): Records =>
+  mergeRecords(names.flatMap((name) => view[name] ?? []));
+
+export const recentRecords = (): Records =>
+  recordsIn(useDiary.getState().view, partsCovering(recentRange(useClock.getState().today)));
+
+/** Shows what other browser tabs write. A burst of writes leads to one more read, not one each. */
+export function followOtherTabs(): () => void {
+  let waiting = false;
+  let reading = Promise.resolve();
+  return repository.watch(() => {
+    if (waiting) return;
+    waiting = true;
+    reading = reading.then(() => {
+      waiting = false;
+      return openDiary();
+    });
+  });
+}

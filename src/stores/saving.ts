@@ -1,0 +1,63 @@
+import { repository } from '@/data/deviceRepository';
+import { put, remove, type Edit } from '@/domain/edits';
+import { keyOf, type Collection, type RecordOf } from '@/domain/records';
+import { syncClock } from './clock';
+import { updateDiary, useDiary, type Unsaved } from './diary';
+import { changeSettings, useSettings } from './settings';
+import { showToast } from './toast';
+
+let queue: Promise<unknown> = Promise.resolve();
+
+const recordKeys = ({ edits }: Unsaved): string[] =>
+  edits.map(({ collection, record }) => `${collection}/${keyOf(record)}`);
+
+/** Writes what is unsaved, oldest first. An edit waits only behind a failed one to the same record. */
+async function writeUnsaved(): Promise<void> {
+  const held = new Set<string>();
+  for (const entry of useDiary.getState().unsaved) {
+    const keys = recordKeys(entry);
+    const parts = keys.some((key) => held.has(key))
+      ? undefined
+      : await repository.commit(entry.edits).catch(() => undefined);
+    if (parts) {
+      updateDiary(({ reads, unsaved, revision }) => ({
+        reads: { ...reads, ...parts },
+        unsaved: unsaved.filter((other) => other !== entry),
+        revision: revision + 1,
+      }));
+    } else {
+      keys.forEach((key) => held.add(key));
+      updateDiary(({ unsaved }) => ({
+        unsaved: unsaved.map((other) => (other === entry ? { ...entry, failed: true } : other)),
+      }));
+    }
+  }
+}
+
+const flush = (): Promise<unknown> => (queue = queue.then(writeUnsaved));
+
+/**
+ * Shows the edits at once, and resolves to whether they were stored. Edits that were not stay on screen under
+ * `label`, with Retry, and are tried again with every later save.
+ */
+export async function save(label: string, ...edits: Edit[]): Promise<boolean> {
+  syncClock();
+  updateDiary(({ unsaved }) => ({ unsaved: [...unsaved, { edits, label, failed: false }] }));
+  await flush();
+  return !useDiary.getState().unsaved.some((entry) => entry.edits === edits);
+}
+
+export async function retrySaving(): Promise<void> {
+  await Promise.all([flush(), useSettings.getState().saveFailed && changeSettings({})]);
+  if (useDiary.getState().unsaved.length === 0 && !useSettings.getState().saveFailed) showToast('Saved');
+}
+
+/** Deletes a record and offers Undo. `name` is what the user calls it, such as "Headache". */
+export async function deleteWithUndo<C extends Collection>(
+  name: string,
+  collection: C,
+  record: RecordOf<C>,
+): Promise<void> {
+  const deleted = await save(`Deleting: ${name}`, remove(collection, record));
+  if (deleted) showToast(`${name} deleted`, () => void save(name, put(collection, record)));
+}

@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+import { repository } from '@/data/deviceRepository';
+import type { SettingsRead } from '@/data/repository';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+
+interface SettingsState extends SettingsRead {
+  /** Changes that are in force but not yet stored. */
+  unsaved: Partial<Settings>;
+  saveFailed: boolean;
+}
+
+export const useSettings = create<SettingsState>(() => ({
+  settings: DEFAULT_SETTINGS,
+  damaged: false,
+  unsaved: {},
+  saveFailed: false,
+}));
+
+export const currentSettings = (): Settings => useSettings.getState().settings;
+
+/** Takes in what storage holds. Equal settings keep their identity, so nothing that watches them runs again. */
+export function receiveSettings({ settings: stored, damaged }: SettingsRead): void {
+  useSettings.setState(({ settings, unsaved }) => {
+    const next = { ...stored, ...unsaved };
+    return { damaged, settings: JSON.stringify(next) === JSON.stringify(settings) ? settings : next };
+  });
+}
+
+/** Takes effect at once, and resolves to whether it was stored. A failed change stays in force, with Retry on screen. */
+export async function changeSettings(changes: Partial<Settings>): Promise<boolean> {
+  const unsaved = { ...useSettings.getState().unsaved, ...changes };
+  useSettings.setState(({ settings }) => ({ unsaved, settings: { ...settings, ...changes } }));
+  try {
+    await repository.changeSettings((stored) => ({ ...stored, ...unsaved }));
+    useSettings.setState((state) => ({
+      saveFailed: false,
+      unsaved: state.unsaved === unsaved ? {} : state.unsaved,
+    }));
+    return true;
+  } catch {
+    useSettings.setState({ saveFailed: true });
+    return false;
+  }
+}
