@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+import type { USAGE_FEATURES, USAGE_SCREENS, UsageEvent } from '@/domain/wire';
+import { APP_VERSION } from '@/services/appVersion';
+import { backend, hasBackend } from '@/services/backend';
+import { newId } from '@/services/ids';
+import { readSecret, writeSecret } from '@/services/secrets';
+import { currentSettings } from './settings';
+
+export type UsageScreen = (typeof USAGE_SCREENS)[number];
+export type UsageFeature = (typeof USAGE_FEATURES)[number];
+
+const useUsage = create<{ screen?: UsageScreen; idWork: Promise<unknown> }>(() => ({
+  idWork: Promise.resolve(),
+}));
+
+/** Work on the install id takes turns, so that only one is made and none is written after its deletion. */
+function inTurn(task: () => Promise<void>): void {
+  useUsage.setState(({ idWork }) => ({ idWork: idWork.then(task).catch(() => undefined) }));
+}
+
+const agreed = (): boolean => hasBackend && currentSettings().usageOptIn;
+
+async function installId(): Promise<string> {
+  const known = await readSecret('installId');
+  if (known) return known;
+  const id = newId();
+  await writeSecret('installId', id);
+  return id;
+}
+
+export const forgetInstallId = (): void => inTurn(() => writeSecret('installId', null));
+
+/** Sends one count, if the user has agreed. It never waits, and a failure is dropped. */
+export function countFeature(feature: UsageFeature): void {
+  if (!agreed()) return;
+  const screen = feature === 'log' ? 'log' : (useUsage.getState().screen ?? 'home');
+  inTurn(async () => {
+    const event: UsageEvent = { screen, feature, appVersion: APP_VERSION, installId: await installId() };
+    if (agreed()) backend.post('/usage', event).catch(() => undefined);
+  });
+}
+
+/** Moving between screens of one name is not counted: how many a spell or a headache takes would tell them apart. */
+export function countScreen(screen: UsageScreen): void {
+  if (screen === useUsage.getState().screen) return;
+  useUsage.setState({ screen });
+  countFeature('open');
+}
