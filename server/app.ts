@@ -1,16 +1,37 @@
-import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { Forecaster } from './forecast/forecaster';
+import { forecastRoute } from './forecast/route';
+import { refuse } from './refusals';
+import { siteRoute } from './site';
+import { usageRoute, type UsageCounts } from './usage';
 
-/** Serves the built app from `root`. Any path without a file extension is a screen, and gets the app's page. */
-export function createApp(root: string): Hono {
+export interface AppParts {
+  /** The folder of the built app. */
+  root: string;
+  forecaster: Forecaster;
+  usage: UsageCounts;
+  clock: () => number;
+  log: (line: string) => void;
+}
+
+export function createApp({ root, forecaster, usage, clock, log }: AppParts): Hono {
   const app = new Hono();
-  app.use(async (context, next) => {
-    await next();
-    const namedByContent = context.res.ok && /^\/(_expo|assets)\//.test(context.req.path);
-    context.header('Cache-Control', namedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
+  app.route('/forecast', forecastRoute(forecaster, clock));
+  app.route('/usage', usageRoute(usage));
+  for (const [path, allowed] of Object.entries({ '/forecast': 'GET, HEAD', '/usage': 'POST' })) {
+    app.all(path, (context) => {
+      context.header('Allow', allowed);
+      return refuse(405, `${path} takes ${allowed} only.`);
+    });
+  }
+  app.route('/', siteRoute(root));
+  app.onError((error, context) => {
+    context.header('Cache-Control', 'no-store');
+    if (error instanceof HTTPException) return context.json({ error: error.message }, error.status);
+    // Only the stack's frames: a message can quote the request, and with it a place.
+    log(`A request failed with ${error.name}${error.stack?.match(/\n {4}at .*/g)?.join('') ?? ''}`);
+    return context.json({ error: 'The server failed.' }, 500);
   });
-  app.get('*', serveStatic({ root }));
-  const page = serveStatic({ root, path: 'index.html' });
-  app.get('*', (context, next) => (/\.\w+$/.test(context.req.path) ? next() : page(context, next)));
   return app;
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { serve } from '@hono/node-server';
 import { createApp } from './app';
+import { sampleForecaster } from './forecast/sample';
 
 // A browser keeps its diary under the page's address, so the server never picks another host or port by itself.
 const HOST = '127.0.0.1';
@@ -17,7 +18,15 @@ if (!Number.isInteger(port) || port < 1 || port > 65535)
   stop(`PORT must be a number from 1 to 65535, not "${process.env.PORT}".`);
 if (!existsSync(join(root, 'index.html'))) stop('The app is not built. Run "npm run build" first.');
 
-serve({ fetch: createApp(root).fetch, hostname: HOST, port }, () => {
+const app = createApp({
+  root,
+  forecaster: sampleForecaster,
+  usage: new Map(),
+  clock: Date.now,
+  log: console.log,
+});
+
+serve({ fetch: app.fetch, hostname: HOST, port }, () => {
   console.log(`Vertigo Headache Diary is at http://${HOST}:${port}`);
 }).on('error', (error: NodeJS.ErrnoException) => {
   stop(
