@@ -1,14 +1,16 @@
 import { createRepository } from '@/data/repository';
 import { journaled } from '@/data/storage/journaled';
 import { paged } from '@/data/storage/paged';
-
 import { mergeRecords } from '@/domain/records';
+import { MemoryDisk } from './memoryDisk';
 
 export type Operation = 'get' | 'set' | 'remove' | 'keys';
 
 /** AsyncStorage in memory. `before` runs ahead of each operation, and can throw or stall. */
 export class MemoryStorage {
   values = new Map<string, string>();
+  /** The files beside it. */
+  disk = new MemoryDisk();
   log: { operation: Operation; key: string }[] = [];
   before?: (operation: Operation, key: string) => unknown;
 
