@@ -24,7 +24,8 @@ interface Props {
 }
 
 const DOUBLE_TAP_MS = 400;
-const FULL_HEIGHT = ['100%'];
+/** At exactly 100% the library takes its position, 0, for none, and leaves the content off screen. */
+const FULL_HEIGHT = ['99.99%'];
 
 /** A bottom sheet that appears without sliding, and is on screen for as long as it is mounted. */
 export function Sheet({ title, onClose, footer, shieldHeight, children }: Props): ReactElement {
