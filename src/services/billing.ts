@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { DAY_MS } from '@/domain/dates';
 import { readSecret, writeSecret } from './secrets';
 
-const PRODUCT_IDS = ['monthly', 'yearly', 'oneTime'] as const;
+/** From the shortest term to the longest. */
+export const PRODUCT_IDS = ['monthly', 'yearly', 'oneTime'] as const;
 
 export type ProductId = (typeof PRODUCT_IDS)[number];
 

@@ -1,17 +1,21 @@
 import { create } from 'zustand';
-import { timestampAt } from '@/domain/timestamps';
-import { billing, type Receipt } from '@/services/billing';
+import { proEnd } from '@/domain/access';
+import { instantOf, timestampAt } from '@/domain/timestamps';
+import { billing, type ProductId, type Receipt } from '@/services/billing';
+import { now } from './clock';
 import { changeSettings, currentSettings } from './settings';
 
 export const useEntitlement = create<{ receipt?: Receipt }>(() => ({}));
 
-/** Checks the receipt, and keeps what it says in the settings. If it cannot be read, the last known entitlement stands. */
-export async function checkEntitlement(): Promise<void> {
+export type StoreOutcome = 'unlocked' | 'cancelled' | 'refused' | 'unreadable' | 'nothingToRestore';
+
+/** Keeps what a receipt says in the settings. If it cannot be read, the last known entitlement stands. */
+async function takeReceipt(read: () => Promise<Receipt | undefined>): Promise<boolean> {
   let receipt: Receipt | undefined;
   try {
-    receipt = await billing.entitlement();
+    receipt = await read();
   } catch {
-    return;
+    return false;
   }
   useEntitlement.setState({ receipt });
   const entitlement = receipt ? 'pro' : 'free';
@@ -19,4 +23,20 @@ export async function checkEntitlement(): Promise<void> {
   const known = currentSettings();
   if (known.entitlement !== entitlement || known.proUntil !== proUntil)
     await changeSettings({ entitlement, proUntil });
+  return true;
+}
+
+export async function checkEntitlement(): Promise<void> {
+  await takeReceipt(() => billing.entitlement());
+}
+
+export async function buy(id: ProductId): Promise<StoreOutcome> {
+  const answer = await billing.purchase(id).catch(() => 'refused' as const);
+  if (answer !== 'purchased') return answer;
+  return (await takeReceipt(() => billing.entitlement())) ? 'unlocked' : 'unreadable';
+}
+
+export async function restorePurchases(): Promise<StoreOutcome> {
+  if (!(await takeReceipt(() => billing.restore()))) return 'unreadable';
+  return instantOf(now()) < proEnd(currentSettings()) ? 'unlocked' : 'nothingToRestore';
 }
