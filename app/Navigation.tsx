@@ -67,8 +67,7 @@ export function Navigation(): ReactElement {
     if (!ready || !open || launched.current) return;
     launched.current = true;
     // A relaunch goes straight back to a running timer, unless a link asked for something else.
-    const linked = (navigation.getCurrentRoute()?.path ?? '/') !== '/' || navigation.canGoBack();
-    if (!linked && recentRecords().episodes.some(isRunning)) navigation.navigate('Spell');
+    if (!navigation.canGoBack() && recentRecords().episodes.some(isRunning)) navigation.navigate('Spell');
   }, [navigation, open, ready]);
 
   return (

@@ -1,9 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
+import { create } from 'zustand';
 import type { StackRoutes } from '@/constants/routes';
 import { launchShortcut, onShortcut } from '@/services/shortcuts';
 
 const SCHEME = 'vertigo-headache-diary://';
+
+/** Android can mount the app again in the same process, where the launch shortcut must not log a second time. */
+const useLaunchHandled = create<boolean>(() => false);
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [SCHEME],
@@ -36,7 +40,8 @@ export const linking: LinkingOptions<StackRoutes> = {
     },
   },
   getInitialURL() {
-    const shortcut = launchShortcut();
+    const shortcut = useLaunchHandled.getState() ? undefined : launchShortcut();
+    useLaunchHandled.setState(true);
     return shortcut ? SCHEME + shortcut : Linking.getInitialURL();
   },
   subscribe(open) {

@@ -1,6 +1,6 @@
-const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
+const withActivityCode = require('./withActivityCode');
 
-const KOTLIN = `    if (android.os.Build.VERSION.SDK_INT >= 33) {
+const kotlin = `    if (android.os.Build.VERSION.SDK_INT >= 33) {
       setRecentsScreenshotEnabled(false)
     } else {
       window.addFlags(android.view.WindowManager.LayoutParams.FLAG_SECURE)
@@ -11,15 +11,4 @@ const KOTLIN = `    if (android.os.Build.VERSION.SDK_INT >= 33) {
  * Before Android 13 the only switch for that also blocks screenshots.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
-module.exports = (config) =>
-  withMainActivity(config, (activity) => {
-    activity.modResults.contents = CodeGenerator.mergeContents({
-      src: activity.modResults.contents,
-      newSrc: KOTLIN,
-      tag: 'private-recents',
-      anchor: /super\.onCreate\(/,
-      offset: 1,
-      comment: '    //',
-    }).contents;
-    return activity;
-  });
+module.exports = (config) => withActivityCode(config, { tag: 'private-recents', kotlin });

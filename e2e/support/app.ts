@@ -46,7 +46,7 @@ export const setTime = (page: Page, now: string) => page.clock.setFixedTime(now)
 export async function launch(page: Page, { path = '/', ...state }: Start & { path?: string } = {}) {
   await setTime(page, state.now ?? NOW);
   await prepare(page, state);
-  await page.goto(path);
+  await page.goto(path, { waitUntil: 'domcontentloaded' });
 }
 
 /** Every record in the browser's store. */
