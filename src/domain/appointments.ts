@@ -1,0 +1,22 @@
+import type { DateKey } from './dates';
+import type { Appointment } from './records';
+import { dateOf, instantOf } from './timestamps';
+
+/** An appointment stays ahead for the whole of its date, because clinics run late. */
+export const hasPassed = ({ at }: Appointment, today: DateKey): boolean => dateOf(at) < today;
+
+export const byAppointmentTime = (a: Appointment, b: Appointment): number =>
+  instantOf(a.at) - instantOf(b.at);
+
+export const nextAppointment = (
+  appointments: readonly Appointment[],
+  today: DateKey,
+): Appointment | undefined =>
+  appointments.filter((appointment) => !hasPassed(appointment, today)).sort(byAppointmentTime)[0];
+
+/** Drops blank questions and the spaces around text. */
+export const tidied = (appointment: Appointment): Appointment => ({
+  ...appointment,
+  place: appointment.place.trim(),
+  questions: appointment.questions.map((question) => question.trim()).filter(Boolean),
+});
