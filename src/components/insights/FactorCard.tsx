@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { Card } from '@/components/common/Card';
+import { accents, colors } from '@/constants/colors';
+import { DAY_FLAG_WORDS } from '@/constants/dailyLogWords';
+import { KIND_WORDS, LEVEL_WORDS } from '@/constants/words';
+import { monthOf, shiftMonth } from '@/domain/dates';
+import type { Day } from '@/domain/days';
+import { HIGH_STRESS, SHORT_SLEEP_HOURS, factorSummaries, type Factor } from '@/domain/factors';
+import { formatMonth } from '@/domain/formats';
+import type { Kind } from '@/domain/records';
+import { affectedShare } from '@/domain/shares';
+import { useCalendar } from '@/hooks/useCalendar';
+import { ShareBar } from './ShareBar';
+import { Stepper } from './Stepper';
+import { Hint, Topic } from './Topic';
+
+const FACTOR_WORDS: Record<Factor, { yes: string; no: string }> = {
+  ...DAY_FLAG_WORDS,
+  shortSleep: { yes: `Slept under ${SHORT_SLEEP_HOURS} h`, no: `Slept ${SHORT_SLEEP_HOURS} h or more` },
+  highStress: {
+    yes: `Stress ${HIGH_STRESS} (${LEVEL_WORDS[HIGH_STRESS].toLowerCase()}) or more`,
+    no: `Stress under ${HIGH_STRESS}`,
+  },
+};
+
+export function FactorCard({ days, kind }: { days: readonly Day[]; kind: Kind }): ReactElement {
+  const { today } = useCalendar();
+  const [stepped, setStepped] = useState<string>();
+  const month = stepped ?? monthOf(today);
+  const monthDays = days.filter(({ date }) => monthOf(date) === month);
+  const summaries = factorSummaries(monthDays, kind);
+  const color = accents[kind].fill;
+  return (
+    <Card title="Monthly summary">
+      <Stepper
+        unit="month"
+        text={formatMonth(month)}
+        atFirst={month <= monthOf(days[0]?.date ?? today)}
+        atLast={month >= monthOf(days.at(-1)?.date ?? today)}
+        onStep={(by) => setStepped(shiftMonth(month, by))}
+      />
+      <ShareBar label={`${KIND_WORDS[kind]} days`} share={affectedShare(monthDays, kind)} color={color} />
+      <Hint>
+        {summaries.length > 0
+          ? `Below, ${kind} days out of the recorded days with each answer. A day without the answer is in neither line.`
+          : `In the daily log, rate your ${kind === 'vertigo' ? 'dizziness' : 'headache'} and answer sleep, stress, meals, caffeine, alcohol or menstruation, on good days too. Days with and without each are then counted here.`}
+      </Hint>
+      {summaries.map(({ factor, present, absent }) => (
+        <Topic key={factor}>
+          <ShareBar label={FACTOR_WORDS[factor].yes} share={present} color={color} />
+          <ShareBar label={FACTOR_WORDS[factor].no} share={absent} color={colors.outline} />
+        </Topic>
+      ))}
+    </Card>
+  );
+}

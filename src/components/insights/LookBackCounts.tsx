@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column, Row } from '@/components/common/Box';
+import { COUNT_WORDS } from '@/constants/summaryWords';
+import { KIND_WORDS } from '@/constants/words';
+import type { LookBackCount } from '@/domain/lookBack';
+import type { LookBack } from '@/domain/records';
+import { Topic } from './Topic';
+
+const GROUPS: Record<string, LookBackCount[]> = {
+  [KIND_WORDS.vertigo]: ['vertigoDays', 'vertigoFreeDays', 'vertigoUnrecordedDays', 'dizzySpells'],
+  [KIND_WORDS.headache]: ['headacheDays', 'headacheFreeDays', 'headacheUnrecordedDays'],
+  'Daily life': ['medicationDays', 'daysInBed', 'daysOffWork', 'daysNotDriving'],
+};
+
+/** A restored look-back may lack a count, which is then left out and not shown as 0. */
+export function LookBackCounts({ counts }: Pick<LookBack, 'counts'>): ReactElement[] {
+  return Object.entries(GROUPS).flatMap(([title, names]) => {
+    const known = names.filter((name) => typeof counts[name] === 'number');
+    return known.length === 0 ? (
+      []
+    ) : (
+      <Topic key={title} title={title}>
+        {known.map((name) => (
+          <Row key={name} accessible>
+            <Column fill>
+              <AppText muted>{COUNT_WORDS[name]}</AppText>
+            </Column>
+            <AppText variant="cardTitle" digits>
+              {String(counts[name])}
+            </AppText>
+          </Row>
+        ))}
+      </Topic>
+    );
+  });
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/common/Card';
+import { accents, colors } from '@/constants/colors';
+import { KIND_WORDS, PERIOD_WORDS } from '@/constants/words';
+import type { Day } from '@/domain/days';
+import { WEEKDAY_NAMES, formatDate } from '@/domain/formats';
+import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/patterns';
+import { PERIOD_HOURS } from '@/domain/periodMarks';
+import type { Kind } from '@/domain/records';
+import { useCalendar } from '@/hooks/useCalendar';
+import { ShareBar } from './ShareBar';
+import { Hint, Topic } from './Topic';
+
+export function PatternsCard({ days, kind }: { days: readonly Day[]; kind: Kind }): ReactElement {
+  const { today, conventions } = useCalendar();
+  const color = accents[kind].fill;
+  const weekdays = byWeekday(days, kind, conventions.firstWeekday);
+  const periods = byPeriod(days, kind);
+  return (
+    <Card title="Patterns" aside={`Since ${formatDate(days[0]?.date ?? today, conventions, { year: true })}`}>
+      <Topic title={`${KIND_WORDS[kind]} days by weekday`}>
+        {weekdays.some(({ share }) => share.of > 0) ? (
+          weekdays.map(({ weekday, share }) => (
+            <ShareBar key={weekday} label={WEEKDAY_NAMES[weekday] ?? ''} share={share} color={color} />
+          ))
+        ) : (
+          <Hint>Rate each day on Home, the good ones too, to count {kind} days by weekday.</Hint>
+        )}
+      </Topic>
+      <Topic title="By time of day">
+        {periods.some(({ share }) => share.of > 0) ? (
+          <>
+            {periods.map(({ period, share }) => (
+              <ShareBar
+                key={period}
+                label={`${PERIOD_WORDS[period]}, ${PERIOD_HOURS[period].join('–')} h`}
+                share={share}
+                color={color}
+              />
+            ))}
+            <Hint>Out of the {kind} days that have a time. One day can count in several.</Hint>
+          </>
+        ) : (
+          <Hint>Use the log button on Home when it starts, to count the times of day.</Hint>
+        )}
+      </Topic>
+      <Topic title="Overlaps">
+        <ShareBar
+          label="Warning sign, then a headache within 24 h"
+          share={signsFollowedByHeadache(days)}
+          noun="warning sign"
+          color={colors.secondary}
+        />
+        <ShareBar
+          label="Both vertigo and headache"
+          share={daysWithBoth(days)}
+          color={colors.secondary}
+          remark="Out of the days on which you recorded both"
+        />
+      </Topic>
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { accents, colors } from '@/constants/colors';
+import { describeRange } from '@/constants/summaryWords';
+import type { Day } from '@/domain/days';
+import { counted, formatDate } from '@/domain/formats';
+import {
+  FEW_RECORDED_DAYS,
+  PREVENTIVE_WINDOW_DAYS,
+  beforeAndAfter,
+  type LeftOut,
+  type PreventiveSide,
+  type PreventiveWindow,
+} from '@/domain/preventives';
+import type { Kind, Medication } from '@/domain/records';
+import { useCalendar } from '@/hooks/useCalendar';
+import { ShareBar } from './ShareBar';
+import { Hint, Topic } from './Topic';
+
+const LEFT_OUT_WORDS: Record<LeftOut, string> = {
+  unfinished: 'not finished yet',
+  beforeDiary: 'begins before your diary',
+  noRecords: 'no records',
+};
+
+function remarkOn({ leftOut, fewRecords }: PreventiveWindow): string | undefined {
+  if (leftOut) return `Not in the average: ${LEFT_OUT_WORDS[leftOut]}`;
+  return fewRecords ? `Under ${FEW_RECORDED_DAYS} days recorded` : undefined;
+}
+
+function Side({ name, side, kind }: { name: string; side: PreventiveSide; kind: Kind }): ReactElement {
+  const { conventions } = useCalendar();
+  const average =
+    side.average === undefined
+      ? 'no average'
+      : `${counted(Number(side.average.toFixed(1)), `${kind} day`)} per ${PREVENTIVE_WINDOW_DAYS} days`;
+  return (
+    <Topic title={`${name}: ${average}`}>
+      {side.windows.map((window) => (
+        <ShareBar
+          key={window.from}
+          label={describeRange(window, conventions)}
+          share={window.share}
+          color={window.leftOut ? colors.outline : accents[kind].fill}
+          remark={remarkOn(window)}
+        />
+      ))}
+    </Topic>
+  );
+}
+
+interface Props {
+  days: readonly Day[];
+  kind: Kind;
+  medications: readonly Medication[];
+}
+
+export function PreventiveCard({ days, kind, medications }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { today, conventions } = useCalendar();
+  const started = medications
+    .flatMap(({ id, name, isPreventive, preventiveStart: start }) =>
+      isPreventive && start ? { id, name, start } : [],
+    )
+    .sort((a, b) => b.start.localeCompare(a.start));
+  return (
+    <Card title="Before and after a preventive">
+      {started.map(({ id, name, start }) => {
+        const { before, after } = beforeAndAfter(days, kind, start, today);
+        return (
+          <Fragment key={id}>
+            <AppText color={accents[kind].text}>
+              {name}, from {formatDate(start, conventions, { year: true })}
+            </AppText>
+            <Side name="Before" side={before} kind={kind} />
+            <Side name="After" side={after} kind={kind} />
+          </Fragment>
+        );
+      })}
+      {started.length > 0 ? (
+        <Hint>Each bar is {kind} days out of recorded days.</Hint>
+      ) : (
+        <>
+          <Hint>
+            Mark a medicine as a preventive and give its start date, to count your {kind} days in the 90 days
+            before and after.
+          </Hint>
+          <Button look="outline" label="Open medicines" onPress={() => navigation.navigate('Medications')} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
+import { Button } from '@/components/common/Button';
+import { FoldCard } from '@/components/common/Card';
+import { Section } from '@/components/common/SettingsRow';
+import { describeRange } from '@/constants/summaryWords';
+import { capitalised } from '@/domain/formats';
+import { newestFirst } from '@/domain/lookBack';
+import type { LookBack } from '@/domain/records';
+import { useCalendar } from '@/hooks/useCalendar';
+import { deleteWithUndo } from '@/stores/saving';
+import { LookBackCounts } from './LookBackCounts';
+import { LOOK_BACK_QUESTIONS } from './lookBackWords';
+import { Hint } from './Topic';
+
+export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }): ReactElement | null {
+  const { conventions } = useCalendar();
+  if (lookBacks.length === 0) return null;
+  return (
+    <Section title="Saved">
+      {newestFirst(lookBacks).map((lookBack) => {
+        const [trend = '', ...texts] = lookBack.answers;
+        const answers = [capitalised(trend), ...texts];
+        return (
+          <FoldCard
+            key={lookBack.id}
+            title={describeRange({ from: lookBack.periodStart, to: lookBack.periodEnd }, conventions)}
+            summary={answers[0]}
+          >
+            {LOOK_BACK_QUESTIONS.map((question, index) => (
+              <Column key={question} gap="none">
+                <Hint>{question}</Hint>
+                <AppText>{answers[index] || 'Not answered'}</AppText>
+              </Column>
+            ))}
+            <LookBackCounts counts={lookBack.counts} />
+            <Button
+              look="danger"
+              label="Delete"
+              spoken="Delete look-back"
+              onPress={() => void deleteWithUndo('Look-back', 'lookBacks', lookBack)}
+            />
+          </FoldCard>
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { Column, Row } from '@/components/common/Box';
+import { Button, IconButton } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { TextField } from '@/components/common/TextField';
+import { Hint } from '@/components/insights/Topic';
+import { colors } from '@/constants/colors';
+import { newestFirst } from '@/domain/lookBack';
+import { useRecentRecords } from '@/hooks/useRecords';
+
+interface Props {
+  questions: readonly string[];
+  onChange: (questions: string[]) => void;
+}
+
+export function QuestionList({ questions, onChange }: Props): ReactElement {
+  const [added, setAdded] = useState<number>();
+  const fromLookBack = newestFirst(useRecentRecords().records.lookBacks)[0]?.answers[2]?.trim();
+  return (
+    <Card title="Questions for the doctor">
+      {questions.length === 0 && (
+        <Hint>Write them down now, and they are printed on page 1 of your report.</Hint>
+      )}
+      {questions.map((question, index) => (
+        <Row key={index} gap="none">
+          <Column fill>
+            <TextField
+              multiline
+              label={`Question ${index + 1}`}
+              value={question}
+              autoFocus={index === added}
+              onChangeText={(text) => onChange(questions.map((old, at) => (at === index ? text : old)))}
+            />
+          </Column>
+          <IconButton
+            icon="close"
+            color={colors.secondary}
+            label={`Remove question ${index + 1}`}
+            onPress={() => onChange(questions.filter((_, at) => at !== index))}
+          />
+        </Row>
+      ))}
+      <Button
+        look="outline"
+        icon="add"
+        label="Add a question"
+        onPress={() => {
+          setAdded(questions.length);
+          onChange([...questions, '']);
+        }}
+      />
+      {fromLookBack && !questions.includes(fromLookBack) ? (
+        <Button
+          look="quiet"
+          label="Add the one from your look-back"
+          onPress={() => onChange([...questions, fromLookBack])}
+        />
+      ) : null}
+    </Card>
+  );
+}

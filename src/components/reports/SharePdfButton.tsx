@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { FieldError } from '@/components/common/Note';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { PagedReport } from '@/hooks/useReport';
+import { reportHtml } from '@/reports/reportHtml';
+import { PDF_ACTION, sharePdf } from '@/services/print';
+import { countFeature } from '@/stores/usage';
+
+const FAILED = 'The PDF could not be made or shared. Check that there is free space, and try again.';
+
+export function SharePdfButton({ report, pages, paper }: PagedReport): ReactElement {
+  const { today } = useCalendar();
+  const [step, setStep] = useState<'ready' | 'making' | 'failed'>('ready');
+
+  async function share(): Promise<void> {
+    setStep('making');
+    try {
+      const name = `${report.title} ${today}`.toLowerCase().replaceAll(' ', '-');
+      await sharePdf({ name, html: reportHtml(report, pages, paper), paper });
+      countFeature('report');
+      setStep('ready');
+    } catch {
+      setStep('failed');
+    }
+  }
+
+  return (
+    <>
+      <FieldError message={step === 'failed' ? FAILED : undefined} />
+      <Button
+        icon="share-outline"
+        label={step === 'making' ? 'Making the PDF…' : PDF_ACTION}
+        maxScale={1.4}
+        disabled={step === 'making'}
+        onPress={() => void share()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SettingsRow } from '@/components/common/SettingsRow';
+import { nextAppointment } from '@/domain/appointments';
+import { counted, formatMoment } from '@/domain/formats';
+import { useMay } from '@/hooks/useAccess';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useStandingRecords } from '@/hooks/useRecords';
+
+/** Leads to Visit Prep, and shows the next appointment. */
+export function VisitRow(): ReactElement {
+  const navigation = useNavigation();
+  const { today, conventions } = useCalendar();
+  const next = nextAppointment(useStandingRecords().records.appointments, today);
+  const invitation = 'Your next appointment and questions, for page 1';
+  const subtitle = next
+    ? `${formatMoment(next.at, today, conventions)} · ${counted(next.questions.length, 'question')}`
+    : invitation;
+  return (
+    <SettingsRow
+      icon="calendar-outline"
+      title="Visit Prep"
+      subtitle={useMay('visitPrep') ? subtitle : `Pro · ${invitation}`}
+      onPress={() => navigation.navigate('Visit')}
+    />
+  );
+}

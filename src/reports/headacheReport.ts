@@ -1,0 +1,35 @@
+import { COUNT_WORDS } from '@/constants/summaryWords';
+import { HEADACHE_LEVEL_WORDS } from '@/constants/words';
+import { countDays, episodesStartedOn } from '@/domain/days';
+import { counted } from '@/domain/formats';
+import { HEADACHE_LEVELS } from '@/domain/records';
+import { headacheDiary } from './headacheDiary';
+import { factsTable, figuresTable, type ReportParts, type ReportSource } from './report';
+import { dayFigures, episodeFacts, listCounts, medicineFacts, mostNoted } from './summaryFacts';
+import { headacheWindows } from './windowTables';
+
+export function headacheReport(source: ReportSource): ReportParts {
+  const { days, today } = source;
+  const counts = countDays(days, today);
+  const episodes = episodesStartedOn(days, 'headache');
+  const impacts = HEADACHE_LEVELS.slice(1).map((level): [string, number] => [
+    HEADACHE_LEVEL_WORDS[level],
+    days.filter(({ log }) => log?.headacheLevel === level).length,
+  ]);
+  return {
+    summary: [
+      figuresTable('Summary', [
+        ...dayFigures(counts, 'headache'),
+        [COUNT_WORDS.medicationDays, counts.medication],
+      ]),
+      factsTable('', [
+        ['Days by impact', listCounts(impacts)],
+        ['Headaches logged', counted(episodes.length, 'episode')],
+        ...episodeFacts(episodes),
+        ['Warning signs', mostNoted(days.flatMap((day) => day.warningSigns.flatMap(({ signs }) => signs)))],
+        ...medicineFacts(source),
+      ]),
+    ],
+    details: [headacheWindows(source), ...headacheDiary(source)],
+  };
+}

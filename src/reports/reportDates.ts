@@ -1,0 +1,13 @@
+import type { DateKey } from '@/domain/dates';
+import { formatDate, formatTime } from '@/domain/formats';
+import { dateOf, type Timestamp } from '@/domain/timestamps';
+import type { ReportSource } from './report';
+
+/** A row's date has its year when the report spans more than one, and otherwise its weekday. */
+export function reportDate(date: DateKey, { days, conventions }: ReportSource): string {
+  const year = days[0]?.date.slice(0, 4) !== days.at(-1)?.date.slice(0, 4);
+  return formatDate(date, conventions, { year, weekday: !year });
+}
+
+export const reportMoment = (at: Timestamp, source: ReportSource, joint = '\n'): string =>
+  reportDate(dateOf(at), source) + joint + formatTime(at, source.conventions);

@@ -1,0 +1,91 @@
+import { COUNT_WORDS, describeRange } from '@/constants/summaryWords';
+import { MEDICATION_TYPE_WORDS } from '@/constants/words';
+import type { DateRange } from '@/domain/dates';
+import { countDays, type Day } from '@/domain/days';
+import { counted } from '@/domain/formats';
+import {
+  MEDICATION_WINDOW_DAYS,
+  medicationDays,
+  reachesThreshold,
+  type MedicationDays,
+} from '@/domain/medicationDays';
+import { centered, column, type ReportSource, type ReportTable } from './report';
+
+interface Window extends DateRange {
+  label: string;
+  days: readonly Day[];
+}
+
+/** Counts back from today or the report's end, so that the latest window is whole and agrees with Home. */
+function windowsOf({ days, today, conventions }: ReportSource): Window[] {
+  const windows: Window[] = [];
+  const untilToday = days.filter(({ date }) => date <= today).length || days.length;
+  for (let end = untilToday; end > 0; end -= MEDICATION_WINDOW_DAYS) {
+    const inside = days.slice(
+      Math.max(0, end - MEDICATION_WINDOW_DAYS),
+      end === untilToday ? undefined : end,
+    );
+    const range = { from: inside[0]?.date ?? today, to: inside.at(-1)?.date ?? today };
+    const length = inside.length < MEDICATION_WINDOW_DAYS ? ` (${counted(inside.length, 'day')})` : '';
+    windows.unshift({ ...range, days: inside, label: describeRange(range, conventions) + length });
+  }
+  return windows;
+}
+
+const typeWord = ({ type }: MedicationDays): string =>
+  type === 'any' ? 'Any of these' : MEDICATION_TYPE_WORDS[type];
+
+export function headacheWindows(source: ReportSource): ReportTable {
+  const { days, records, today } = source;
+  const medicines = { medications: records.medications, doses: days.flatMap(({ doses }) => doses) };
+  const types = medicationDays(medicines, { from: days[0]?.date ?? today, to: days.at(-1)?.date ?? today });
+  const rows = windowsOf(source).map((window) => {
+    const { affected, free } = countDays(window.days, today).headache;
+    const used = medicationDays(medicines, window);
+    const cells = types.map(({ type }) => {
+      const row = used.find((other) => other.type === type);
+      if (row) return `${row.days}${reachesThreshold(row) ? ' *' : ''}`;
+      // With one type in the window there is nothing to add up, and its own column holds the count.
+      return type === 'any' && used.some(({ threshold }) => threshold) ? '–' : '0';
+    });
+    return [window.label, `${affected} of ${affected + free}`, ...cells];
+  });
+  const thresholds = types.flatMap((row) =>
+    row.threshold ? `${typeWord(row).toLowerCase()} ${row.threshold}` : [],
+  );
+  const keys = [
+    'Headache days are out of recorded days.',
+    types.length > 0 && 'The other columns are medication days per type.',
+    types.some(({ type }) => type === 'any') &&
+      '“Any of these” is days with any type to its left, when two or more were used.',
+    thresholds.length > 0 && `* At or above the ICHD-3 threshold of days a month: ${thresholds.join(', ')}.`,
+  ];
+  return {
+    title: 'Headache and medication days, by 30 days',
+    look: 'grid',
+    columns: [
+      column('Dates', types.length > 5 ? 1.5 : 3),
+      centered(COUNT_WORDS.headacheDays),
+      ...types.map((row) => centered(typeWord(row), row.type === 'combination' ? 1.25 : 1)),
+    ],
+    rows,
+    key: keys.filter(Boolean).join(' '),
+  };
+}
+
+export function vertigoWindows(source: ReportSource): ReportTable {
+  const windows = windowsOf(source);
+  const titles = ['vertigoDays', 'dizzySpells', 'daysInBed', 'daysOffWork', 'daysNotDriving'] as const;
+  return {
+    title: 'By 30 days',
+    look: 'grid',
+    columns: [column('Dates', 2.2), ...titles.map((title) => centered(COUNT_WORDS[title]))],
+    // A single window would only repeat the summary.
+    rows: (windows.length > 1 ? windows : []).map(({ label, days }) => {
+      const { vertigo, inBed, offWork, noDriving } = countDays(days, source.today);
+      const share = `${vertigo.affected} of ${vertigo.affected + vertigo.free}`;
+      return [label, share, ...[vertigo.episodes, inBed, offWork, noDriving].map(String)];
+    }),
+    key: 'Vertigo days are out of recorded days.',
+  };
+}

@@ -1,0 +1,39 @@
+const BOLD = 1.1;
+
+/** In ems, and a little more than in Helvetica, Arial or Roboto, so that text never needs more lines than planned. */
+function charWidth(char: string): number {
+  if ("ijlftr .,:;'!()".includes(char)) return 0.35;
+  if ('mwMW@%—…'.includes(char)) return 1;
+  if (char >= 'A' && char <= 'Z') return 0.78;
+  if (char <= '~' || char === '–') return 0.59;
+  // From the arrows on come symbols, East Asian scripts and emoji.
+  return char < '\u2190' ? 0.9 : 1.3;
+}
+
+export const linesOf = (text: string): string[] => text.split(/\r\n?|\n/);
+
+/** The lines that a text takes in a column. A word that is wider than the column is broken. */
+export function wrap(text: string, width: number, fontSize: number, bold = false): string[] {
+  const room = width / fontSize / (bold ? BOLD : 1);
+  const widthOf = (piece: string): number => [...piece].reduce((sum, char) => sum + charWidth(char), 0);
+  return linesOf(text).flatMap((paragraph) => {
+    const lines = [''];
+    let used = 0;
+    const add = (piece: string): void => {
+      if (used > 0 && used + widthOf(piece.trimEnd()) > room) {
+        lines.push('');
+        used = 0;
+      }
+      lines[lines.length - 1] += piece;
+      used += widthOf(piece);
+    };
+    for (const word of paragraph.match(/[^ ]+ ?/g) ?? []) {
+      if (widthOf(word) <= room) add(word);
+      else {
+        used = used && Infinity;
+        [...word].forEach(add);
+      }
+    }
+    return lines;
+  });
+}
