@@ -6,9 +6,7 @@ import { launch, tap } from './support/app';
 
 /** Makes a real PDF from what the app hands to the browser for printing, and gives the text of each page. */
 async function printedPages(page: Page) {
-  const earlier = await page.$('iframe');
   await tap(page, 'Print or save PDF');
-  await earlier?.waitForElementState('hidden');
   const sheet = await page.context().newPage();
   await sheet.setContent((await page.locator('iframe').getAttribute('srcdoc')) ?? '');
   const input = await sheet.pdf({ preferCSSPageSize: true });
@@ -56,12 +54,13 @@ for (const [timezoneId, paper] of [
     test(`long notes, many questions and many doses stay within ${paper} pages`, async ({ page }) => {
       await launch(page, { pro: true, path: '/reports', records: extremeDiary() });
       for (const [kind, row, header] of [
-        ['Vertigo', /^ *\d+ \w{3} \d{4} +\d+ (s|min|h)/m, /Start +Duration +Severity/],
+        ['Vertigo', /^ *\w{3} \d+ \w{3} +\d+ (s|min|h)\b/m, /Start +Duration +Severity/],
         ['Headache', /^ *\w{3} \d+ \w{3}( |$)/m, /Morning +Afternoon +Night/],
       ] as const) {
         await tap(page, kind);
         const { pages, info } = await printedPages(page);
         expect(info).toContain(`(${paper})`);
+        expect(pages[0]).toContain(`${kind} report`);
         expect(pages[0]).toMatch(/Next appointment[^]*Summary[^]*Question 1:/);
         expect(pages.join()).toMatch(/Question 60:[^]*END0[^]*END1[^]*END2[^]*END3/);
         const withRows = pages.filter((text) => row.test(text));

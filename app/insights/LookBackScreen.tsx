@@ -7,13 +7,13 @@ import { Screen } from '@/components/common/Screen';
 import { lengthError } from '@/components/common/TextField';
 import { LookBackForm } from '@/components/insights/LookBackForm';
 import { SavedLookBacks } from '@/components/insights/SavedLookBacks';
+import { windowEndingToday } from '@/domain/dates';
 import { put } from '@/domain/edits';
 import { formatDay } from '@/domain/formats';
 import { LOOK_BACK_DAYS, lookBackOver } from '@/domain/lookBack';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useLookBackDue } from '@/hooks/useLookBackDue';
 import { useAllRecords, useRecords } from '@/hooks/useRecords';
-import { windowEndingToday } from '@/domain/dates';
 import { newId } from '@/services/ids';
 import { now } from '@/stores/clock';
 import { save } from '@/stores/saving';
@@ -31,7 +31,7 @@ export function LookBackScreen(): ReactElement {
   const counted = useRecords(windowEndingToday(lastDay, LOOK_BACK_DAYS));
   const all = useAllRecords();
   const period =
-    due && counted.failed.length === 0 && !counted.loading && lookBackOver(counted.records, lastDay);
+    due && counted.failed.length === 0 && !counted.loading && lookBackOver(counted.records, lastDay, today);
 
   async function submit(): Promise<void> {
     if (!period) return;

@@ -35,16 +35,17 @@ export type LookBackPeriod = Pick<LookBack, 'periodStart' | 'periodEnd'> & {
   counts: Record<LookBackCount, number>;
 };
 
-/** The 30 days that end on `today`, and their counts. */
-export function lookBackOver(records: Records, today: DateKey): LookBackPeriod {
-  const range = windowEndingToday(today, LOOK_BACK_DAYS);
+/** The 30 days that end on `lastDay`, and their counts. */
+export function lookBackOver(records: Records, lastDay: DateKey, today: DateKey): LookBackPeriod {
+  const { from, to } = windowEndingToday(lastDay, LOOK_BACK_DAYS);
+  const range = { from, to: lastDay < today ? lastDay : to };
   const { vertigo, headache, medication, inBed, offWork, noDriving } = countDays(
     daysOf(records, range),
-    today,
+    lastDay,
   );
   return {
     periodStart: range.from,
-    periodEnd: today,
+    periodEnd: lastDay,
     counts: {
       vertigoDays: vertigo.affected,
       vertigoFreeDays: vertigo.free,

@@ -3,6 +3,7 @@ import { daysOf } from '@/domain/days';
 import { daysSince, wholeDiary } from '@/domain/diarySpan';
 import { durationBands, durationFigures } from '@/domain/durations';
 import { factorSummaries } from '@/domain/factors';
+import { lookBackOver } from '@/domain/lookBack';
 import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/patterns';
 import { periodMark } from '@/domain/periodMarks';
 import { beforeAndAfter } from '@/domain/preventives';
@@ -193,4 +194,13 @@ test('a span runs from its first entry to today, or to an entry that travel date
   expect(span('2027-02-01', '2027-03-09')).toEqual(['2027-03-09', TODAY]);
   expect(span(TODAY, '2027-03-11')).toEqual([TODAY, '2027-03-11']);
   expect(span('2027-02-01')).toEqual([]);
+});
+
+test('a look-back takes in an entry that travel dated tomorrow, but not one made after its last day', () => {
+  const records = all({ episodes: [headache(at(9, '00:10'))] });
+  expect(lookBackOver(records, '2027-03-08', '2027-03-08').counts.headacheDays).toBe(1);
+  expect(lookBackOver(records, '2027-03-08', '2027-03-09').counts).toMatchObject({
+    headacheDays: 0,
+    headacheUnrecordedDays: 30,
+  });
 });

@@ -18,7 +18,7 @@ export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }
   const { conventions } = useCalendar();
   if (lookBacks.length === 0) return null;
   return (
-    <Section title="Saved">
+    <Section title="Your look-backs">
       {newestFirst(lookBacks).map((lookBack) => {
         const [trend = '', ...texts] = lookBack.answers;
         const answers = [capitalised(trend), ...texts];

@@ -12,7 +12,7 @@ export function VisitRow(): ReactElement {
   const navigation = useNavigation();
   const { today, conventions } = useCalendar();
   const next = nextAppointment(useStandingRecords().records.appointments, today);
-  const invitation = 'Your next appointment and questions, for page 1';
+  const invitation = 'Your next visit and questions';
   const subtitle = next
     ? `${formatMoment(next.at, today, conventions)} · ${counted(next.questions.length, 'question')}`
     : invitation;
