@@ -8,6 +8,7 @@ import { hapticConfirm } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { now, syncClock, useClock } from './clock';
 import { recentRecords } from './diary';
+import { readForecastCache, realPressureAt, useForecastCache } from './forecast';
 import { deleteWithUndo, save } from './saving';
 import { closeSheet, openSheet } from './sheets';
 import { showToast } from './toast';
@@ -17,7 +18,17 @@ const clockTime = (at: Timestamp): string => formatTime(at, useClock.getState().
 export const episodeLabel = ({ kind, startedAt }: Episode): string =>
   `${EPISODE_WORDS[kind]} at ${clockTime(startedAt)}`;
 
-const episodeAt = (kind: Kind, tappedAt: Timestamp): Episode => newEpisode(newId(), kind, tappedAt);
+const episodeAt = (kind: Kind, tappedAt: Timestamp): Episode => ({
+  ...newEpisode(newId(), kind, tappedAt),
+  pressureHpa: realPressureAt(tappedAt),
+});
+
+/** A shortcut logs before the cached forecast has been read, and must not wait for it. */
+async function addPressureLater(episode: Episode): Promise<void> {
+  await readForecastCache();
+  const pressureHpa = realPressureAt(episode.startedAt);
+  if (pressureHpa !== undefined) await changeEpisode(episode, { pressureHpa });
+}
 
 /** The episode that a tap on the log button stands for, and whether that is stored. */
 function logTap(
@@ -29,7 +40,10 @@ function logTap(
   const resumed = episodeToResume(recentRecords().episodes, kind, tappedAt);
   const episode = resumed ?? episodeAt(kind, tappedAt);
   // For a repeated tap this changes nothing, but it tells whether the first tap has been stored.
-  return { episode, resumed: Boolean(resumed), stored: save(episodeLabel(episode), logEpisode(episode)) };
+  const stored = save(episodeLabel(episode), logEpisode(episode));
+  if (!resumed && !useForecastCache.getState().read)
+    void stored.then((done) => (done ? addPressureLater(episode) : undefined));
+  return { episode, resumed: Boolean(resumed), stored };
 }
 
 /** Starts a spell, unless one is running. Gives the tap's time when it found one. */

@@ -1,3 +1,60 @@
-export function PlaceChooser(_props: { onChosen: () => void }): null {
-  return null;
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Column } from '@/components/common/Box';
+import { Button } from '@/components/common/Button';
+import { Note } from '@/components/common/Note';
+import { placeSettings, type Coordinates } from '@/domain/place';
+import { findRoughLocation, type LocationFailure } from '@/services/location';
+import { changeSettings } from '@/stores/settings';
+import { CitySearch } from './CitySearch';
+
+const FAILURE_WORDS: Record<LocationFailure, string> = {
+  denied: 'Location is not allowed. Enter a city instead.',
+  failed: 'Your location could not be found. Enter a city instead.',
+};
+
+export function PlaceChooser({ onChosen }: { onChosen: () => void }): ReactElement {
+  const [way, setWay] = useState<'undecided' | 'locating' | 'city'>('undecided');
+  const [failure, setFailure] = useState<LocationFailure>();
+  // A fix that arrives after the user has skipped, or turned to a city, is no longer wanted.
+  const awaitingFix = useRef(false);
+  useEffect(() => () => void (awaitingFix.current = false), []);
+
+  function choose(coordinates: Coordinates, name?: string): void {
+    void changeSettings(placeSettings(coordinates, name));
+    onChosen();
+  }
+
+  function enterCity(after?: LocationFailure): void {
+    awaitingFix.current = false;
+    setFailure(after);
+    setWay('city');
+  }
+
+  async function locate(): Promise<void> {
+    awaitingFix.current = true;
+    setFailure(undefined);
+    setWay('locating');
+    const found = await findRoughLocation();
+    if (!awaitingFix.current) return;
+    if (typeof found === 'string') enterCity(found);
+    else choose(found);
+  }
+
+  return (
+    <Column gap="sm">
+      <Button
+        look="outline"
+        icon="locate-outline"
+        label={way === 'locating' ? 'Finding your location…' : 'Use my location'}
+        disabled={way === 'locating'}
+        onPress={() => void locate()}
+      />
+      {failure && <Note tone="amber" text={FAILURE_WORDS[failure]} />}
+      {way === 'city' ? (
+        <CitySearch onPick={(city) => choose(city, city.name)} />
+      ) : (
+        <Button look="outline" icon="search-outline" label="Enter a city" onPress={() => enterCity()} />
+      )}
+    </Column>
+  );
 }

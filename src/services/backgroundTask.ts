@@ -1,0 +1,21 @@
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const NAME = 'forecast';
+const INTERVAL_MINUTES = 180;
+
+export const defineBackgroundTask = (work: () => Promise<void>): void =>
+  defineTask(NAME, () =>
+    work().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+
+/** Best effort: the system decides when the task runs, and may refuse it. */
+export function wantBackgroundTask(wanted: boolean): void {
+  const change = wanted
+    ? registerTaskAsync(NAME, { minimumInterval: INTERVAL_MINUTES })
+    : unregisterTaskAsync(NAME);
+  change.catch(() => undefined);
+}

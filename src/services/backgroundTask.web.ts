@@ -1,0 +1,2 @@
+/** A closed page runs nothing. */
+export function wantBackgroundTask(_wanted: boolean): void {}
