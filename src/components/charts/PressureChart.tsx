@@ -7,7 +7,7 @@ import { space } from '@/constants/layout';
 import { typeStyles } from '@/constants/typography';
 import type { Drop } from '@/domain/drops';
 import type { Hour } from '@/domain/forecast';
-import { clockOf, timestampAt } from '@/domain/timestamps';
+import { HOUR_MS, clockOf, timestampAt } from '@/domain/timestamps';
 import { clockAt, describeHours, weekdayAt, type Local } from '@/domain/weatherWords';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useWidth } from '@/hooks/useWidth';
@@ -17,7 +17,7 @@ import { pressureScale } from './pressureScale';
 const HEIGHT = 168;
 const LABEL_SCALE = 1.3;
 /** The room that a label needs, at the usual text size. */
-const LABEL_WIDTH = { level: 38, clock: 58, weekday: 30 };
+const LABEL_WIDTH = { level: 38, clock: 48, weekday: 30 };
 
 interface Tick {
   at: number;
@@ -59,7 +59,8 @@ export function PressureChart({ hours, drops, chosen }: Props): ReactElement {
   };
   const { x, y, levels, line, area } = pressureScale(hours, frame);
   const tickWidth = LABEL_WIDTH[oneDay ? 'clock' : 'weekday'] * textScale;
-  const everyNth = Math.ceil((tickWidth * ticks.length) / Math.max(1, frame.right - frame.left));
+  const tickGap = x((oneDay ? 6 : 24) * HOUR_MS) - x(0);
+  const everyNth = Math.ceil(tickWidth / Math.max(1, tickGap));
   const falls = drops.map(({ start, end }) => hours.filter(({ at }) => at >= start && at <= end));
   const label = {
     variant: 'caption',

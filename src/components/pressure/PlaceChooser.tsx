@@ -5,6 +5,7 @@ import { Note } from '@/components/common/Note';
 import { placeSettings, type Coordinates } from '@/domain/place';
 import { findRoughLocation, type LocationFailure } from '@/services/location';
 import { changeSettings } from '@/stores/settings';
+import { CityPanel } from './CityPanel';
 import { CitySearch } from './CitySearch';
 
 const FAILURE_WORDS: Record<LocationFailure, string> = {
@@ -21,6 +22,7 @@ export function PlaceChooser({ onChosen }: { onChosen: () => void }): ReactEleme
 
   function choose(coordinates: Coordinates, name?: string): void {
     void changeSettings(placeSettings(coordinates, name));
+    setWay('undecided');
     onChosen();
   }
 
@@ -32,7 +34,6 @@ export function PlaceChooser({ onChosen }: { onChosen: () => void }): ReactEleme
 
   async function locate(): Promise<void> {
     awaitingFix.current = true;
-    setFailure(undefined);
     setWay('locating');
     const found = await findRoughLocation();
     if (!awaitingFix.current) return;
@@ -49,11 +50,12 @@ export function PlaceChooser({ onChosen }: { onChosen: () => void }): ReactEleme
         disabled={way === 'locating'}
         onPress={() => void locate()}
       />
-      {failure && <Note tone="amber" text={FAILURE_WORDS[failure]} />}
-      {way === 'city' ? (
-        <CitySearch onPick={(city) => choose(city, city.name)} />
-      ) : (
-        <Button look="outline" icon="search-outline" label="Enter a city" onPress={() => enterCity()} />
+      <Button look="outline" icon="search-outline" label="Enter a city" onPress={() => enterCity()} />
+      {way === 'city' && (
+        <CityPanel onClose={() => setWay('undecided')}>
+          {failure && <Note tone="amber" text={FAILURE_WORDS[failure]} />}
+          <CitySearch onPick={(city) => choose(city, city.name)} />
+        </CityPanel>
       )}
     </Column>
   );
