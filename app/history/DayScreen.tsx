@@ -1,6 +1,20 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
+import { NotFound } from '@/components/common/NotFound';
 import { Screen } from '@/components/common/Screen';
+import { DayView } from '@/components/history/DayView';
+import { isDateKey, type DateKey } from '@/domain/dates';
+import { formatMonth } from '@/domain/formats';
+import { useParams, useStack } from '../useScreen';
 
 export function DayScreen(): ReactElement {
-  return <Screen title="Day">{null}</Screen>;
+  const navigation = useStack();
+  const { date } = useParams<'Day'>();
+  // Stepping replaces the date, so Back leaves in one tap.
+  const showDate = useCallback((other: DateKey) => navigation.setParams({ date: other }), [navigation]);
+  if (!isDateKey(date)) return <NotFound hint="This link does not name a date, such as 2027-03-10." />;
+  return (
+    <Screen title={formatMonth(date)}>
+      <DayView date={date} onDate={showDate} />
+    </Screen>
+  );
 }

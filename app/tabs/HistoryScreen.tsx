@@ -1,28 +1,55 @@
-import type { ReactElement } from 'react';
-import { Card } from '@/components/common/Card';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { EntryRow } from '@/components/history/EntryRow';
-import { daysOf } from '@/domain/days';
-import { entriesOf } from '@/domain/entries';
-import { formatDay } from '@/domain/formats';
+import { Segments } from '@/components/common/Segments';
+import { ListView } from '@/components/history/ListView';
+import { MonthView } from '@/components/history/MonthView';
+import { YearView } from '@/components/history/YearView';
+import { space } from '@/constants/layout';
+import { monthOf, type MonthKey } from '@/domain/dates';
+import { EVERY_ENTRY } from '@/domain/entrySearch';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useRecentRecords } from '@/hooks/useRecords';
-import { recentRange } from '@/stores/diary';
 
+const VIEWS = [
+  { value: 'calendar', label: 'Calendar' },
+  { value: 'year', label: 'Year' },
+  { value: 'list', label: 'List' },
+] as const;
+
+/** The tab stays mounted under other screens, so coming back finds the same view, month, search and place. */
 export function HistoryScreen(): ReactElement {
-  const { today, conventions } = useCalendar();
-  const days = daysOf(useRecentRecords().records, recentRange(today)).filter(
-    (day) => entriesOf(day).length > 0,
-  );
+  const { today } = useCalendar();
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('calendar');
+  // Until another month is chosen, the calendar follows today past midnight.
+  const [chosen, setChosen] = useState<MonthKey>();
+  const [search, setSearch] = useState(EVERY_ENTRY);
+  const month = chosen ?? monthOf(today);
+
+  function openMonth(other?: MonthKey): void {
+    setChosen(other);
+    setView('calendar');
+  }
+
   return (
-    <Screen tab title="History">
-      {days.reverse().map((day) => (
-        <Card key={day.date} title={formatDay(day.date, today, conventions)}>
-          {entriesOf(day).map((entry) => (
-            <EntryRow key={entry.record.id} entry={entry} date={day.date} />
-          ))}
-        </Card>
-      ))}
+    <Screen
+      tab
+      title="History"
+      scroll={false}
+      action={
+        view !== 'list' && <Button look="quiet" label="Today" maxScale={1.4} onPress={() => openMonth()} />
+      }
+    >
+      <View style={styles.views}>
+        <Segments subject="View" segments={VIEWS} value={view} onChange={setView} />
+      </View>
+      {view === 'calendar' && (
+        <MonthView month={month} onMonth={setChosen} onChooseMonth={() => setView('year')} />
+      )}
+      {view === 'year' && <YearView month={month} onMonth={setChosen} onOpen={openMonth} />}
+      {view === 'list' && <ListView search={search} onSearch={setSearch} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: space.lg, paddingBottom: space.md } });

@@ -1,4 +1,4 @@
-import { datesIn, type DateKey, type DateRange } from './dates';
+import { datesIn, inRange, type DateKey, type DateRange } from './dates';
 import { byStart, coveredDates, durationSec, startDate } from './episodes';
 import {
   PERIODS,
@@ -25,24 +25,38 @@ export interface Day {
 /** A day without an answer is `unrecorded`, and is never counted as free. */
 export type DayStatus = 'affected' | 'free' | 'unrecorded';
 
-/** One day for each date of the range, in order. */
-export function daysOf(records: Records, range: DateRange): Day[] {
-  const days = new Map<DateKey, Day>(
-    datesIn(range).map((date) => [date, { date, episodes: [], doses: [], warningSigns: [] }]),
-  );
-  for (const episode of [...records.episodes].sort(byStart)) {
+const blankDay = (date: DateKey): Day => ({ date, episodes: [], doses: [], warningSigns: [] });
+
+function gather(records: Records, range: DateRange): Map<DateKey, Day> {
+  const days = new Map<DateKey, Day>();
+  const on = (date: DateKey): Day | undefined => {
+    if (inRange(date, range) && !days.has(date)) days.set(date, blankDay(date));
+    return days.get(date);
+  };
+  for (const episode of records.episodes) {
     const { from, to } = coveredDates(episode);
     const inside = { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
-    for (const date of from === to ? [from] : datesIn(inside)) days.get(date)?.episodes.push(episode);
+    for (const date of from === to ? [from] : datesIn(inside)) on(date)?.episodes.push(episode);
   }
-  for (const dose of records.doses) days.get(doseDate(dose))?.doses.push(dose);
-  for (const sign of records.warningSigns) days.get(dateOf(sign.at))?.warningSigns.push(sign);
+  for (const dose of records.doses) on(doseDate(dose))?.doses.push(dose);
+  for (const sign of records.warningSigns) on(dateOf(sign.at))?.warningSigns.push(sign);
   for (const log of records.dailyLogs) {
-    const day = days.get(log.date);
+    const day = on(log.date);
     if (day) day.log = log;
   }
-  return [...days.values()];
+  for (const day of days.values()) day.episodes.sort(byStart);
+  return days;
 }
+
+/** One day for each date of the range, in order. */
+export function daysOf(records: Records, range: DateRange): Day[] {
+  const days = gather(records, range);
+  return datesIn(range).map((date) => days.get(date) ?? blankDay(date));
+}
+
+/** Only the days of the range that hold something, in order. */
+export const recordedDays = (records: Records, range: DateRange): Day[] =>
+  [...gather(records, range).values()].sort((a, b) => (a.date < b.date ? -1 : 1));
 
 export const entryCount = ({ episodes, doses, warningSigns, log }: Day): number =>
   episodes.length + doses.length + warningSigns.length + (log ? 1 : 0);

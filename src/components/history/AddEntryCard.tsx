@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Row } from '@/components/common/Box';
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { accents } from '@/constants/colors';
+import { EPISODE_WORDS } from '@/constants/words';
+import type { DateKey } from '@/domain/dates';
+import { KINDS } from '@/domain/records';
+import { openSheet } from '@/stores/sheets';
+
+/** `hasLog` is for a log that is on screen, and is opened from there. */
+export function AddEntryCard({ date, hasLog }: { date: DateKey; hasLog: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const choices = [
+    ...KINDS.map((kind) => ({
+      label: EPISODE_WORDS[kind],
+      accent: accents[kind],
+      onPress: () => navigation.navigate('NewEpisode', { date, kind }),
+    })),
+    { label: 'Dose', onPress: () => openSheet({ name: 'dose', date }) },
+    { label: 'Warning sign', onPress: () => openSheet({ name: 'warningSign', date }) },
+    ...(hasLog ? [] : [{ label: 'Daily log', onPress: () => navigation.navigate('DailyLog', { date }) }]),
+  ];
+  return (
+    <Card title="Add to this day">
+      <Row wrap>
+        {choices.map((choice) => (
+          <Chip key={choice.label} icon="add" spoken={`Add ${choice.label.toLowerCase()}`} {...choice} />
+        ))}
+      </Row>
+    </Card>
+  );
+}

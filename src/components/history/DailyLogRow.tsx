@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { colors } from '@/constants/colors';
+import { describeDailyLog } from '@/constants/dailyLogWords';
+import type { DailyLog } from '@/domain/records';
+import { RowFrame } from './RowFrame';
+
+interface Props {
+  log: DailyLog;
+  /** Shows every answer, not only two lines. */
+  whole?: boolean;
+}
+
+export const DailyLogRow = memo(function DailyLogRow({ log, whole }: Props): ReactElement {
+  const navigation = useNavigation();
+  const answers = describeDailyLog(log);
+  return (
+    <RowFrame
+      label={['Daily log', ...answers].join(', ')}
+      mark={<Icon name="reader-outline" color={colors.secondary} size="small" />}
+      onPress={() => navigation.navigate('DailyLog', { date: log.date })}
+    >
+      <AppText>Daily log</AppText>
+      <AppText variant="small" muted numberOfLines={whole ? undefined : 2}>
+        {answers.join(' · ')}
+      </AppText>
+    </RowFrame>
+  );
+});

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Row } from '@/components/common/Box';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
+import { colors } from '@/constants/colors';
+import { space } from '@/constants/layout';
+import { entryCount } from '@/domain/days';
+import { entriesOf } from '@/domain/entries';
+import { formatDay } from '@/domain/formats';
+import type { ShownDay } from '@/domain/shownDays';
+import { useCalendar } from '@/hooks/useCalendar';
+import { DailyLogRow } from './DailyLogRow';
+import { lockedWords, spokenDate } from './dayWords';
+import { EntryRow } from './EntryRow';
+
+/** A day in a list, with its newest entry first. Its heading opens the day. */
+export const DayCard = memo(function DayCard({
+  day,
+  whole,
+}: {
+  day: ShownDay;
+  whole?: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { today, conventions } = useCalendar();
+  const { date, locked, log } = day;
+  const hasRows = entryCount(day) > 0;
+  return (
+    <Card style={[styles.card, hasRows && styles.withRows]}>
+      <Tap
+        label={`Open ${spokenDate(date, conventions)}${locked > 0 ? `, ${lockedWords(locked)}` : ''}`}
+        onPress={() => navigation.navigate('Day', { date })}
+        style={hasRows && styles.heading}
+      >
+        <Row spread wrap gap="xs">
+          <AppText variant="cardTitle" muted={!hasRows}>
+            {formatDay(date, today, conventions)}
+          </AppText>
+          {locked > 0 && (
+            <Row gap="xs" style={styles.shrink}>
+              <Icon name="lock-closed" color={colors.outline} size="small" />
+              <AppText variant="small" muted style={styles.shrink}>
+                {lockedWords(locked)}
+              </AppText>
+            </Row>
+          )}
+        </Row>
+      </Tap>
+      {entriesOf(day)
+        .reverse()
+        .map((entry) => (
+          <EntryRow key={`${entry.type} ${entry.record.id}`} entry={entry} date={date} whole={whole} />
+        ))}
+      {log && <DailyLogRow log={log} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  withRows: { paddingBottom: space.xs },
+  heading: { marginBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  shrink: { flexShrink: 1 },
+});

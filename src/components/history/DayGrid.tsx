@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import type { DateKey } from '@/domain/dates';
+import { WEEKDAY_NAMES } from '@/domain/formats';
+import type { ShownDay } from '@/domain/shownDays';
+import { WEEK_DAYS, inWeeks } from '@/domain/weeks';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { GridKeys } from '@/hooks/useGridKeys';
+import { DayCell } from './DayCell';
+
+interface Props {
+  /** Consecutive days: a week or a month. */
+  days: readonly ShownDay[];
+  complete: boolean;
+  selected?: DateKey;
+  onOpen: (date: DateKey) => void;
+  keys?: GridKeys;
+}
+
+const CELL_GAP = 3;
+
+/** Cells are keyed by their place, so that another month reuses them. */
+export function DayGrid({ days, complete, selected, onOpen, keys }: Props): ReactElement {
+  const { today, conventions } = useCalendar();
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAY_NAMES.map((_, column) => (
+          <AppText key={column} variant="caption" muted center maxScale={1.2} style={styles.place}>
+            {WEEKDAY_NAMES[(column + conventions.firstWeekday) % WEEK_DAYS]?.slice(0, 3)}
+          </AppText>
+        ))}
+      </View>
+      {inWeeks(days, conventions.firstWeekday).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, column) =>
+            day ? (
+              <DayCell
+                key={column}
+                day={day}
+                today={today}
+                conventions={conventions}
+                complete={complete}
+                selected={selected === undefined ? undefined : day.date === selected}
+                onOpen={onOpen}
+                onKey={keys?.onKey}
+                ref={day.date === keys?.stop ? keys.stopRef : undefined}
+              />
+            ) : (
+              <View key={column} style={styles.place} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: CELL_GAP },
+  week: { flexDirection: 'row', gap: CELL_GAP },
+  // A cell's edge takes part of the row, so a gap has one too.
+  place: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
+});

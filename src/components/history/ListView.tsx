@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ReadProblems } from '@/components/common/ReadProblems';
+import { space } from '@/constants/layout';
+import { entryCount } from '@/domain/days';
+import { EVERY_ENTRY, narrows, type EntrySearch } from '@/domain/entrySearch';
+import { counted } from '@/domain/formats';
+import type { ShownDay } from '@/domain/shownDays';
+import { useEntryList } from '@/hooks/useEntryList';
+import { DayCard } from './DayCard';
+import { SearchControls } from './SearchControls';
+import { UnlockNote } from './UnlockNote';
+
+const DAYS_PER_DRAW = 6;
+/** How many screenfuls stay drawn. */
+const WINDOW = 7;
+
+interface Props {
+  search: EntrySearch;
+  onSearch: (search: EntrySearch) => void;
+}
+
+/** Every entry, newest first and grouped by day. */
+export function ListView({ search, onSearch }: Props): ReactElement {
+  const navigation = useNavigation();
+  // Typing never waits for a search of the whole diary.
+  const applied = useDeferredValue(search);
+  const { days, showsLock, readOlder, loading, failed, damaged } = useEntryList(applied);
+  const narrowed = narrows(applied);
+  const found = days.reduce((sum, day) => sum + entryCount(day), 0);
+  const empty = days.length === 0 && !loading && !readOlder && failed.length + damaged.length === 0;
+
+  // A match is never cut off with the end of a long row.
+  const renderDay: ListRenderItem<ShownDay> = ({ item }) => (
+    <Column style={styles.spaced}>
+      <DayCard day={item} whole={applied.query !== ''} />
+    </Column>
+  );
+  const header = (
+    <Column style={styles.spaced}>
+      <SearchControls search={search} onSearch={onSearch} />
+      <ReadProblems failed={failed} damaged={damaged} />
+      {showsLock && <UnlockNote lead={narrowed ? 'Locked days are left out.' : undefined} />}
+      {narrowed && (loading || found > 0) && (
+        <AppText variant="small" muted aria-live="polite">
+          {loading ? 'Searching…' : `${counted(found, 'entry', 'entries')} found`}
+        </AppText>
+      )}
+    </Column>
+  );
+  const emptyState = narrowed ? (
+    <EmptyState
+      icon="search-outline"
+      title="No entries found"
+      hint="Search looks in notes, symptoms, triggers, warning signs and the names of medicines."
+      action={{ label: 'Show all entries', onPress: () => onSearch(EVERY_ENTRY) }}
+    />
+  ) : (
+    <EmptyState
+      icon="list-outline"
+      title="No entries yet"
+      hint="Spells, headaches, doses and daily logs show here, newest first."
+      action={{ label: 'Go to Home', onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) }}
+    />
+  );
+
+  return (
+    <FlatList
+      data={days}
+      keyExtractor={({ date }) => date}
+      renderItem={renderDay}
+      initialNumToRender={DAYS_PER_DRAW}
+      maxToRenderPerBatch={DAYS_PER_DRAW}
+      windowSize={WINDOW}
+      onEndReached={loading ? undefined : readOlder}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty ? emptyState : null}
+      ListFooterComponent={
+        readOlder && <Button look="outline" label="Show older entries" onPress={readOlder} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  // A virtualised list measures its items, and would not count a gap between them.
+  spaced: { paddingBottom: space.md },
+});

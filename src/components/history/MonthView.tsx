@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ReadProblems } from '@/components/common/ReadProblems';
+import { monthOf, shiftMonth, type DateKey, type MonthKey } from '@/domain/dates';
+import { formatMonth, monthName } from '@/domain/formats';
+import { holdsEntries } from '@/domain/shownDays';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useGridKeys } from '@/hooks/useGridKeys';
+import { useMonth } from '@/hooks/useMonth';
+import { CountsCard } from './CountsCard';
+import { DayGrid } from './DayGrid';
+import { HistoryScroll } from './HistoryScroll';
+import { LatestDays } from './LatestDays';
+import { MonthLegend } from './Legend';
+import { PeriodCard } from './PeriodCard';
+import { UnlockNote } from './UnlockNote';
+
+interface Props {
+  month: MonthKey;
+  onMonth: (month: MonthKey) => void;
+  onChooseMonth: () => void;
+}
+
+/** The month's grid, its counts, and its latest entries. */
+export function MonthView({ month, onMonth, onChooseMonth }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { today } = useCalendar();
+  const { days, countable, latest, complete, failed, damaged } = useMonth(month);
+  const keys = useGridKeys(month, onMonth);
+  const openDay = useCallback((date: DateKey) => navigation.navigate('Day', { date }), [navigation]);
+  const current = month === monthOf(today);
+  return (
+    <HistoryScroll>
+      <ReadProblems failed={failed} damaged={damaged} />
+      <PeriodCard
+        unit="month"
+        title={formatMonth(month)}
+        onStep={(steps) => onMonth(shiftMonth(month, steps))}
+        onChoose={onChooseMonth}
+      >
+        <DayGrid days={days} complete={complete} onOpen={openDay} keys={keys} />
+        <MonthLegend />
+      </PeriodCard>
+      {latest.some(({ locked }) => locked > 0) && <UnlockNote />}
+      {complete && days.some(holdsEntries) && (
+        <CountsCard period={monthName(month)} days={countable} today={today} />
+      )}
+      {latest.length > 0 && (
+        <LatestDays
+          key={month}
+          title={current ? 'Latest entries' : `${monthName(month)} entries`}
+          days={latest}
+        />
+      )}
+      {complete && latest.length === 0 && damaged.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title={`Nothing recorded in ${monthName(month)}`}
+          hint={
+            month > monthOf(today)
+              ? 'This month is still to come.'
+              : 'What you log on Home shows here. To add something from the past, tap its day.'
+          }
+        />
+      )}
+    </HistoryScroll>
+  );
+}

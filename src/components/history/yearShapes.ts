@@ -1,0 +1,68 @@
+import { accents, colors } from '@/constants/colors';
+import { isSymptomFree, strengthOf, type Strength } from '@/domain/dayMarks';
+import type { Kind } from '@/domain/records';
+import type { ShownDay } from '@/domain/shownDays';
+import { inWeeks } from '@/domain/weeks';
+import { STRENGTH_LOOKS } from './markScale';
+
+/** The side of one day, in the drawing's own units. */
+export const DAY_SIDE = 20;
+const LARGEST = 9;
+
+export interface Ink {
+  fill: string;
+  opacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+}
+
+/** Outlines, each drawn from the day's centre. On a day with both conditions each gets a half. */
+const circle = (r: number): string => `m0 ${-r}a${r} ${r} 0 0 0 0 ${2 * r}a${r} ${r} 0 0 0 0 ${-2 * r}z`;
+const square = (r: number): string => `m${-r} ${-r}h${2 * r}v${2 * r}h${-2 * r}z`;
+const OUTLINES: Record<Kind, Record<'whole' | 'half', (r: number) => string>> = {
+  vertigo: { whole: circle, half: (r) => `m-.5 ${-r}a${r} ${r} 0 0 0 0 ${2 * r}z` },
+  headache: {
+    whole: (r) => `m0 ${-r}l${r} ${r} ${-r} ${r} ${-r} ${-r}z`,
+    half: (r) => `m.5 ${-r}l${r} ${r} ${-r} ${r}z`,
+  },
+};
+
+type Shape = [Ink, outline: string];
+
+const PLAIN_SHAPES = {
+  free: [{ fill: colors.outline }, circle(3)],
+  locked: [{ fill: colors.outline, opacity: 0.5 }, square(4.5)],
+  blank: [{ fill: colors.outline, opacity: 0.6 }, circle(1.2)],
+} satisfies Record<string, Shape>;
+
+function conditionShape(kind: Kind, strength: Strength, shared: boolean): Shape {
+  const { share, opacity } = STRENGTH_LOOKS[strength];
+  const { fill } = accents[kind];
+  const ink = strength === 0 ? { fill: 'none', stroke: fill, strokeWidth: 2 } : { fill, opacity };
+  return [ink, OUTLINES[kind][shared ? 'half' : 'whole'](LARGEST * share)];
+}
+
+function shapesOf(day: ShownDay): Shape[] {
+  const vertigo = strengthOf(day, 'vertigo');
+  const headache = strengthOf(day, 'headache');
+  const shapes: Shape[] = [];
+  if (vertigo !== undefined) shapes.push(conditionShape('vertigo', vertigo, headache !== undefined));
+  if (headache !== undefined) shapes.push(conditionShape('headache', headache, vertigo !== undefined));
+  if (shapes.length > 0) return shapes;
+  return [PLAIN_SHAPES[day.locked > 0 ? 'locked' : isSymptomFree(day) ? 'free' : 'blank']];
+}
+
+/** A small month as one path for each ink, so that a year needs about a hundred elements and not a thousand. */
+export function monthPaths(days: readonly ShownDay[], firstWeekday: number): (Ink & { d: string })[] {
+  const paths = new Map<string, Ink & { d: string }>();
+  inWeeks(days, firstWeekday).forEach((week, row) =>
+    week.forEach((day, column) => {
+      for (const [ink, outline] of day ? shapesOf(day) : []) {
+        const name = Object.values(ink).join();
+        const centre = `M${(column + 0.5) * DAY_SIDE} ${(row + 0.5) * DAY_SIDE}`;
+        paths.set(name, { ...ink, d: (paths.get(name)?.d ?? '') + centre + outline });
+      }
+    }),
+  );
+  return [...paths.values()];
+}
