@@ -1,6 +1,68 @@
 import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
+import { Button, IconButton } from '@/components/common/Button';
+import { NotFound } from '@/components/common/NotFound';
+import { ReadProblems } from '@/components/common/ReadProblems';
 import { Screen } from '@/components/common/Screen';
+import { DailyLogForm } from '@/components/daily/DailyLogForm';
+import { LockedDailyLog } from '@/components/daily/LockedDailyLog';
+import { colors } from '@/constants/colors';
+import { isDateKey, monthOf, type DateKey } from '@/domain/dates';
+import { formatDate } from '@/domain/formats';
+import { useFirstOpenDate } from '@/hooks/useAccess';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useRecords } from '@/hooks/useRecords';
+import { changeDailyLog } from '@/stores/dailyLog';
+import { deleteWithUndo } from '@/stores/saving';
+import { useParams, useStack } from '../useScreen';
+
+function DailyLogOf({ date }: { date: DateKey }): ReactElement {
+  const navigation = useStack();
+  const { today, conventions } = useCalendar();
+  const locked = date < useFirstOpenDate();
+  const { records, loading, failed, damaged } = useRecords({ from: date, to: date });
+  const log = records.dailyLogs.find((other) => other.date === date);
+  const known = !loading && !failed.includes(monthOf(date));
+  // After westward travel a log can be dated tomorrow, and stays editable.
+  if (known && date > today && !log) return <NotFound hint="This day has not come yet." />;
+
+  function remove(): void {
+    if (log) void deleteWithUndo('Daily log', 'dailyLogs', log);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Daily log"
+      action={
+        log &&
+        !locked && <IconButton icon="trash-outline" color={colors.redText} label="Delete" onPress={remove} />
+      }
+    >
+      <Column gap="none">
+        <AppText variant="cardTitle" color={colors.goldText}>
+          {formatDate(date, conventions, { weekday: true, year: true, long: true })}
+        </AppText>
+        <AppText variant="small" muted>
+          Each tap is saved. Tap an answer again to clear it.
+        </AppText>
+      </Column>
+      <ReadProblems failed={failed} damaged={damaged} />
+      {known && locked && <LockedDailyLog date={date} stored={log} />}
+      {known && !locked && (
+        <DailyLogForm log={log ?? { date }} onAnswer={(update) => void changeDailyLog(date, update)} />
+      )}
+      {known && <Button label="Done" onPress={() => navigation.goBack()} />}
+    </Screen>
+  );
+}
 
 export function DailyLogScreen(): ReactElement {
-  return <Screen title="DailyLog">{null}</Screen>;
+  const { date } = useParams<'DailyLog'>();
+  return isDateKey(date) ? (
+    <DailyLogOf key={date} date={date} />
+  ) : (
+    <NotFound hint="This link does not name a date." />
+  );
 }

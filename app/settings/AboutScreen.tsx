@@ -1,6 +1,48 @@
 import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
+import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
+import { WebLink } from '@/components/common/WebLink';
+import { DISCLAIMER, NO_ACCOUNT } from '@/constants/words';
+import { TIP_SOURCES } from '@/data/tips';
+import { APP_VERSION } from '@/services/appVersion';
+
+const CREDITS = {
+  Tips: `Restated from pages by ${TIP_SOURCES.join(', ')}. They have not reviewed this app.`,
+  'Medication thresholds':
+    'The International Classification of Headache Disorders, 3rd edition (ICHD-3), section 8.2.',
+  'Weather data':
+    'NOAA GFS (public domain) or ECMWF open data (CC BY 4.0), interpolated. Pressure names the one in use, or says that it is a sample.',
+  Cities: 'A selection from GeoNames (geonames.org), CC BY 4.0.',
+  Typeface: 'Inter, by the Inter Project Authors, SIL Open Font License 1.1.',
+  Icons: 'Ionicons, by Ionic, MIT License.',
+};
 
 export function AboutScreen(): ReactElement {
-  return <Screen title="About">{null}</Screen>;
+  return (
+    <Screen title="About">
+      <Card title="Vertigo Headache Diary" aside={`Version ${APP_VERSION}`}>
+        <AppText>{DISCLAIMER}</AppText>
+      </Card>
+      <Card title="Privacy">
+        <AppText>{NO_ACCOUNT}</AppText>
+        <AppText variant="small" muted>
+          There are no ads and no third-party analytics. For the forecast, the app sends its own server your
+          place, rounded to about 10 km. It sends usage data only if you agree.
+        </AppText>
+      </Card>
+      <Card title="Credits">
+        {Object.entries(CREDITS).map(([subject, credit]) => (
+          <Column key={subject} gap="none">
+            <AppText variant="label">{subject}</AppText>
+            <AppText variant="small" muted>
+              {credit}
+            </AppText>
+          </Column>
+        ))}
+        <WebLink label="The CC BY 4.0 licence" url="https://creativecommons.org/licenses/by/4.0/" />
+      </Card>
+    </Screen>
+  );
 }

@@ -1,15 +1,40 @@
 import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
-import { Section } from '@/components/common/SettingsRow';
+import { Section, SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
+import { ModeSwitch } from '@/components/home/ModeSwitch';
 import { DataRows } from '@/components/settings/DataRows';
+import { EmergencyNumberRow } from '@/components/settings/EmergencyNumberRow';
 import { ReminderRows } from '@/components/settings/ReminderRows';
 import { WeatherRows } from '@/components/settings/WeatherRows';
+import { DISCLAIMER, USAGE_EXPLANATION } from '@/constants/words';
+import { usePlan } from '@/hooks/usePlan';
+import { useSetting } from '@/hooks/useSetting';
+import { changeSettings } from '@/stores/settings';
+import { useStack } from '../useScreen';
 
 export function SettingsScreen(): ReactElement {
+  const navigation = useStack();
+  const plan = usePlan();
   return (
     <Screen tab title="Settings">
       <Section title="Logging">
+        <Card title="Default mode" aside="Home opens in it">
+          <ModeSwitch
+            subject="Default mode"
+            value={useSetting('mode')}
+            onChange={(mode) => void changeSettings({ mode })}
+          />
+        </Card>
         <ReminderRows />
+        <SettingsRow
+          icon="medical-outline"
+          title="Medicines"
+          subtitle="Add, edit or delete"
+          onPress={() => navigation.navigate('Medications')}
+        />
+        <EmergencyNumberRow />
       </Section>
       <Section title="Weather and alerts">
         <WeatherRows />
@@ -17,7 +42,32 @@ export function SettingsScreen(): ReactElement {
       <Section title="Data">
         <DataRows />
       </Section>
-      <Section title="Privacy and about">{null}</Section>
+      <Section title="Privacy and about">
+        <SwitchRow
+          icon="analytics-outline"
+          title="Send usage data"
+          value={useSetting('usageOptIn')}
+          onChange={(usageOptIn) => void changeSettings({ usageOptIn })}
+        />
+        <AppText variant="small" muted>
+          {USAGE_EXPLANATION}
+        </AppText>
+        <SettingsRow
+          icon={plan.isPro ? 'star' : 'star-outline'}
+          title="Pro"
+          subtitle={plan.summary}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        <SettingsRow
+          icon="information-circle-outline"
+          title="About"
+          subtitle="Privacy, credits and version"
+          onPress={() => navigation.navigate('About')}
+        />
+        <AppText variant="small" muted>
+          {DISCLAIMER}
+        </AppText>
+      </Section>
     </Screen>
   );
 }

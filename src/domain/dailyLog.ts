@@ -11,3 +11,28 @@ export const noToTheRest = (log: DailyLog, flags: readonly DayFlag[]): DailyLog 
   ...log,
   ...Object.fromEntries(flags.map((flag) => [flag, log[flag] ?? false])),
 });
+
+const SLEEP_STEP_HOURS = 0.5;
+const FIRST_SLEEP_HOURS = 7;
+const MOST_SLEEP_HOURS = 24;
+
+/** The next half hour up or down. From no answer, the first step lands on a common night's sleep. */
+export function stepSleep(hours: number | undefined, direction: 1 | -1): number {
+  if (hours === undefined) return FIRST_SLEEP_HOURS;
+  const steps = (direction > 0 ? Math.floor : Math.ceil)(hours / SLEEP_STEP_HOURS) + direction;
+  return Math.min(MOST_SLEEP_HOURS, Math.max(0, steps * SLEEP_STEP_HOURS));
+}
+
+function overlay(under: object | undefined, over: object): object {
+  const merged: Record<string, unknown> = { ...under };
+  for (const [name, answer] of Object.entries(over)) {
+    if (answer !== undefined)
+      merged[name] =
+        typeof answer === 'object' ? overlay(merged[name] as object | undefined, answer) : answer;
+  }
+  return merged;
+}
+
+/** For a locked date: `log`, but with every earlier answer as it was, down to a single ear symptom or period. */
+export const keepingEarlier = (log: DailyLog, earlier: DailyLog): DailyLog =>
+  overlay(log, earlier) as DailyLog;

@@ -1,9 +1,11 @@
 import { create } from 'zustand';
+import { keyOf, type Collection } from '@/domain/records';
 import type { USAGE_FEATURES, USAGE_SCREENS, UsageEvent } from '@/domain/wire';
 import { APP_VERSION } from '@/services/appVersion';
 import { backend, hasBackend } from '@/services/backend';
 import { newId } from '@/services/ids';
 import { readSecret, writeSecret } from '@/services/secrets';
+import { useDiary } from './diary';
 import { currentSettings } from './settings';
 
 export type UsageScreen = (typeof USAGE_SCREENS)[number];
@@ -45,4 +47,20 @@ export function countScreen(screen: UsageScreen): void {
   if (screen === useUsage.getState().screen) return;
   useUsage.setState({ screen });
   countFeature('open');
+}
+
+const LOGGED: readonly Collection[] = ['episodes', 'doses', 'warningSigns', 'dailyLogs'];
+
+/** Counts each entry as it is added. A run of answers for one day counts once, and later edits not at all. */
+export function countLogging(): () => void {
+  let latest: string | undefined;
+  return useDiary.subscribe(({ unsaved }, before) => {
+    if (unsaved.length <= before.unsaved.length) return;
+    const added = unsaved
+      .at(-1)
+      ?.edits.find(({ collection, existing }) => !existing && LOGGED.includes(collection));
+    if (!added || keyOf(added.record) === latest) return;
+    latest = keyOf(added.record);
+    countFeature('log');
+  });
 }

@@ -1,47 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
-import { Choice, Scale } from '@/components/common/Choice';
+import { Chip } from '@/components/common/Chip';
+import { Scale } from '@/components/common/Choice';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
+import { HeadacheRating } from '@/components/daily/HeadacheRating';
 import { accents } from '@/constants/colors';
-import { HEADACHE_LEVEL_MEANINGS, HEADACHE_LEVEL_WORDS } from '@/constants/words';
+import { describeDailyLog } from '@/constants/dailyLogWords';
+import { space } from '@/constants/layout';
 import { formatDate } from '@/domain/formats';
-import { HEADACHE_LEVELS, type Kind } from '@/domain/records';
+import type { Kind } from '@/domain/records';
+import { dateOf } from '@/domain/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useToday } from '@/hooks/useToday';
+import { hapticTick } from '@/services/haptics';
+import { now } from '@/stores/clock';
 import { answerToday } from '@/stores/dailyLog';
 
+/** The current mode's one-tap rating, a summary of today's other answers, and the way to the whole daily log. */
 export function TodayCard({ mode }: { mode: Kind }): ReactElement {
+  const navigation = useNavigation();
   const { today, conventions } = useCalendar();
-  const { log } = useToday();
+  const { log, entries } = useToday();
+  const vertigo = mode === 'vertigo';
+  const others = log
+    ? describeDailyLog({ ...log, [vertigo ? 'dizziness' : 'headacheLevel']: undefined })
+    : [];
+  const wasDizzy =
+    Boolean(log?.dizziness) ||
+    entries.some(({ type, record }) => type === 'episode' && record.kind === 'vertigo');
+  const clear = log?.dizziness === 0;
+
+  function toggleClear(): void {
+    hapticTick();
+    void answerToday({ dizziness: clear ? undefined : 0 });
+  }
+
   return (
     <Card
-      title={mode === 'vertigo' ? 'How is today?' : 'Headache today'}
+      title={vertigo ? 'How is today?' : 'Headache today'}
       aside={formatDate(today, conventions, { weekday: true })}
+      style={styles.card}
     >
-      {mode === 'vertigo' ? (
+      {vertigo ? (
         <Scale
           title="Dizziness"
           value={log?.dizziness}
           onChange={(dizziness) => void answerToday({ dizziness })}
         />
       ) : (
-        <>
-          <Choice
-            subject="Headache today"
-            options={HEADACHE_LEVELS}
-            words={HEADACHE_LEVEL_WORDS}
-            spoken={(level) => HEADACHE_LEVEL_WORDS[level]}
-            accent={accents.headache}
-            value={log?.headacheLevel}
-            onChange={(headacheLevel) => void answerToday({ headacheLevel })}
-          />
-          <AppText variant="small" muted>
-            {log?.headacheLevel
-              ? HEADACHE_LEVEL_MEANINGS[log.headacheLevel]
-              : 'How much did it affect your day?'}
-          </AppText>
-        </>
+        <HeadacheRating
+          value={log?.headacheLevel}
+          onChange={(headacheLevel) => void answerToday({ headacheLevel })}
+        />
       )}
+      {others.length > 0 && (
+        <AppText variant="small" muted numberOfLines={2}>
+          {others.join(' · ')}
+        </AppText>
+      )}
+      <Row wrap gap="xs">
+        {vertigo && !wasDizzy && <Chip label="No dizziness today" selected={clear} onPress={toggleClear} />}
+        <Tap
+          label="Daily log"
+          style={styles.more}
+          onPress={() => navigation.navigate('DailyLog', { date: dateOf(now()) })}
+        >
+          <AppText variant="label" color={accents[mode].text}>
+            Daily log
+          </AppText>
+          <Icon name="chevron-forward" color={accents[mode].text} size="small" />
+        </Tap>
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.md },
+  more: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+  },
+});

@@ -1,0 +1,1 @@
+export { openURL as openWebPage } from 'expo-linking';
