@@ -12,9 +12,10 @@ export interface EntryTime {
 
 /** When an entry happened: as stored, or else on `date`, or else as the form opened. Midnight does not move it. */
 export function useEntryTime(stored?: Timestamp, date?: DateKey): EntryTime {
-  const { today, zone, now: tick } = useClock();
-  const [initial] = useState(() => stored ?? suggestedTime(date ?? today, now(), zone));
+  // Following the clock lets a time that was in the future become valid.
+  const { zone } = useClock();
+  const [initial] = useState(() => stored ?? (date ? suggestedTime(date, now(), zone) : now()));
   const [value, onChange] = useState(initial);
   const changed = value !== initial;
-  return { value, onChange, changed, error: changed ? futureError(value, tick) : undefined };
+  return { value, onChange, changed, error: changed ? futureError(value, now()) : undefined };
 }
