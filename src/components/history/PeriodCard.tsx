@@ -20,7 +20,7 @@ interface Props {
 /** A card for a day, a month or a year, under a stepper to the one before and the one after. */
 export function PeriodCard({ unit, title, onStep, onChoose, children }: Props): ReactElement {
   const heading = (
-    <AppText variant="cardTitle" aria-live="polite" center maxScale={1.4} style={styles.title}>
+    <AppText variant="cardTitle" aria-live="polite" center maxScale={1.2} style={styles.title}>
       {title}
     </AppText>
   );

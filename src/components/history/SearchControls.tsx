@@ -29,7 +29,7 @@ export function SearchControls({ search, onSearch }: Props): ReactElement {
         <TextField
           hideLabel
           label="Search"
-          placeholder="Search notes, symptoms, medicines"
+          placeholder="Search entries"
           returnKeyType="search"
           autoCapitalize="none"
           autoCorrect={false}
@@ -65,6 +65,6 @@ export function SearchControls({ search, onSearch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   clearable: { paddingRight: size.target },
-  clear: { position: 'absolute', top: 0, right: 0 },
+  clear: { position: 'absolute', top: 0, bottom: 0, right: 0 },
   chip: { flexGrow: 1 },
 });

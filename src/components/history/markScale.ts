@@ -8,4 +8,4 @@ export const STRENGTH_LOOKS: Record<Strength, { share: number; opacity: number }
   3: { share: 1, opacity: 1 },
 };
 
-export const markSize = { strongest: 16, row: 14, key: 12, free: 10, sign: 7 } as const;
+export const markSize = { strongest: 15, row: 14, key: 12, free: 10, sign: 7 } as const;
