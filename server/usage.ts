@@ -24,3 +24,9 @@ export function usageRoute(counts: UsageCounts): Hono {
     return context.body(null, 204);
   });
 }
+
+/** Logs the events since the last call, if there were any. */
+export function logUsage(counts: UsageCounts, log: (line: string) => void): void {
+  if (counts.size > 0) log(`Usage: ${JSON.stringify(Object.fromEntries([...counts].sort()))}`);
+  counts.clear();
+}

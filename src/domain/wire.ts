@@ -39,7 +39,12 @@ export const USAGE_SCREENS = [
 ] as const;
 export const USAGE_FEATURES = ['open', 'log', 'backup', 'restore', 'csv', 'report', 'purchase'] as const;
 
-const shortText = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
+const NOT_SHORT_TEXT = 'give a text of 1 to 64 characters.';
+const shortText = v.pipe(
+  v.string(NOT_SHORT_TEXT),
+  v.nonEmpty(NOT_SHORT_TEXT),
+  v.maxLength(64, NOT_SHORT_TEXT),
+);
 
 export const USAGE_EVENT = v.strictObject({
   screen: shortText,

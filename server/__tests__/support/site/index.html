@@ -1,0 +1,2 @@
+<!doctype html>
+<title>The app</title>
