@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { Section, SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
 import { ModeSwitch } from '@/components/home/ModeSwitch';
@@ -20,13 +19,13 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen tab title="Settings">
       <Section title="Logging">
-        <Card title="Default mode" aside="Home opens in it">
-          <ModeSwitch
-            subject="Default mode"
-            value={useSetting('mode')}
-            onChange={(mode) => void changeSettings({ mode })}
-          />
-        </Card>
+        <AppText variant="label">Default mode</AppText>
+        <ModeSwitch
+          subject="Default mode"
+          value={useSetting('mode')}
+          onChange={(mode) => void changeSettings({ mode })}
+        />
+
         <ReminderRows />
         <SettingsRow
           icon="medical-outline"

@@ -1,5 +1,8 @@
+import { act } from '@testing-library/react-native';
+import { repository } from '@/data/deviceRepository';
 import { USAGE_FEATURES, USAGE_SCREENS } from '@/domain/wire';
-import { launch, openLink, phone, relaunch, screen, tap, type, wait } from '../support/app';
+import { openDiary } from '@/stores/diary';
+import { launch, settle, openLink, phone, relaunch, screen, tap, type, wait } from '../support/app';
 import { network } from '../support/native/network';
 import { TEN_TRIPTAN_DAYS } from '../support/tenTriptanDays';
 import { SCREEN_LINKS } from '../support/usageWalk';
@@ -60,4 +63,12 @@ test('a spell and a headache send the same requests', async () => {
   await tap('Headache', 'Hurts now', 'Done');
   expect(forSpell).toHaveLength(3);
   expect(sent()).toEqual(forSpell);
+});
+
+test('erasing the diary deletes the install id', async () => {
+  await launch({ settings: { usageOptIn: true } });
+  expect(phone.secrets.has('installId')).toBe(true);
+  await act(() => repository.erase().then(openDiary));
+  await settle();
+  expect(phone.secrets.has('installId')).toBe(false);
 });

@@ -1,4 +1,4 @@
-import { launch, pick, returnAt, screen, stored, tap, type } from '../support/app';
+import { launch, phone, pick, returnAt, screen, stored, tap, type } from '../support/app';
 import { NOW, medicine } from '../support/samples';
 
 const date = '2027-03-10';
@@ -90,4 +90,16 @@ test('a medicine asks before losing text, is edited, and is archived with Undo',
   expect((await stored()).medications).toMatchObject([{ name: 'Sumatriptan', archived: true }]);
   await tap('Undo');
   expect((await stored()).medications).toMatchObject([{ type: 'triptan', archived: false }]);
+});
+
+test('the tip follows the mode and the day, and Read more opens its source', async () => {
+  await launch();
+  await tap('Read more', 'Headache', 'Read more');
+  await returnAt('2027-03-11T08:00:00+01:00');
+  await tap('Read more');
+  expect(phone.openedUrls).toEqual([
+    'https://111.wales.nhs.uk/dizziness',
+    'https://www.nice.org.uk/guidance/cg150',
+    'https://www.migraineaustralia.org/about-migraine/',
+  ]);
 });
