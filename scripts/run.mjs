@@ -1,7 +1,7 @@
 // Runs the named tasks in order, after installing packages if they are missing.
 // Plain JavaScript on Node's own modules, because it must work before anything is installed.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -61,13 +61,20 @@ function lastChange(path) {
   return Math.max(stats.mtimeMs, ...inside);
 }
 
-const parent = process.ppid;
+/** Changes when npm dies. Debian's shell stays between npm and this process, so there its parent counts too. */
+function ancestry() {
+  const path = `/proc/${process.ppid}/stat`;
+  const shellsParent = existsSync(path) && /\(sh\) \S (\d+)/.exec(readFileSync(path, 'utf8'))?.[1];
+  return `${process.ppid} ${shellsParent}`;
+}
+
+const startedBy = ancestry();
 
 /** Runs in this process, so that whatever ends `npm start` ends the server. */
 function serve() {
   // npm passes signals on, but cannot when it is killed outright.
   if (process.env.npm_lifecycle_event)
-    setInterval(() => process.ppid === parent || process.kill(process.pid), 500).unref();
+    setInterval(() => ancestry() === startedBy || process.kill(process.pid), 500).unref();
   const require = createRequire(import.meta.url);
   require('tsx/cjs');
   require('../server/main.ts');
