@@ -28,19 +28,21 @@ const VERSIONED = v.pipe(
   v.looseObject({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
 );
 
-function open(text: string | null): Decoded<Document> {
+/** A field that is not `expected` may be a damaged name with records under it. */
+function open(text: string | null, expected: readonly string[]): Decoded<Document> {
   if (text === null) return { value: {}, whole: true };
   const parsed = v.safeParse(VERSIONED, text);
-  return parsed.success
-    ? { value: upgrade(parsed.output, parsed.output.schemaVersion), whole: true }
-    : { value: {}, whole: false };
+  if (!parsed.success) return { value: {}, whole: false };
+  const { schemaVersion, ...stored } = parsed.output;
+  const value = upgrade(stored, schemaVersion);
+  return { value, whole: Object.keys(value).every((field) => expected.includes(field)) };
 }
 
 const seal = (document: Document): string => JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...document });
 
 export const recordsCodec: Codec<Records> = {
   decode(text) {
-    const document = open(text);
+    const document = open(text, COLLECTIONS);
     let whole = document.whole;
     const value = mapCollections(<C extends Collection>(collection: C) => {
       const list = document.value[collection] ?? [];
@@ -62,7 +64,7 @@ export const recordsCodec: Codec<Records> = {
 
 export const settingsCodec: Codec<Settings> = {
   decode(text) {
-    const document = open(text);
+    const document = open(text, ['settings']);
     const stored = document.value.settings ?? {};
     const parsed = v.safeParse(SETTINGS_SCHEMA, stored);
     if (parsed.success) return { value: parsed.output, whole: document.whole };

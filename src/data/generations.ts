@@ -7,6 +7,7 @@ import type { KeyValueStore } from './storage/keyValueStore';
  */
 export const CURRENT = 'current';
 const PREFIX = /^diary\/(\d+)\//;
+const NAME = new RegExp(`^diary/\\d+/([^#${SUCCESSOR_MARK}]+)`);
 
 const KEYS_PER_WRITE = 24;
 
@@ -17,12 +18,18 @@ const generationOf = (key: string): number => Number(PREFIX.exec(key)?.[1]);
 const storedGenerations = async (store: KeyValueStore): Promise<number[]> =>
   [...new Set((await store.keys()).map(generationOf))].filter(Number.isInteger);
 
-export async function currentGeneration(store: KeyValueStore): Promise<number> {
+/** Undefined when the pointer is unsound and several diaries are stored. */
+async function findGeneration(store: KeyValueStore): Promise<number | undefined> {
   const text = await store.get(CURRENT);
-  if (text !== null && /^\d+$/.test(text)) return Number(text);
+  if (text !== null && /^\d{1,9}$/.test(text)) return Number(text);
   const stored = await storedGenerations(store);
-  if (stored.length > 1) throw new Error('The diary’s index is damaged.');
-  return stored[0] ?? 1;
+  return stored.length > 1 ? undefined : (stored[0] ?? 1);
+}
+
+export async function currentGeneration(store: KeyValueStore): Promise<number> {
+  const generation = await findGeneration(store);
+  if (generation === undefined) throw new Error('The diary’s index is damaged.');
+  return generation;
 }
 
 /** Goes with every write, so that the pointer is there from the first one on. */
@@ -30,14 +37,12 @@ export async function pointerWrites(store: KeyValueStore, generation: number): P
   return (await store.get(CURRENT)) === null ? [[CURRENT, String(generation)]] : [];
 }
 
+/** `2027-03` for any key that holds some of that value; undefined for a key outside the diary. */
+export const nameOf = (key: string): string | undefined => NAME.exec(key)?.[1];
+
 export async function valueNames(store: KeyValueStore, generation: number): Promise<string[]> {
-  const prefix = prefixOf(generation);
-  const keys = (await store.keys()).filter((key) => key.startsWith(prefix));
-  return [
-    ...new Set(
-      keys.map((key) => key.slice(prefix.length).split(new RegExp(`[#${SUCCESSOR_MARK}]`))[0] ?? ''),
-    ),
-  ].sort();
+  const keys = (await store.keys()).filter((key) => key.startsWith(prefixOf(generation)));
+  return [...new Set(keys.flatMap((key) => nameOf(key) ?? []))].sort();
 }
 
 export type Progress = (share: number) => void;
@@ -49,7 +54,7 @@ async function writeInBatches(
 ): Promise<void> {
   for (let done = 0; done < writes.length; done += KEYS_PER_WRITE) {
     onProgress?.(done / writes.length);
-    await store.write(new Map(writes.slice(done, done + KEYS_PER_WRITE)));
+    await store.writeEach(new Map(writes.slice(done, done + KEYS_PER_WRITE)));
   }
 }
 
@@ -64,17 +69,22 @@ export async function removeKeys(store: KeyValueStore, unwanted: (key: string) =
 export const removeOtherGenerations = (store: KeyValueStore, generation: number): Promise<void> =>
   removeKeys(store, (key) => PREFIX.test(key) && generationOf(key) !== generation);
 
-/** Writes a whole diary beside the current one, then switches to it. */
+/**
+ * Writes a whole diary beside the current one, then switches to it. It works even if the current one cannot be
+ * read, and leaves that untouched until the switch.
+ */
 export async function switchGeneration(
   store: KeyValueStore,
   values: [name: string, text: string][],
   onProgress?: Progress,
-): Promise<void> {
-  const old = await currentGeneration(store);
-  const next = old + 1;
-  // Without a sound pointer, a restore that was cut short could be taken for the diary.
-  await store.write(new Map([[CURRENT, String(old)]]));
-  await removeOtherGenerations(store, old);
+): Promise<number> {
+  const old = await findGeneration(store);
+  if (old !== undefined) {
+    // Without a sound pointer, a restore that was cut short could be taken for the diary.
+    await store.write(new Map([[CURRENT, String(old)]]));
+    await removeOtherGenerations(store, old);
+  }
+  const next = Math.max(old ?? 0, ...(await storedGenerations(store))) + 1;
   try {
     await writeInBatches(
       store,
@@ -82,10 +92,14 @@ export async function switchGeneration(
       onProgress,
     );
     await store.write(new Map([[CURRENT, String(next)]]));
-  } finally {
-    // The pointer is read again because a write can fail after it has taken effect. Leftovers do no harm.
-    await currentGeneration(store)
-      .then((generation) => removeOtherGenerations(store, generation))
-      .catch(() => undefined);
+  } catch (error) {
+    // A write can fail after it has taken effect.
+    if ((await store.get(CURRENT)) !== String(next)) {
+      await removeKeys(store, (key) => generationOf(key) === next).catch(() => undefined);
+      throw error;
+    }
   }
+  // Leftovers only take up room, and are tidied away later.
+  await removeOtherGenerations(store, next).catch(() => undefined);
+  return next;
 }

@@ -45,6 +45,10 @@ const PLACES: { [C in Collection]: (record: RecordOf<C>) => PartName } = {
 export const partOf = <C extends Collection>(collection: C, record: RecordOf<C>): PartName =>
   PLACES[collection](record);
 
+/** The other parts that may hold the record with the same date: an episode leaves its month while it runs. */
+export const otherPartsOf = ({ collection, record }: Edit): PartName[] =>
+  collection === 'episodes' ? [ONGOING, monthOf((record as Episode).startedAt)] : [];
+
 /** Every part that can hold a record which touches the range. */
 export const partsCovering = ({ from, to }: DateRange): PartName[] => [
   ...STANDING_PARTS,
@@ -107,10 +111,18 @@ export function changedParts<C extends Collection>(
   return changed;
 }
 
+/** The parts with the edits made, in memory only. */
+export const withEdits = (parts: Parts, edits: readonly Edit[]): Parts =>
+  edits.reduce(
+    (before, edit) => ({ ...before, ...changedParts(before, edit, outcomeOf(before, edit)) }),
+    parts,
+  );
+
 const PART_WORDS: Record<PartName, string> = {
   [ONGOING]: 'running and very long episodes',
   medications: 'your medicines',
   appointments: 'your appointments',
+  settings: 'your settings',
 };
 const NAMED_AT_MOST = 3;
 

@@ -1,12 +1,13 @@
 import { create } from 'zustand';
 import { repository } from '@/data/deviceRepository';
-import { changedParts, outcomeOf, partsCovering, type PartName, type Parts } from '@/data/parts';
-import type { PartReads } from '@/data/repository';
+import { partsCovering, withEdits, type PartName, type Parts } from '@/data/parts';
+import { readableParts, type PartReads } from '@/data/repository';
 import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/dates';
 import type { Edit } from '@/domain/edits';
 import { mergeRecords, type Records } from '@/domain/records';
 import { useClock } from './clock';
-import { receiveSettings } from './settings';
+import { forgetUnsavedSettings, receiveSettings } from './settings';
+import { hideToast } from './toast';
 
 /** Edits that belong together and are not yet stored. */
 export interface Unsaved {
@@ -27,6 +28,8 @@ interface DiaryState {
   view: Parts;
   /** Grows whenever the stored diary may have changed. */
   revision: number;
+  /** Grows each time the whole diary is replaced or erased. */
+  generation?: number;
 }
 
 const SLOW_MS = 2_000;
@@ -47,14 +50,11 @@ const useReading = create(() => ({ parts: new Set<PartName>() }));
 /** What launch reads, whatever the diary's size. */
 export const recentRange = (today: DateKey): DateRange => windowEndingToday(today, RECENT_DAYS);
 
-function viewOf(reads: PartReads, unsaved: readonly Unsaved[]): Parts {
-  const stored: Parts = Object.fromEntries(
-    Object.entries(reads).flatMap(([name, read]) => (read.state === 'failed' ? [] : [[name, read.records]])),
+const viewOf = (reads: PartReads, unsaved: readonly Unsaved[]): Parts =>
+  withEdits(
+    readableParts(reads),
+    unsaved.flatMap(({ edits }) => edits),
   );
-  return unsaved
-    .flatMap(({ edits }) => edits)
-    .reduce((parts, edit) => ({ ...parts, ...changedParts(parts, edit, outcomeOf(parts, edit)) }), stored);
-}
 
 export function updateDiary(update: (state: DiaryState) => Partial<Omit<DiaryState, 'view'>>): void {
   useDiary.setState((state) => {
@@ -63,24 +63,31 @@ export function updateDiary(update: (state: DiaryState) => Partial<Omit<DiarySta
   });
 }
 
-/** Opens the diary, or reads it again: after Retry, a restore, or a change in another tab. */
-export async function openDiary(): Promise<void> {
+/** Drops whatever could bring a record of a replaced diary back: failed edits, and Undo. Newer taps stay. */
+export function forgetOldDiary(): void {
+  hideToast();
+  forgetUnsavedSettings();
+  updateDiary(({ unsaved }) => ({ unsaved: unsaved.filter(({ failed }) => !failed) }));
+}
+
+/** Reads the recent parts and these. Others that were read stay, unless the whole diary has been replaced. */
+async function readAgain(names: readonly PartName[]): Promise<void> {
   const slow = setTimeout(
     () => useDiary.setState(({ status }) => ({ status: status === 'opening' ? 'slow' : status })),
     SLOW_MS,
   );
   try {
-    const names = new Set([
-      ...partsCovering(recentRange(useClock.getState().today)),
-      ...Object.keys(useDiary.getState().reads),
-    ]);
-    const { parts, ...settings } = await repository.read([...names]);
+    const wanted = new Set([...partsCovering(recentRange(useClock.getState().today)), ...names]);
+    const { parts, generation, ...settings } = await repository.read([...wanted]);
+    const known = useDiary.getState().generation ?? generation;
+    if (generation > known) forgetOldDiary();
     receiveSettings(settings);
-    updateDiary(({ revision }) => ({
+    updateDiary(({ reads, revision }) => ({
       status: 'open',
       cause: undefined,
-      reads: parts,
+      reads: generation === known ? { ...reads, ...parts } : parts,
       revision: revision + 1,
+      generation,
     }));
   } catch (cause) {
     updateDiary(() => ({ status: 'failed', cause }));
@@ -88,6 +95,12 @@ export async function openDiary(): Promise<void> {
     clearTimeout(slow);
   }
 }
+
+/** Opens the diary, or reads all that was read again, for Retry. */
+export const openDiary = (): Promise<void> => readAgain(Object.keys(useDiary.getState().reads));
+
+/** Opens a diary that may have been replaced. Screens then fetch the older parts that they need. */
+export const openNewDiary = (): Promise<void> => readAgain([]);
 
 /** Reads those of the parts that have not been read yet. */
 export async function loadParts(names: readonly PartName[]): Promise<void> {
@@ -119,14 +132,14 @@ export const recentRecords = (): Records =>
 
 /** Shows what other browser tabs write. A burst of writes leads to one more read, not one each. */
 export function followOtherTabs(): () => void {
-  let waiting = false;
+  let waiting: Set<PartName> | undefined;
   let reading = Promise.resolve();
-  return repository.watch(() => {
-    if (waiting) return;
-    waiting = true;
+  return repository.watch((names) => {
+    if (waiting) return names.forEach((name) => waiting?.add(name));
+    const changed = (waiting = new Set(names));
     reading = reading.then(() => {
-      waiting = false;
-      return openDiary();
+      waiting = undefined;
+      return readAgain([...changed].filter((name) => name in useDiary.getState().reads));
     });
   });
 }

@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import { repository } from '@/data/deviceRepository';
 import { put, remove, type Edit } from '@/domain/edits';
 import { keyOf, type Collection, type RecordOf } from '@/domain/records';
@@ -6,7 +7,14 @@ import { updateDiary, useDiary, type Unsaved } from './diary';
 import { changeSettings, useSettings } from './settings';
 import { showToast } from './toast';
 
-let queue: Promise<unknown> = Promise.resolve();
+const useQueue = create<{ last: Promise<unknown> }>(() => ({ last: Promise.resolve() }));
+
+/** Runs a task after the saves before it, and ahead of those after it. */
+export function betweenSaves<T>(task: () => Promise<T>): Promise<T> {
+  const result = useQueue.getState().last.then(task);
+  useQueue.setState({ last: result.catch(() => undefined) });
+  return result;
+}
 
 const recordKeys = ({ edits }: Unsaved): string[] =>
   edits.map(({ collection, record }) => `${collection}/${keyOf(record)}`);
@@ -15,10 +23,12 @@ const recordKeys = ({ edits }: Unsaved): string[] =>
 async function writeUnsaved(): Promise<void> {
   const held = new Set<string>();
   for (const entry of useDiary.getState().unsaved) {
+    // Another tab may have replaced the diary meanwhile.
+    if (!useDiary.getState().unsaved.includes(entry)) continue;
     const keys = recordKeys(entry);
     const parts = keys.some((key) => held.has(key))
       ? undefined
-      : await repository.commit(entry.edits).catch(() => undefined);
+      : await repository.commit(entry.edits, { again: entry.failed }).catch(() => undefined);
     if (parts) {
       updateDiary(({ reads, unsaved, revision }) => ({
         reads: { ...reads, ...parts },
@@ -34,7 +44,7 @@ async function writeUnsaved(): Promise<void> {
   }
 }
 
-const flush = (): Promise<unknown> => (queue = queue.then(writeUnsaved));
+const flush = (): Promise<unknown> => betweenSaves(writeUnsaved);
 
 /**
  * Shows the edits at once, and resolves to whether they were stored. Edits that were not stay on screen under

@@ -26,6 +26,8 @@ export function receiveSettings({ settings: stored, damaged }: SettingsRead): vo
   });
 }
 
+export const forgetUnsavedSettings = (): void => useSettings.setState({ unsaved: {}, saveFailed: false });
+
 /** Takes effect at once, and resolves to whether it was stored. A failed change stays in force, with Retry on screen. */
 export async function changeSettings(changes: Partial<Settings>): Promise<boolean> {
   const unsaved = { ...useSettings.getState().unsaved, ...changes };

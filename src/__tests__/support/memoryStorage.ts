@@ -1,5 +1,6 @@
-import { createRepository } from '@/data/repository';
+import { createRepository, readableParts } from '@/data/repository';
 import { journaled } from '@/data/storage/journaled';
+import type { SingleKeyStore } from '@/data/storage/keyValueStore';
 import { paged } from '@/data/storage/paged';
 import { mergeRecords } from '@/domain/records';
 import { MemoryDisk } from './memoryDisk';
@@ -48,15 +49,13 @@ export class MemoryStorage {
 }
 
 /** The repository as a phone has it after a fresh start. */
-export const repositoryOver = (storage: MemoryStorage, pageSize?: number) =>
+export const repositoryOver = (storage: SingleKeyStore, pageSize?: number) =>
   createRepository(journaled(paged(storage, pageSize)));
 
 /** Every record that a fresh start would find. */
-export async function recordsIn(storage: MemoryStorage) {
+export async function recordsIn(storage: Pick<MemoryStorage, 'values'>) {
   const copy = new MemoryStorage();
   copy.values = new Map(storage.values);
   const { parts } = await repositoryOver(copy).read('all');
-  return mergeRecords(
-    Object.values(parts).flatMap((part) => (part.state === 'failed' ? [] : [part.records])),
-  );
+  return mergeRecords(Object.values(readableParts(parts)));
 }

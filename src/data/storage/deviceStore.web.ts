@@ -1,5 +1,5 @@
 import { createStore, get, keys, promisifyRequest } from 'idb-keyval';
-import type { KeyValueStore } from './keyValueStore';
+import type { KeyValueStore, Writes } from './keyValueStore';
 
 const NAME = 'vertigo-headache-diary';
 
@@ -8,24 +8,27 @@ export function openDeviceStore(): KeyValueStore {
   const database = createStore(NAME, 'values');
   const otherTabs = new BroadcastChannel(NAME);
 
+  async function write(writes: Writes): Promise<void> {
+    await database('readwrite', (store) => {
+      try {
+        for (const [key, value] of writes) {
+          if (value === null) store.delete(key);
+          else store.put(value, key);
+        }
+      } catch (error) {
+        store.transaction.abort();
+        throw error;
+      }
+      return promisifyRequest(store.transaction);
+    });
+    otherTabs.postMessage([...writes.keys()]);
+  }
+
   return {
     get: async (key) => (await get<string>(key, database)) ?? null,
     keys: () => keys<string>(database),
-    async write(writes) {
-      await database('readwrite', (store) => {
-        try {
-          for (const [key, value] of writes) {
-            if (value === null) store.delete(key);
-            else store.put(value, key);
-          }
-        } catch (error) {
-          store.transaction.abort();
-          throw error;
-        }
-        return promisifyRequest(store.transaction);
-      });
-      otherTabs.postMessage([...writes.keys()]);
-    },
+    write,
+    writeEach: write,
     exclusive: async (task) => await navigator.locks.request(NAME, task),
     watch(listener) {
       const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);

@@ -10,7 +10,8 @@ const JOURNAL_TEXT = v.pipe(
 
 /**
  * Makes a write to several keys all or nothing, which AsyncStorage's own is not on iOS. The whole write goes under
- * one key first. From then on it counts as done: reads see it, and the next write finishes it if the app died.
+ * one key first. From then on it counts as done: reads see it, and if the app died, the next write that needs
+ * one of its keys finishes it.
  */
 export function journaled(store: SingleKeyStore): KeyValueStore {
   let queue: Promise<unknown> = Promise.resolve();
@@ -22,13 +23,15 @@ export function journaled(store: SingleKeyStore): KeyValueStore {
     if (text === null) return new Map();
     const parsed = v.safeParse(JOURNAL_TEXT, text);
     if (parsed.success) return new Map(parsed.output);
-    await store.setItem(`${JOURNAL}-damaged`, text);
+    let shelf = `${JOURNAL}-damaged`;
+    while (![null, text].includes(await store.getItem(shelf))) shelf += '+';
+    await store.setItem(shelf, text);
     await store.removeItem(JOURNAL);
     return new Map();
   }
   const unfinished = (): Promise<Writes> => (journal ??= readJournal());
 
-  async function apply(writes: Writes): Promise<void> {
+  async function apply(writes: Iterable<[string, string | null]>): Promise<void> {
     for (const [key, value] of writes)
       await (value === null ? store.removeItem(key) : store.setItem(key, value));
   }
@@ -36,6 +39,22 @@ export function journaled(store: SingleKeyStore): KeyValueStore {
   async function finish(writes: Writes): Promise<void> {
     await apply(writes);
     await store.removeItem(JOURNAL);
+  }
+
+  async function finishEarlier(): Promise<void> {
+    const waiting = await unfinished();
+    journal = undefined;
+    if (waiting.size > 0) await finish(waiting);
+  }
+
+  /** Keys that the journal does not hold go first: on a full store, removing them is what lets it finish. */
+  async function writeEach(writes: Writes): Promise<void> {
+    const waiting = await unfinished();
+    const held = [...writes].filter(([key]) => waiting.has(key));
+    await apply([...writes].filter(([key]) => !waiting.has(key)));
+    if (held.length === 0) return;
+    await finishEarlier();
+    await apply(held);
   }
 
   return {
@@ -49,16 +68,12 @@ export function journaled(store: SingleKeyStore): KeyValueStore {
       return [...all].filter((key) => key !== JOURNAL && waiting.get(key) !== null);
     },
     async write(writes) {
-      try {
-        const waiting = await unfinished();
-        if (waiting.size > 0) await finish(waiting);
-        if (writes.size <= 1) return await apply(writes);
-        await store.setItem(JOURNAL, JSON.stringify([...writes]));
-        await finish(writes).catch(() => undefined);
-      } finally {
-        journal = undefined;
-      }
+      if (writes.size <= 1) return writeEach(writes);
+      await finishEarlier();
+      await store.setItem(JOURNAL, JSON.stringify([...writes]));
+      await finish(writes).catch(() => undefined);
     },
+    writeEach,
     exclusive(task) {
       const result = queue.then(() => {
         journal = undefined;

@@ -7,6 +7,8 @@ export interface KeyValueStore {
   keys(): Promise<string[]>;
   /** All or nothing. */
   write(writes: Writes): Promise<void>;
+  /** May stop halfway. In return it needs no spare room, so it can empty a full store. */
+  writeEach(writes: Writes): Promise<void>;
   /** Runs a task while no other task, in any tab, uses the store. */
   exclusive<T>(task: () => Promise<T>): Promise<T>;
   /** Calls back with the keys that another tab has written. */

@@ -4,7 +4,7 @@ import type { SingleKeyStore } from './keyValueStore';
 export const PAGE_SIZE = 200_000;
 
 const PAGE_MARK = '#';
-const POINTER = /^#pages ([ab]) (\d+)$/;
+const POINTER = /^#pages ([ab]) ([1-9]\d{0,3})$/;
 
 interface Pages {
   side: string;
@@ -38,6 +38,13 @@ export function paged(store: SingleKeyStore, pageSize = PAGE_SIZE): SingleKeySto
     await Promise.allSettled(pages?.keys.map((key) => store.removeItem(key)) ?? []);
   };
 
+  /** A value that cannot be read can still be replaced or removed, or no restore could get past it. */
+  async function withoutPages(key: string, change: () => Promise<void>): Promise<void> {
+    const old = pagesOf(key, await store.getItem(key).catch(() => null));
+    await change();
+    await drop(old);
+  }
+
   return {
     async getItem(key) {
       const head = await store.getItem(key);
@@ -48,22 +55,20 @@ export function paged(store: SingleKeyStore, pageSize = PAGE_SIZE): SingleKeySto
       return texts.includes(null) ? head : texts.join('');
     },
     async setItem(key, value) {
+      if (value.length <= pageSize) return withoutPages(key, () => store.setItem(key, value));
       const old = pagesOf(key, await store.getItem(key));
-      if (value.length <= pageSize) {
-        await store.setItem(key, value);
-      } else {
-        const texts = cut(value, pageSize);
-        const next = pagesFor(key, old?.side === 'a' ? 'b' : 'a', texts.length);
+      const texts = cut(value, pageSize);
+      const next = pagesFor(key, old?.side === 'a' ? 'b' : 'a', texts.length);
+      try {
         for (const [index, page] of next.keys.entries()) await store.setItem(page, texts[index] ?? '');
-        await store.setItem(key, `#pages ${next.side} ${texts.length}`);
+      } catch (error) {
+        await drop(next);
+        throw error;
       }
+      await store.setItem(key, `#pages ${next.side} ${texts.length}`);
       await drop(old);
     },
-    async removeItem(key) {
-      const old = pagesOf(key, await store.getItem(key));
-      await store.removeItem(key);
-      await drop(old);
-    },
+    removeItem: (key) => withoutPages(key, () => store.removeItem(key)),
     // Pages are listed too, so that clearing a prefix also removes those that an interrupted write left behind.
     getAllKeys: () => store.getAllKeys(),
   };

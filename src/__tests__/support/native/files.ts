@@ -26,7 +26,7 @@ jest.mock('expo-file-system', () => {
     get size() {
       return this.content.length;
     }
-    async text() {
+    textSync() {
       return this.content.toString();
     }
     async bytes() {
@@ -70,7 +70,11 @@ jest.mock('expo-file-system', () => {
     }
   }
 
-  return { File, Directory, Paths: { cache: new Directory(mockCache) } };
+  return {
+    File,
+    Directory,
+    Paths: { cache: new Directory(mockCache), document: new Directory('file:///documents') },
+  };
 });
 
 jest.mock('expo-sharing', () => ({
