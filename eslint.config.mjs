@@ -95,11 +95,11 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/__tests__/**', 'e2e/**'],
+    files: ['**/__tests__/**', 'e2e/**', 'bench/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  { files: ['*.config.js', 'plugins/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.js', 'plugins/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
