@@ -1,25 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { SwitcherCover } from '@/components/launch/SwitcherCover';
 import { colors } from '@/constants/colors';
-import { loadFonts } from '@/services/fonts';
-import { runClock } from '@/stores/clock';
-import { followOtherTabs, openDiary, useDiary } from '@/stores/diary';
+import { followOtherTabs, useDiary } from '@/stores/diary';
 import { crashScreen } from './crashScreen';
+import { useFontsReady } from './launch';
 import { Navigation } from './Navigation';
 
 export function App(): ReactElement {
-  const [fontsReady, setFontsReady] = useState(false);
+  const fontsReady = useFontsReady();
   const opening = useDiary(({ status }) => status === 'opening');
-  useEffect(runClock, []);
   useEffect(followOtherTabs, []);
-  useEffect(() => {
-    void openDiary();
-    void loadFonts().then(() => setFontsReady(true));
-  }, []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>

@@ -6,11 +6,15 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { colors } from '@/constants/colors';
 import type { StackRoutes } from '@/constants/routes';
+import { STANDING_PARTS } from '@/data/parts';
 import { isRunning } from '@/domain/episodes';
-import { recentRecords, useDiary } from '@/stores/diary';
+import { runClock } from '@/stores/clock';
+import { recordsIn, useDiary } from '@/stores/diary';
+import { loadIcons } from '@/stores/icons';
 import { useSheet } from '@/stores/sheets';
 import { crashScreen } from './crashScreen';
 import { laterPart, laterScreen, loadLaterCode } from './later';
@@ -56,18 +60,29 @@ function Sheets(): ReactElement | null {
   return sheet ? <SheetHost sheet={sheet} /> : null;
 }
 
+/** What every screen but the first paint of Home needs. */
+function SecondStage(): null {
+  useEffect(loadLaterCode, []);
+  useEffect(loadIcons, []);
+  useEffect(runClock, []);
+  return null;
+}
+
 export function Navigation(): ReactElement {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
   const open = useDiary(({ status }) => status === 'open');
   const launched = useRef(false);
 
-  useEffect(loadLaterCode, []);
   useEffect(() => {
     if (!ready || !open || launched.current) return;
     launched.current = true;
     // A relaunch goes straight back to a running timer, unless a link asked for something else.
-    if (!navigation.canGoBack() && recentRecords().episodes.some(isRunning)) navigation.navigate('Spell');
+    if (
+      !navigation.canGoBack() &&
+      recordsIn(useDiary.getState().view, STANDING_PARTS).episodes.some(isRunning)
+    )
+      navigation.navigate('Spell');
   }, [navigation, open, ready]);
 
   return (
@@ -91,7 +106,10 @@ export function Navigation(): ReactElement {
         ))}
       </Stack.Navigator>
       <Sheets />
-      {ready && open && <Upkeep />}
+      <AfterPaint>
+        <SecondStage />
+        {ready && open && <Upkeep />}
+      </AfterPaint>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Screen } from '@/components/common/Screen';
 import { LogButton } from '@/components/home/LogButton';
 import { ModeSwitch } from '@/components/home/ModeSwitch';
@@ -23,10 +24,12 @@ export function HomeScreen(): ReactElement {
       </View>
       <ModeSwitch value={mode} onChange={(next) => void changeSettings({ mode: next })} />
       <LogButton kind={mode} />
-      <OpenHeadache />
-      <TodayEntries />
-      <TodayCard mode={mode} />
-      <HomeExtras />
+      <AfterPaint>
+        <OpenHeadache />
+        <TodayEntries />
+        <TodayCard mode={mode} />
+        <HomeExtras />
+      </AfterPaint>
     </Screen>
   );
 }

@@ -1,23 +1,17 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { FontDisplay, loadAsync } from 'expo-font';
-import { Platform } from 'react-native';
+import { loadAsync } from 'expo-font';
+import type { TextStyle } from 'react-native';
 import type { Weight } from '@/constants/typography';
 
-const face = (uri: number): { uri: number; display: FontDisplay } => ({ uri, display: FontDisplay.SWAP });
+const FILES: Record<Weight, number> = {
+  regular: Inter_400Regular,
+  semibold: Inter_600SemiBold,
+  bold: Inter_700Bold,
+};
 
-export const fontFamily = (weight: Weight): string =>
-  Platform.select({ web: `Inter-${weight}, system-ui, sans-serif`, default: `Inter-${weight}` });
+export const fontStyle = (weight: Weight): TextStyle => ({ fontFamily: weight });
 
-/** Resolves when text can be drawn: on phones once the fonts are in, in a browser at once, since it swaps them in. */
-export async function loadFonts(): Promise<void> {
-  const loading = loadAsync({
-    'Inter-regular': face(Inter_400Regular),
-    'Inter-semibold': face(Inter_600SemiBold),
-    'Inter-bold': face(Inter_700Bold),
-    ...Ionicons.font,
-  }).catch(() => undefined);
-  if (Platform.OS !== 'web') await loading;
-}
+/** Resolves when text can be drawn. Without the fonts it is drawn in the system's. */
+export const loadFonts = (): Promise<void> => loadAsync(FILES).catch(() => undefined);

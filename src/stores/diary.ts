@@ -5,6 +5,7 @@ import { readableParts, type PartReads } from '@/data/repository';
 import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/dates';
 import type { Edit } from '@/domain/edits';
 import { mergeRecords, type Records } from '@/domain/records';
+import { dateOf } from '@/domain/timestamps';
 import { useClock } from './clock';
 import { forgetUnsavedSettings, receiveSettings } from './settings';
 import { hideToast } from './toast';
@@ -77,7 +78,8 @@ async function readAgain(names: readonly PartName[]): Promise<void> {
     SLOW_MS,
   );
   try {
-    const wanted = new Set([...partsCovering(recentRange(useClock.getState().today)), ...names]);
+    // UTC's date is near enough here, and asking for the time zone would cost a browser a tenth of its launch.
+    const wanted = new Set([...partsCovering(recentRange(dateOf(new Date().toISOString()))), ...names]);
     const { parts, generation, ...settings } = await repository.read([...wanted]);
     const known = useDiary.getState().generation ?? generation;
     if (generation > known) forgetOldDiary();

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { App } from '../../../app/App';
+import { beginLaunch } from '../../../app/launch';
 import { recordsIn, repositoryOver } from './memoryStorage';
 import { phone } from './phone';
 import { resetStores } from './restartableStores';
@@ -36,6 +37,7 @@ async function start(path?: string) {
     .mockImplementation(collectInto(appStateListeners as Set<never>) as never);
   jest.mocked(Linking.addEventListener).mockImplementation(collectInto(linkListeners as Set<never>) as never);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? SCHEME + path : null);
+  beginLaunch();
   render(<App />);
   await settle();
 }

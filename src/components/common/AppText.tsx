@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { MAX_TEXT_SCALE, SECTION_LETTER_SPACING, typeStyles, type TypeVariant } from '@/constants/typography';
-import { fontFamily } from '@/services/fonts';
+import { fontStyle } from '@/services/fonts';
 import { scaledLength } from '@/services/textScale';
 
 export interface AppTextProps extends TextProps {
@@ -19,14 +19,22 @@ export interface AppTextProps extends TextProps {
 
 const HEADINGS: readonly TypeVariant[] = ['tabTitle', 'screenTitle', 'section'];
 
-export function textStyle(variant: TypeVariant, maxScale = MAX_TEXT_SCALE): TextStyle {
+function makeTextStyle(variant: TypeVariant, maxScale: number): TextStyle {
   const { size, line, weight } = typeStyles[variant];
   return {
-    fontFamily: fontFamily(weight),
+    ...fontStyle(weight),
     fontSize: scaledLength(size, maxScale),
     lineHeight: scaledLength(line, maxScale),
   };
 }
+
+const madeStyles: Record<string, TextStyle> = {};
+
+/** Made once and registered, which in a browser gives a class in place of styles on each element. */
+export const textStyle = (variant: TypeVariant, maxScale = MAX_TEXT_SCALE): TextStyle =>
+  (madeStyles[`${variant} ${maxScale}`] ??= StyleSheet.create({
+    text: makeTextStyle(variant, maxScale),
+  }).text);
 
 /** All text goes through this, so that sizes come from the type scale. */
 export function AppText({

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/common/ReadProblems';
 import { monthOf, shiftMonth, type DateKey, type MonthKey } from '@/domain/dates';
@@ -47,11 +48,9 @@ export function MonthView({ month, onMonth, onChooseMonth }: Props): ReactElemen
         <CountsCard period={monthName(month)} days={countable} today={today} />
       )}
       {latest.length > 0 && (
-        <LatestDays
-          key={month}
-          title={current ? 'Latest entries' : `${monthName(month)} entries`}
-          days={latest}
-        />
+        <AfterPaint key={month}>
+          <LatestDays title={current ? 'Latest entries' : `${monthName(month)} entries`} days={latest} />
+        </AfterPaint>
       )}
       {complete && latest.length === 0 && damaged.length === 0 && (
         <EmptyState

@@ -6,6 +6,8 @@ const NAME = 'vertigo-headache-diary';
 /** IndexedDB, since localStorage holds only about 5 MB. */
 export function openDeviceStore(): KeyValueStore {
   const database = createStore(NAME, 'values');
+  // Opening the database is the slowest step, so it starts now. A failure shows at the first real read.
+  database('readonly', () => undefined).catch(() => undefined);
   const otherTabs = new BroadcastChannel(NAME);
 
   async function write(writes: Writes): Promise<void> {

@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+import { loadFonts } from '@/services/fonts';
+import { openDiary } from '@/stores/diary';
+
+export const useFontsReady = create<boolean>(() => false);
+
+/** Starts what the first screen waits for. Storage and fonts then work while React is still getting ready. */
+export function beginLaunch(): void {
+  void openDiary();
+  void loadFonts().then(() => useFontsReady.setState(true));
+}

@@ -1,0 +1,12 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { create } from 'zustand';
+
+export const useIconsReady = create<boolean>(() => false);
+
+/** The icon font is large, and logging needs none of it, so it is loaded after the first paint. */
+export function loadIcons(): void {
+  Ionicons.loadFont().then(
+    () => useIconsReady.setState(true),
+    () => undefined,
+  );
+}
