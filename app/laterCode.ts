@@ -1,3 +1,4 @@
+import { RestoreButton } from '@/components/backup/RestoreControls';
 import { HomeExtras } from '@/components/home/HomeExtras';
 import { PressureStrip } from '@/components/home/PressureStrip';
 import { FirstLaunch } from '@/components/launch/FirstLaunch';
@@ -40,6 +41,7 @@ export const LATER = {
   Pressure: () => PressureScreen,
   PressureStrip: () => PressureStrip,
   Reports: () => ReportsScreen,
+  RestoreButton: () => RestoreButton,
   Settings: () => SettingsScreen,
   SheetHost: () => SheetHost,
   Upkeep: () => Upkeep,

@@ -4,13 +4,14 @@ import { StorageTrouble } from '@/components/launch/StorageTrouble';
 import type { TabRoutes } from '@/constants/routes';
 import { useDiary } from '@/stores/diary';
 import { useSettings } from '@/stores/settings';
-import { laterScreen } from '../later';
+import { laterPart, laterScreen } from '../later';
 import { HomeScreen } from './HomeScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const FirstLaunch = laterScreen('FirstLaunch');
+const RestoreButton = laterPart('RestoreButton');
 const LATER_TABS = (['History', 'Pressure', 'Insights', 'Settings'] as const).map((name) => ({
   name,
   component: laterScreen(name),
@@ -22,7 +23,7 @@ export function Tabs(): ReactElement {
   const isNew = useSettings(({ settings, damaged }) => !settings.firstLaunchAt && !damaged);
 
   // A diary that could not be read is never taken for a new one.
-  if (!open || (isNew && anyUnread)) return <StorageTrouble />;
+  if (!open || (isNew && anyUnread)) return <StorageTrouble restore={<RestoreButton />} />;
   if (isNew) return <FirstLaunch />;
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

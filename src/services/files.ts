@@ -24,6 +24,8 @@ const RECEIVER_MS = 10 * 60_000;
 const outbox = (): Directory => new Directory(Paths.cache, 'outgoing');
 /** Where expo-document-picker puts its copies. */
 const inbox = (): Directory => new Directory(Paths.cache, 'DocumentPicker');
+/** Where expo-print puts a PDF before it is shared. */
+const printed = (): Directory => new Directory(Paths.cache, 'Print');
 
 function discard(entry: File | Directory): void {
   try {
@@ -61,6 +63,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
 /** Deletes what a killed app left behind. With `all`, also files that a receiver may still be about to read. */
 export function clearTemporaryFiles({ all = false } = {}): void {
   discard(inbox());
+  discard(printed());
   if (all) discard(outbox());
   for (const folder of outbox().exists ? outbox().list() : []) {
     if (Math.abs(Date.now() - Number(folder.name)) >= RECEIVER_MS) discard(folder);

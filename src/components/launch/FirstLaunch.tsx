@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RestoreButton } from '@/components/backup/RestoreControls';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -9,9 +10,12 @@ import { PlaceChooser } from '@/components/pressure/PlaceChooser';
 import { accents } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
 import { DISCLAIMER, KIND_WORDS, NO_ACCOUNT, USAGE_EXPLANATION } from '@/constants/words';
+import { earlierOf } from '@/data/backup/carriedSettings';
 import { KINDS } from '@/domain/records';
+import type { Timestamp } from '@/domain/timestamps';
 import { useEmergencyNumberForm } from '@/hooks/useEmergencyNumber';
 import { now } from '@/stores/clock';
+import { restoredStart } from '@/stores/replacing';
 import { changeSettings } from '@/stores/settings';
 
 interface StepProps {
@@ -44,6 +48,8 @@ function Step({ number, icon, title, text, footer, children }: StepProps): React
 export function FirstLaunch(): ReactElement {
   const [step, setStep] = useState(1);
   const [usageOptIn, setUsageOptIn] = useState(false);
+  const [diaryStart, setDiaryStart] = useState<Timestamp>();
+  useEffect(() => void restoredStart().then(setDiaryStart), [step]);
   const emergency = useEmergencyNumberForm();
   const next = (): void => setStep(step + 1);
   const chooseUsage = (send: boolean): void => {
@@ -59,7 +65,12 @@ export function FirstLaunch(): ReactElement {
         icon="book-outline"
         title="A diary for vertigo and headaches"
         text={`${DISCLAIMER} ${NO_ACCOUNT}`}
-        footer={<Button label="I understand" onPress={() => emergency.submit() && next()} />}
+        footer={
+          <>
+            <Button label="I understand" onPress={() => emergency.submit() && next()} />
+            <RestoreButton />
+          </>
+        }
       >
         <EmergencyNumberField form={emergency} />
       </Step>
@@ -103,7 +114,7 @@ export function FirstLaunch(): ReactElement {
       look="outline"
       label={KIND_WORDS[mode]}
       style={[styles.mode, { borderColor: accents[mode].fill, backgroundColor: accents[mode].tint }]}
-      onPress={() => void changeSettings({ mode, usageOptIn, firstLaunchAt: now() })}
+      onPress={() => void changeSettings({ mode, usageOptIn, firstLaunchAt: earlierOf(now(), diaryStart) })}
     />
   ));
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { UnsavedBar } from '@/components/common/Notices';
 import { LOG_WORDS } from '@/constants/words';
@@ -8,7 +8,7 @@ import { openDiary, useDiary } from '@/stores/diary';
 import { Trouble } from './Trouble';
 
 /** The diary could not be opened. A tap still notes its time, and is stored when storage answers again. */
-export function StorageTrouble(): ReactElement {
+export function StorageTrouble({ restore }: { restore: ReactNode }): ReactElement {
   const slow = useDiary(({ status }) => status === 'slow');
   const cause = useDiary((state) => (state.cause instanceof Error ? ` (${state.cause.message})` : ''));
   const log = useLogAction();
@@ -22,6 +22,7 @@ export function StorageTrouble(): ReactElement {
       {KINDS.map((kind) => (
         <Button key={kind} look="outline" label={LOG_WORDS[kind]} onPress={() => log(kind)} />
       ))}
+      {!slow && restore}
     </Trouble>
   );
 }

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { Note } from '@/components/common/Note';
+import { describeParts } from '@/data/parts';
+import { formatMoment } from '@/domain/formats';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { Restoring } from '@/hooks/useRestore';
+import { CountsTable } from './CountsTable';
+
+export function RestoreDialog({ comparison, refusal, confirm, close }: Restoring): ReactElement | null {
+  const { today, conventions } = useCalendar();
+  if (refusal) {
+    return (
+      <Dialog title="Not restored" onClose={close}>
+        <Note tone="error" text={refusal} />
+        <AppText muted>Nothing was changed.</AppText>
+        <Button look="outline" label="Close" onPress={close} />
+      </Dialog>
+    );
+  }
+  if (!comparison) return null;
+  const { backup, current, progress } = comparison;
+  if (progress !== undefined) {
+    const percent = Math.round(progress * 100);
+    return (
+      <Dialog
+        title="Restoring"
+        message="The old diary stays whole until the new one is stored."
+        onClose={close}
+      >
+        <AppText variant="cardTitle" digits role="progressbar" aria-label="Restoring" aria-valuenow={percent}>
+          {percent}%
+        </AppText>
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title="Restore this backup?"
+      message="It replaces every record on this device. This cannot be undone."
+      onClose={close}
+    >
+      {backup.exportedAt && (
+        <AppText variant="label">Saved: {formatMoment(backup.exportedAt, today, conventions)}</AppText>
+      )}
+      <CountsTable current={current?.records} backup={backup.records} />
+      {backup.incomplete.length > 0 && (
+        <Note tone="amber" text={`This backup lacks some or all of ${describeParts(backup.incomplete)}.`} />
+      )}
+      {current?.incomplete.length !== 0 && (
+        <Note
+          tone="amber"
+          text={`Could not count ${current ? describeParts(current.incomplete) : 'the diary'} on this device. What cannot be read is replaced too.`}
+        />
+      )}
+      <Button look="danger" label="Replace all data" onPress={confirm} />
+      <Button look="quiet" label="Cancel" onPress={close} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,24 @@
+import type { PartName } from '@/data/parts';
+import type { Records } from '@/domain/records';
+import type { Timestamp } from '@/domain/timestamps';
+import type { CarriedSettings } from './carriedSettings';
+
+export const FORMAT = 'vertigo-headache-diary';
+
+const MAX_MEGABYTES = 100;
+
+export interface Backup {
+  exportedAt?: Timestamp;
+  records: Records;
+  settings: CarriedSettings;
+  /** The parts of the diary that could not be read, or not in full, when the file was written. */
+  incomplete: PartName[];
+}
+
+/** Its message names the cause, in words for the user. */
+export class BackupError extends Error {}
+
+export function checkSize(bytes: number): void {
+  if (bytes > MAX_MEGABYTES * 1_000_000)
+    throw new BackupError(`The file is over ${MAX_MEGABYTES} MB, which is the most that a backup can be.`);
+}

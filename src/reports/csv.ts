@@ -1,0 +1,21 @@
+import { strToU8, zipSync } from 'fflate';
+import { unparse } from 'papaparse';
+import { COLLECTION_WORDS } from '@/constants/collectionWords';
+import { COLLECTIONS, type Records } from '@/domain/records';
+import { tableOf } from './csvTables';
+
+/** Without it, Excel reads UTF-8 as the system's own encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** The library's own pattern misses a cell of several lines. */
+const FORMULA = /^[=+\-@\t\r]/;
+/** The fastest level. Rows are so alike that higher ones save little. */
+const COMPRESSION = 1;
+
+/** A zip with one CSV file for each kind of record. */
+export function csvArchive(diary: Records): Uint8Array<ArrayBuffer> {
+  const files = COLLECTIONS.map((collection) => [
+    `${COLLECTION_WORDS[collection].many.toLowerCase().replace(' ', '-')}.csv`,
+    strToU8(BYTE_ORDER_MARK + unparse(tableOf(collection, diary), { escapeFormulae: FORMULA })),
+  ]);
+  return zipSync(Object.fromEntries(files), { level: COMPRESSION });
+}
