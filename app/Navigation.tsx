@@ -12,6 +12,7 @@ import { colors } from '@/constants/colors';
 import type { StackRoutes } from '@/constants/routes';
 import { STANDING_PARTS } from '@/data/parts';
 import { isRunning } from '@/domain/episodes';
+import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
 import { runClock } from '@/stores/clock';
 import { recordsIn, useDiary } from '@/stores/diary';
 import { loadIcons } from '@/stores/icons';
@@ -65,6 +66,8 @@ function SecondStage(): null {
   useEffect(loadLaterCode, []);
   useEffect(loadIcons, []);
   useEffect(runClock, []);
+  // Looked up ahead of time, so that the timer does not wait for the table of time zones.
+  useEmergencyNumber();
   return null;
 }
 

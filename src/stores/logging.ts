@@ -6,6 +6,7 @@ import type { Episode, Kind } from '@/domain/records';
 import { shiftTimestamp, MINUTE_MS, type Timestamp } from '@/domain/timestamps';
 import { hapticConfirm } from '@/services/haptics';
 import { newId } from '@/services/ids';
+import { afterPaint } from '@/services/paint';
 import { now, syncClock, useClock } from './clock';
 import { recentRecords } from './diary';
 import { readForecastCache, realPressureAt, useForecastCache } from './forecast';
@@ -60,7 +61,8 @@ export async function hurtsNow(): Promise<void> {
     const latest = recentRecords().episodes.find(({ id }) => id === episode.id);
     void deleteWithUndo(EPISODE_WORDS.headache, 'episodes', latest ?? episode);
   });
-  openSheet({ name: 'headache', id: episode.id });
+  // The sheet takes longer to draw than all of the above, and "Saved" must not wait for it.
+  afterPaint(() => openSheet({ name: 'headache', id: episode.id }));
 }
 
 export function changeEpisode(episode: Episode, changes: Partial<Episode>): Promise<boolean> {

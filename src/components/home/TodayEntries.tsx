@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { ReadProblems } from '@/components/common/ReadProblems';
@@ -11,7 +11,8 @@ import { useToday } from '@/hooks/useToday';
 export function TodayEntries(): ReactElement {
   const { today } = useCalendar();
   const { failed, damaged } = useRecentRecords();
-  const { entries } = useToday();
+  // The timer or "Saved" is drawn first, and the new row after it.
+  const entries = useDeferredValue(useToday().entries);
   return (
     <>
       <ReadProblems failed={failed} damaged={damaged} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -35,7 +35,8 @@ function Bar({ spell }: { spell: Episode }): ReactElement {
 
 /** Sits above the tabs while a spell runs. */
 export function SpellBar(): ReactElement | null {
-  const spell = useRunningSpell();
+  // It appears under the timer, which is drawn first.
+  const spell = useDeferredValue(useRunningSpell());
   return spell ? <Bar spell={spell} /> : null;
 }
 
