@@ -65,6 +65,8 @@ export const MEDICATION_TYPE_WORDS: Record<MedicationType, string> = {
   opioid: 'Opioid',
   other: 'Other',
 };
+/** The rows of medication days: each type, and the days with any of them. */
+export const MEDICATION_DAYS_WORDS = { ...MEDICATION_TYPE_WORDS, any: 'Any of these' };
 export const MEDICATION_TYPE_EXAMPLES: Record<MedicationType, string> = {
   simpleAnalgesic: 'Such as paracetamol, ibuprofen, aspirin or naproxen.',
   triptan: 'Such as sumatriptan, rizatriptan or zolmitriptan.',

@@ -43,6 +43,9 @@ export function editsFor(
     'startedAt' in changes || 'endedAt' in changes
       ? { startedAt: settled.startedAt, endedAt: settled.endedAt }
       : {};
+  // The pressure was read at the start as it was logged, and says nothing of another hour.
+  const moved = Math.abs(msBetween(stored.episode.startedAt, settled.startedAt)) > HOUR_MS;
+  const pressure = moved ? { pressureHpa: undefined } : {};
   const doseEdits = doses.flatMap((dose) => {
     const before = stored.doses.find(({ id }) => id === dose.id);
     if (!before) return [put('doses', dose)];
@@ -51,7 +54,13 @@ export function editsFor(
       : [change('doses', before, (current) => ({ ...current, ...changedFields(before, dose) }))];
   });
   return [
-    change('episodes', stored.episode, (current) => ({ ...current, ...changes, ...times, updatedAt: now })),
+    change('episodes', stored.episode, (current) => ({
+      ...current,
+      ...changes,
+      ...times,
+      ...pressure,
+      updatedAt: now,
+    })),
     ...doseEdits,
     ...stored.doses
       .filter((dose) => !doses.some(({ id }) => id === dose.id))

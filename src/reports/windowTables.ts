@@ -1,5 +1,5 @@
 import { COUNT_WORDS, describeRange } from '@/constants/summaryWords';
-import { MEDICATION_TYPE_WORDS } from '@/constants/words';
+import { MEDICATION_DAYS_WORDS } from '@/constants/words';
 import type { DateRange } from '@/domain/dates';
 import { countDays, type Day } from '@/domain/days';
 import { counted } from '@/domain/formats';
@@ -32,8 +32,7 @@ function windowsOf({ days, today, conventions }: ReportSource): Window[] {
   return windows;
 }
 
-const typeWord = ({ type }: MedicationDays): string =>
-  type === 'any' ? 'Any of these' : MEDICATION_TYPE_WORDS[type];
+const typeWord = ({ type }: MedicationDays): string => MEDICATION_DAYS_WORDS[type];
 
 export function headacheWindows(source: ReportSource): ReportTable {
   const { days, records, today } = source;
@@ -57,7 +56,7 @@ export function headacheWindows(source: ReportSource): ReportTable {
     'Headache days are out of recorded days.',
     types.length > 0 && 'The other columns are medication days per type.',
     types.some(({ type }) => type === 'any') &&
-      '“Any of these” is days with any type to its left, when two or more were used.',
+      `“${MEDICATION_DAYS_WORDS.any}” is days with any type to its left, when two or more were used.`,
     thresholds.length > 0 && `* At or above the ICHD-3 threshold of days a month: ${thresholds.join(', ')}.`,
   ];
   return {

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Accent } from '@/constants/colors';
+import { space } from '@/constants/layout';
 import { LEVEL_WORDS } from '@/constants/words';
 import { LEVELS, type Level } from '@/domain/records';
 import { hapticTick } from '@/services/haptics';
@@ -31,7 +33,7 @@ export function Choice<T extends string | number>({
   accent,
 }: Props<T>): ReactElement {
   return (
-    <Row wrap gap="xs" role="group" aria-label={subject}>
+    <Row wrap gap="xs" style={styles.options} role="group" aria-label={subject}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -86,3 +88,6 @@ export function Scale({
     </Column>
   );
 }
+
+// A card on a 320-wide phone has 254 inside, which five targets and four whole gaps would pass by 2.
+const styles = StyleSheet.create({ options: { columnGap: space.xs - 1 } });

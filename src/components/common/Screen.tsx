@@ -27,7 +27,7 @@ interface Props {
 /** Lets a keyboard scroll a region that may hold no control. */
 export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
-/** Every screen's frame. Notices sit between the content and the footer, so they never cover a pinned button. */
+/** Every screen's frame. Notices sit between the content and the footer, so they never cover a control. */
 export function Screen({
   title,
   tab,
@@ -69,8 +69,8 @@ export function Screen({
           ) : (
             children
           )}
-          <View style={styles.toast}>{onTop && <ToastBar />}</View>
         </View>
+        {onTop && <ToastBar />}
         {onTop && <UnsavedBar />}
         {footer !== undefined && (
           <Column gap="sm" style={styles.footer}>
@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
   tabHeader: { paddingLeft: space.lg, paddingTop: space.sm },
   content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   untitled: { paddingTop: space.md },
-  toast: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   footer: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -58,6 +58,8 @@ export function Sheet({ title, onClose, footer, shieldHeight, children }: Props)
             snapPoints={FULL_HEIGHT}
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
+            // Room for over-dragging would hang below the sheet, where a browser scrolls to on focus.
+            overDragResistanceFactor={0}
             animateOnMount={false}
             overrideReduceMotion={ReduceMotion.Always}
             handleComponent={null}

@@ -12,13 +12,15 @@ interface Props extends TextInputProps {
   label: string;
   /** For a field whose card already shows the label. */
   hideLabel?: boolean;
+  /** Takes as much text as a note does, on one line. */
+  long?: boolean;
   value: string;
   error?: string;
 }
 
 /** Text that is too long is kept and refused, where `maxLength` would silently cut what was pasted. */
-export function lengthError(value: string, multiline = false): string | undefined {
-  const most = multiline ? MAX_TEXT : MAX_LABEL;
+export function lengthError(value: string, long = false): string | undefined {
+  const most = long ? MAX_TEXT : MAX_LABEL;
   return value.length > most ? `This has ${value.length} characters. The most is ${most}.` : undefined;
 }
 
@@ -28,11 +30,12 @@ export function TextField({
   hideLabel,
   error,
   multiline,
+  long = multiline,
   value,
   style,
   ...rest
 }: Props): ReactElement {
-  const problem = error ?? lengthError(value, multiline);
+  const problem = error ?? lengthError(value, long);
   return (
     <Column gap="xs">
       {!hideLabel && <AppText variant="label">{label}</AppText>}

@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { MEDICATION_TYPE_WORDS } from '@/constants/words';
+import { MEDICATION_DAYS_WORDS } from '@/constants/words';
 import { windowEndingToday } from '@/domain/dates';
 import { counted } from '@/domain/formats';
 import {
@@ -20,7 +20,7 @@ import { useRecentRecords } from '@/hooks/useRecords';
 
 function Counter({ row }: { row: MedicationDays }): ReactElement {
   const { type, days, threshold } = row;
-  const name = type === 'any' ? 'Any of these' : MEDICATION_TYPE_WORDS[type];
+  const name = MEDICATION_DAYS_WORDS[type];
   const amber = reachesThreshold(row) ? colors.amber : undefined;
   const spoken = `${name}, ${counted(days, 'day')}${threshold ? `, guideline threshold ${threshold}` : ''}`;
   return (

@@ -6,6 +6,7 @@ import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
 import { CHIP_CAUTIONS } from '@/constants/chips';
 import type { Accent } from '@/constants/colors';
+import { MAX_TEXT } from '@/domain/fields';
 import { sameText } from '@/domain/matching';
 import type { CustomChipList } from '@/domain/settings';
 import { useSetting } from '@/hooks/useSetting';
@@ -32,14 +33,14 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
   const chips = [...new Set([...presets, ...remembered, ...settled])];
 
   function type(text: string): void {
-    const entry = lengthError(text) ? '' : (chips.find((chip) => sameText(chip, text)) ?? text.trim());
+    const entry = chips.find((chip) => sameText(chip, text)) ?? text.trim().slice(0, MAX_TEXT);
     const added = entry && !settled.includes(entry) ? entry : undefined;
     setTyping({ text, added });
     onChange(added ? [...settled, added] : settled);
   }
 
   function finishTyping(): void {
-    if (lengthError(typing?.text ?? '')) return;
+    if (lengthError(typing?.text ?? '', true)) return;
     rememberChips(remember, presets, chosen);
     setTyping(undefined);
   }
@@ -73,6 +74,7 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
         <>
           <TextField
             autoFocus
+            long
             label={`Your own ${noun}`}
             value={typing.text}
             onChangeText={type}
@@ -89,13 +91,15 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
   );
 }
 
-/** Keeps the user's own entries for next time, the latest first. A form calls it as it saves. */
+/** Keeps the user's own entries for next time, the latest first, unless too long for a chip. A form calls it as it saves. */
 export function rememberChips(
   list: CustomChipList,
   presets: readonly string[],
   chosen: readonly string[],
 ): void {
   const known = currentSettings()[list];
-  const fresh = chosen.filter((chip) => !presets.includes(chip) && !known.includes(chip));
+  const fresh = chosen.filter(
+    (chip) => !presets.includes(chip) && !known.includes(chip) && !lengthError(chip),
+  );
   if (fresh.length > 0) void changeSettings({ [list]: [...fresh, ...known].slice(0, REMEMBERED) });
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Button, IconButton } from '@/components/common/Button';
@@ -54,7 +55,15 @@ export function HeadacheSheet({ id }: { id: string }): ReactElement | null {
       title="Add more, if you can"
       onClose={close}
       shieldHeight={LOG_BUTTON_BOTTOM}
-      footer={<Button look="outline" label="Done" onPress={close} />}
+      footer={
+        // Pinned well below the log button, where the second tap of a double tap cannot land.
+        <Row wrap gap="md" style={styles.footer}>
+          <View style={styles.share}>
+            <CallButton />
+          </View>
+          <Button look="outline" label="Done" onPress={close} style={[styles.share, styles.done]} />
+        </Row>
+      }
     >
       <Column gap="sm">
         <AppText variant="label">Severity</AppText>
@@ -98,7 +107,6 @@ export function HeadacheSheet({ id }: { id: string }): ReactElement | null {
         />
       </Column>
       <Column gap="xs">
-        <CallButton />
         <Button
           look="quiet"
           icon={signsShown ? 'chevron-up' : 'chevron-down'}
@@ -112,3 +120,9 @@ export function HeadacheSheet({ id }: { id: string }): ReactElement | null {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'flex-start' },
+  share: { flexGrow: 1, flexShrink: 1 },
+  done: { minHeight: size.button },
+});
