@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+const TOAST_MS = 4_000;
+const UNDO_MS = 10_000;
+
 export interface Toast {
   text: string;
   undo?: () => void;
@@ -7,7 +10,11 @@ export interface Toast {
 
 export const useToast = create<{ toast?: Toast }>(() => ({}));
 
-export const showToast = (text: string, undo?: () => void): void =>
-  useToast.setState({ toast: { text, undo } });
+/** Its time runs from here, so that an old Undo does not follow the user from screen to screen. */
+export function showToast(text: string, undo?: () => void): void {
+  const toast = { text, undo };
+  useToast.setState({ toast });
+  setTimeout(() => useToast.getState().toast === toast && hideToast(), undo ? UNDO_MS : TOAST_MS);
+}
 
 export const hideToast = (): void => useToast.setState({ toast: undefined });

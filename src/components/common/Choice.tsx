@@ -33,7 +33,7 @@ export function Choice<T extends string | number>({
   accent,
 }: Props<T>): ReactElement {
   return (
-    <Row wrap gap="xs" style={styles.options} role="group" aria-label={subject}>
+    <Row wrap gap="none" style={styles.options} role="group" aria-label={subject}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -90,4 +90,4 @@ export function Scale({
 }
 
 // A card on a 320-wide phone has 254 inside, which five targets and four whole gaps would pass by 2.
-const styles = StyleSheet.create({ options: { columnGap: space.xs - 1 } });
+const styles = StyleSheet.create({ options: { rowGap: space.xs, columnGap: space.xs - 1 } });

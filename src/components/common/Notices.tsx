@@ -12,8 +12,6 @@ import { Row } from './Box';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
-const TOAST_MS = 4_000;
-const UNDO_MS = 10_000;
 const MAX_SCALE = 1.4;
 
 /** Whatever could not be stored, with Retry. It stays until it is stored. */
@@ -38,10 +36,7 @@ export function UnsavedBar(): ReactElement | null {
 export function ToastBar(): ReactElement {
   const toast = useToast((state) => state.toast);
   useEffect(() => {
-    if (!toast) return undefined;
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, toast.undo ? UNDO_MS : TOAST_MS);
-    return () => clearTimeout(timer);
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
   const undo = (): void => {
     hideToast();

@@ -28,7 +28,10 @@ export function SpellFrame({ footer, children }: { footer?: ReactNode; children:
       >
         <EmergencySigns />
       </ScrollView>
-      <ScrollView style={styles.body} contentContainerStyle={styles.bodyContent}>
+      <ScrollView
+        style={[styles.body, !footer && styles.bodyAlone]}
+        contentContainerStyle={styles.bodyContent}
+      >
         {children}
       </ScrollView>
       <UnsavedBar />
@@ -45,6 +48,7 @@ const styles = StyleSheet.create({
   signsContent: { paddingHorizontal: space.lg, paddingBottom: space.md },
   dimmedHeader: { backgroundColor: colors.emergencyDeep },
   body: { flex: 1, minHeight: size.stopButton + size.target },
+  bodyAlone: { minHeight: '55%' },
   bodyContent: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   footer: { padding: space.lg, paddingTop: space.sm },
   veil: { position: 'absolute', inset: 0, backgroundColor: colors.veil, pointerEvents: 'none' },
