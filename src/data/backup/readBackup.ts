@@ -66,7 +66,9 @@ function jsonOf(text: string): unknown {
   } catch {
     if (!/\S/.test(text)) throw new BackupError('The file is empty. Copy or download it again.');
     throw new BackupError(
-      /^\s*\{/.test(text) ? 'The file is cut off or damaged. Copy or download it again.' : FOREIGN,
+      /^\s*\{/.test(text) || text.includes(`"${FORMAT}"`)
+        ? 'The file is cut off or damaged: it is not valid JSON. Copy or download it again.'
+        : FOREIGN,
     );
   }
 }
