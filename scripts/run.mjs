@@ -32,6 +32,7 @@ const COMMANDS = {
   types: 'tsc --noEmit',
   jest: 'jest',
   e2e: 'playwright test',
+  screenshots: 'playwright test --config e2e/screenshots/playwright.config.ts',
   bench: 'tsx bench/main.ts',
   'bench-backend': 'tsx bench/backend.ts',
   'check-install': 'tsx scripts/checkInstall.ts',
