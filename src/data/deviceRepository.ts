@@ -1,4 +1,4 @@
-import { createRepository } from './repository';
+import { withSecondCopy } from './secondCopy/keeper';
 import { openDeviceStore } from './storage/deviceStore';
 
-export const repository = createRepository(openDeviceStore());
+export const { repository, secondCopy } = withSecondCopy(openDeviceStore());

@@ -67,7 +67,7 @@ export const settingsCodec: Codec<Settings> = {
     const document = open(text, ['settings']);
     const stored = document.value.settings ?? {};
     const parsed = v.safeParse(SETTINGS_SCHEMA, stored);
-    if (parsed.success) return { value: parsed.output, whole: document.whole };
+    if (parsed.success) return { value: parsed.output, whole: document.whole && !Array.isArray(stored) };
     const invalid = parsed.issues.map((issue) => issue.path?.[0].key);
     const rest = v.safeParse(
       SETTINGS_SCHEMA,

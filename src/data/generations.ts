@@ -6,6 +6,7 @@ import type { KeyValueStore } from './storage/keyValueStore';
  * be written beside the old diary and take its place in one step.
  */
 export const CURRENT = 'current';
+export const SETTINGS = 'settings';
 const PREFIX = /^diary\/(\d+)\//;
 const NAME = new RegExp(`^diary/\\d+/([^#${SUCCESSOR_MARK}]+)`);
 
@@ -21,8 +22,17 @@ const storedGenerations = async (store: KeyValueStore): Promise<number[]> =>
 /** Undefined when the pointer is unsound and several diaries are stored. */
 async function findGeneration(store: KeyValueStore): Promise<number | undefined> {
   const text = await store.get(CURRENT);
-  if (text !== null && /^\d{1,9}$/.test(text)) return Number(text);
+  const named = text !== null && /^\d{1,9}$/.test(text) ? Number(text) : undefined;
+  // Settings that are there, readable or not, show that the pointer leads to a diary.
+  if (named !== undefined && (await store.get(prefixOf(named) + SETTINGS).catch(() => '')) !== null)
+    return named;
   const stored = await storedGenerations(store);
+  // Before first launch is over there may be nothing stored, or only a restore that was cut short.
+  if (
+    named !== undefined &&
+    (stored.includes(named) || (named === 1 && stored.every((other) => other === 2)))
+  )
+    return named;
   return stored.length > 1 ? undefined : (stored[0] ?? 1);
 }
 

@@ -11,6 +11,7 @@ import {
   prefixOf,
   removeKeys,
   removeOtherGenerations,
+  SETTINGS,
   switchGeneration,
   valueNames,
   type Progress,
@@ -30,7 +31,8 @@ import {
 import { readSlot, SUCCESSOR_MARK, type Slot } from './slots';
 import type { KeyValueStore } from './storage/keyValueStore';
 
-export const SETTINGS = 'settings';
+export { SETTINGS };
+
 const DEVICE_PREFIX = 'device/';
 
 /** A part that could not be read is `failed`; one that was read but is partly invalid is `damaged`. */

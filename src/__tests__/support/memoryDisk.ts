@@ -17,6 +17,8 @@ export class MemoryDisk {
   written: string[] = [];
   /** What the user chooses in the picker. With none, they cancel. */
   toPick: Uint8Array | undefined = undefined;
+  /** The addresses whose text cannot be read. */
+  unreadable = new Set<string>();
   full = false;
   canShare = true;
 

@@ -2,7 +2,7 @@ import { createRepository, readableParts } from '@/data/repository';
 import { journaled } from '@/data/storage/journaled';
 import type { SingleKeyStore } from '@/data/storage/keyValueStore';
 import { paged } from '@/data/storage/paged';
-import { mergeRecords } from '@/domain/records';
+import { mergeRecords, noRecords, type Records } from '@/domain/records';
 import { MemoryDisk } from './memoryDisk';
 
 export type Operation = 'get' | 'set' | 'remove' | 'keys';
@@ -58,4 +58,12 @@ export async function recordsIn(storage: Pick<MemoryStorage, 'values'>) {
   copy.values = new Map(storage.values);
   const { parts } = await repositoryOver(copy).read('all');
   return mergeRecords(Object.values(readableParts(parts)));
+}
+
+/** A store that holds these records, under `diary/2/`. */
+export async function storageWith(records: Partial<Records>) {
+  const storage = new MemoryStorage();
+  const repository = repositoryOver(storage);
+  await repository.replace({ ...noRecords(), ...records }, (settings) => settings);
+  return { storage, repository };
 }

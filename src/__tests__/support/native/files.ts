@@ -27,6 +27,7 @@ jest.mock('expo-file-system', () => {
       return this.content.length;
     }
     textSync() {
+      if (disk().unreadable.has(this.uri)) throw new Error('Input/output error');
       return this.content.toString();
     }
     async bytes() {

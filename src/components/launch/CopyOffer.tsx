@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { FieldError, Note } from '@/components/common/Note';
+import { describeParts } from '@/data/parts';
+import type { FoundCopy } from '@/data/secondCopy/foundCopy';
+import { counted } from '@/domain/formats';
+import { COLLECTIONS, type Collection } from '@/domain/records';
+import { bringBack } from '@/stores/secondCopy';
+import { showToast } from '@/stores/toast';
+
+const NOUNS: Record<Collection, string> = {
+  episodes: 'episode',
+  doses: 'dose',
+  medications: 'medicine',
+  dailyLogs: 'daily log',
+  warningSigns: 'warning sign',
+  lookBacks: 'look-back',
+  appointments: 'appointment',
+};
+
+interface Props {
+  found: FoundCopy;
+  onDone: () => void;
+}
+
+export function CopyOffer({ found, onDone }: Props): ReactElement {
+  const [deleting, setDeleting] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const { records, incomplete } = found;
+
+  async function attempt(work: () => unknown, done: string, failed: string): Promise<void> {
+    setBusy(true);
+    setProblem(undefined);
+    try {
+      await work();
+      showToast(done);
+      onDone();
+    } catch (cause) {
+      setProblem(cause instanceof Error ? `${failed} (${cause.message})` : failed);
+      setBusy(false);
+    }
+  }
+  const restore = (): Promise<void> =>
+    attempt(() => bringBack(found), 'Diary restored', 'The copy could not be restored. It is still there.');
+  const discard = (): Promise<void> =>
+    attempt(found.removeAll, 'Copy deleted', 'The copy could not be deleted.');
+  const counts = (
+    <Column gap="xs">
+      {COLLECTIONS.filter((name) => records[name].length > 0).map((name) => (
+        <AppText key={name} variant="cardTitle">
+          {counted(records[name].length, NOUNS[name])}
+        </AppText>
+      ))}
+    </Column>
+  );
+
+  return deleting ? (
+    <Dialog
+      title="Delete the copy?"
+      message="These records will be gone for good, unless you have a backup file."
+      onClose={() => setDeleting(false)}
+    >
+      {counts}
+      <FieldError message={problem} />
+      <Button look="outline" label="Keep the copy" onPress={() => setDeleting(false)} />
+      <Button look="danger" label="Delete for good" disabled={busy} onPress={() => void discard()} />
+    </Dialog>
+  ) : (
+    <Dialog
+      title="Restore your diary?"
+      message="This phone lost your diary, but the app kept a second copy. Anything you have logged since stays too."
+      onClose={onDone}
+    >
+      {counts}
+      {incomplete.length > 0 && (
+        <Note tone="amber" text={`The copy of ${describeParts(incomplete)} could not be read in full.`} />
+      )}
+      <FieldError message={problem} />
+      <Button label="Restore my diary" disabled={busy} onPress={() => void restore()} />
+      <Button look="outline" label="Not now" disabled={busy} onPress={onDone} />
+      <Button look="quiet" label="Delete the copy" disabled={busy} onPress={() => setDeleting(true)} />
+    </Dialog>
+  );
+}

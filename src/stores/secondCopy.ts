@@ -1,0 +1,42 @@
+import { repository, secondCopy } from '@/data/deviceRepository';
+import { describeParts, partsCovering, withEdits } from '@/data/parts';
+import { readableParts } from '@/data/repository';
+import { readCopies, type FoundCopy } from '@/data/secondCopy/foundCopy';
+import { combineRecords, combineSettings } from '@/domain/combining';
+import { countRecords, mergeRecords } from '@/domain/records';
+import { useClock } from './clock';
+import { openNewDiary, recentRange, useDiary } from './diary';
+import { betweenSaves } from './saving';
+
+/** The recent parts are always copied, since the app may have died between a save and its copy. */
+export const catchUpCopy = (): Promise<void> =>
+  secondCopy.catchUp(partsCovering(recentRange(useClock.getState().today)));
+
+/** A copy that a discarded store left behind, if it holds any record. */
+export async function findLostDiary(): Promise<FoundCopy | undefined> {
+  const folders = await secondCopy.leftBehind();
+  if (folders.length === 0) return undefined;
+  const found = readCopies(folders);
+  if (countRecords(found.records) > 0) return found;
+  found.removeRead();
+  return undefined;
+}
+
+/** Adds the copy's records to whatever has been logged since, all or nothing. */
+export const bringBack = (found: FoundCopy): Promise<void> =>
+  betweenSaves(async () => {
+    const { parts } = await repository.read('all');
+    const atRisk = Object.keys(parts).filter((name) => parts[name]?.state !== 'whole');
+    if (atRisk.length > 0) throw new Error(`Could not read ${describeParts(atRisk)}.`);
+    // Replacing the diary drops the edits that failed, so they go in with it.
+    const failed = useDiary.getState().unsaved.flatMap((entry) => (entry.failed ? entry.edits : []));
+    const since = mergeRecords(Object.values(withEdits(readableParts(parts), failed)));
+    await repository.replace(combineRecords(found.records, since), (current) =>
+      found.settings ? combineSettings(found.settings, current) : current,
+    );
+    try {
+      found.removeRead();
+    } finally {
+      await openNewDiary();
+    }
+  });
