@@ -31,10 +31,10 @@ export const bringBack = (found: FoundCopy): Promise<void> =>
     // Replacing the diary drops the edits that failed, so they go in with it.
     const failed = useDiary.getState().unsaved.flatMap((entry) => (entry.failed ? entry.edits : []));
     const since = mergeRecords(Object.values(withEdits(readableParts(parts), failed)));
-    await repository.replace(combineRecords(found.records, since), (current) =>
-      found.settings ? combineSettings(found.settings, current) : current,
-    );
     try {
+      await repository.replace(combineRecords(found.records, since), (current) =>
+        found.settings ? combineSettings(found.settings, current) : current,
+      );
       found.removeRead();
     } finally {
       await openNewDiary();

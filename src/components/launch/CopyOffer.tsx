@@ -4,22 +4,13 @@ import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { FieldError, Note } from '@/components/common/Note';
+import { COLLECTION_WORDS } from '@/constants/collectionWords';
 import { describeParts } from '@/data/parts';
 import type { FoundCopy } from '@/data/secondCopy/foundCopy';
 import { counted } from '@/domain/formats';
-import { COLLECTIONS, type Collection } from '@/domain/records';
+import { COLLECTIONS } from '@/domain/records';
 import { bringBack } from '@/stores/secondCopy';
 import { showToast } from '@/stores/toast';
-
-const NOUNS: Record<Collection, string> = {
-  episodes: 'episode',
-  doses: 'dose',
-  medications: 'medicine',
-  dailyLogs: 'daily log',
-  warningSigns: 'warning sign',
-  lookBacks: 'look-back',
-  appointments: 'appointment',
-};
 
 interface Props {
   found: FoundCopy;
@@ -52,7 +43,11 @@ export function CopyOffer({ found, onDone }: Props): ReactElement {
     <Column gap="xs">
       {COLLECTIONS.filter((name) => records[name].length > 0).map((name) => (
         <AppText key={name} variant="cardTitle">
-          {counted(records[name].length, NOUNS[name])}
+          {counted(
+            records[name].length,
+            COLLECTION_WORDS[name].one.toLowerCase(),
+            COLLECTION_WORDS[name].many.toLowerCase(),
+          )}
         </AppText>
       ))}
     </Column>

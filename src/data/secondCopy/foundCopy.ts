@@ -1,7 +1,7 @@
 import { recordsCodec, settingsCodec } from '@/data/documents';
 import { isMonthPart, type PartName } from '@/data/parts';
 import { SETTINGS } from '@/data/repository';
-import { combineRecords } from '@/domain/combining';
+import { combineRecords, combineSettings } from '@/domain/combining';
 import { mergeRecords, type Records } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { CopyFolder } from './folders';
@@ -27,7 +27,7 @@ export function readCopies(folders: readonly CopyFolder[]): FoundCopy {
   function readFile(folder: CopyFolder, name: string): boolean {
     if (name === SETTINGS) {
       const { value, whole } = settingsCodec.decode(folder.read(name));
-      if (value.firstLaunchAt) settings = value;
+      if (value.firstLaunchAt) settings = settings ? combineSettings(settings, value) : value;
       return whole;
     }
     const { value, whole } = recordsCodec.decode(folder.read(name));
