@@ -45,7 +45,7 @@ export function CopyOffer({ found, onDone }: Props): ReactElement {
         <AppText key={name} variant="cardTitle">
           {counted(
             records[name].length,
-            COLLECTION_WORDS[name].one.toLowerCase(),
+            COLLECTION_WORDS[name].one,
             COLLECTION_WORDS[name].many.toLowerCase(),
           )}
         </AppText>
@@ -61,8 +61,9 @@ export function CopyOffer({ found, onDone }: Props): ReactElement {
     >
       {counts}
       <FieldError message={problem} />
-      <Button look="outline" label="Keep the copy" onPress={() => setDeleting(false)} />
       <Button look="danger" label="Delete for good" disabled={busy} onPress={() => void discard()} />
+      {/* Last, where a second tap on the button that led here lands. */}
+      <Button look="outline" label="Keep the copy" onPress={() => setDeleting(false)} />
     </Dialog>
   ) : (
     <Dialog
