@@ -42,7 +42,9 @@ test('CSV downloads, all data is deleted, and only a whole backup brings it back
   expect(Buffer.from(doses).toString().split('\r\n')).toHaveLength(records.doses.length + 1);
   const file = await download(page, 'Save backup');
 
-  await tap(page, 'Delete all data', 'Delete everything');
+  await tap(page, 'Delete all data');
+  await page.getByRole('switch', { name: 'I am sure' }).click();
+  await tap(page, 'Delete everything');
   await expect(button(page, 'I understand')).toBeVisible();
   await choose(page, file.subarray(0, 5000));
   await expect(page.getByRole('alert')).toContainText('cut off');

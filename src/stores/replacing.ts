@@ -46,13 +46,16 @@ export async function restore(
   { records, settings, exportedAt }: Backup,
   onProgress: Progress,
 ): Promise<void> {
+  const before = useDiary.getState().generation ?? Infinity;
   await switchDiary(() =>
     repository.replace(
       records,
       (stored) => ({ ...restoredSettings(deviceSettings(stored), settings), lastBackupAt: exportedAt }),
       onProgress,
     ),
-  );
+  ).catch((error: unknown) => {
+    if ((useDiary.getState().generation ?? 0) <= before) throw error;
+  });
   if (!currentSettings().firstLaunchAt)
     await repository.writeDeviceValue(RESTORED_START, settings.firstLaunchAt).catch(() => undefined);
   showToast('Diary restored');

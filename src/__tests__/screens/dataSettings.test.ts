@@ -52,6 +52,24 @@ test('a write that fails halfway through a restore leaves the old diary whole', 
   expect((await stored()).episodes).toEqual([OLD]);
 });
 
+test('a restore that took effect before storage failed is not called a failure', async () => {
+  await launch(START);
+  await chooseOther();
+  let failures = 0;
+  phone.storage.before = (operation, key) => {
+    if (key !== 'current' || failures === 2) return;
+    if (operation === 'set' && phone.storage.values.has('diary/3/settings'))
+      phone.storage.values.set(key, '3');
+    if (phone.storage.values.get(key) !== '3') return;
+    failures++;
+    throw new Error('Storage failed');
+  };
+  await tap('Replace all data');
+  expect(failures).toBe(2);
+  shows('Diary restored');
+  expect((await stored()).episodes).toEqual([OTHER]);
+});
+
 test('a diary that cannot be read can be replaced from a backup', async () => {
   await prepare(START);
   phone.storage.fail((operation, key) => operation === 'get' && key.startsWith('diary/2/'));
@@ -104,10 +122,10 @@ test('CSV needs Pro, even during the trial', async () => {
 
 test('deleting all data leaves no record, setting or file, and keeps the purchase', async () => {
   await launch({ ...START, pro: true, settings: { usageOptIn: true, customSigns: ['Thirst'] } });
-  await tap('Save backup', 'Delete all data', 'Cancel');
+  await tap('Save backup', 'Delete all data', 'Delete everything', 'Cancel');
   expect((await stored()).episodes).toEqual([OLD]);
   phone.storage.disk.files.set('file:///cache/Print/left.pdf', Buffer.from('report'));
-  await tap('Delete all data', 'Delete everything');
+  await tap('Delete all data', 'I am sure', 'Delete everything');
   shows('I understand');
   shows('All data deleted');
   expect(await stored()).toEqual(noRecords());

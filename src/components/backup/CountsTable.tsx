@@ -3,26 +3,36 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { COLLECTION_WORDS } from '@/constants/collectionWords';
+import { size } from '@/constants/layout';
+import { MAX_TEXT_SCALE } from '@/constants/typography';
 import { COLLECTIONS, type Records } from '@/domain/records';
+import { useTextScale } from '@/services/textScale';
 
-/** Three columns still have to fit a small phone. */
-const MAX_SCALE = 1.15;
+interface LineProps {
+  name?: string;
+  counts: (string | number)[];
+  spoken?: string;
+}
 
-function Line({ cells, spoken }: { cells: (string | number)[]; spoken?: string }): ReactElement {
+/** With large text, the counts move under the name. */
+function Line({ name, counts, spoken }: LineProps): ReactElement {
+  const minWidth = size.button * Math.min(useTextScale(), MAX_TEXT_SCALE);
   return (
-    <Row gap="xs" accessible role="group" aria-label={spoken}>
-      {cells.map((cell, index) => (
-        <AppText
-          key={index}
-          variant={spoken && index > 0 ? 'cardTitle' : 'small'}
-          muted={!spoken}
-          digits
-          maxScale={MAX_SCALE}
-          style={index === 0 ? styles.name : styles.count}
-        >
-          {cell}
-        </AppText>
-      ))}
+    <Row wrap gap="none" accessible role="group" aria-label={spoken}>
+      <AppText variant="small">{name}</AppText>
+      <Row style={styles.counts}>
+        {counts.map((count, index) => (
+          <AppText
+            key={index}
+            variant={name ? 'cardTitle' : 'small'}
+            muted={!name}
+            digits
+            style={[styles.count, { minWidth }]}
+          >
+            {count}
+          </AppText>
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -31,14 +41,15 @@ function Line({ cells, spoken }: { cells: (string | number)[]; spoken?: string }
 export function CountsTable({ current, backup }: { current?: Records; backup: Records }): ReactElement {
   return (
     <Column gap="xs">
-      <Line cells={['', 'Now', 'Backup']} />
+      <Line counts={['Now', 'Backup']} />
       {COLLECTIONS.map((collection) => {
         const name = COLLECTION_WORDS[collection].many;
         const [before, after] = [current?.[collection].length, backup[collection].length];
         return (
           <Line
             key={collection}
-            cells={[name, before ?? '?', after]}
+            name={name}
+            counts={[before ?? '?', after]}
             spoken={`${name}: ${before ?? 'unknown'} now, ${after} in the backup`}
           />
         );
@@ -48,6 +59,6 @@ export function CountsTable({ current, backup }: { current?: Records; backup: Re
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 2 },
-  count: { flex: 1, textAlign: 'right' },
+  counts: { flexGrow: 1, justifyContent: 'flex-end' },
+  count: { textAlign: 'right' },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import { SettingsRow } from '@/components/common/SettingsRow';
+import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
 import { deleteAllData } from '@/stores/replacing';
 import { showToast } from '@/stores/toast';
 
 export function DeleteAllRow(): ReactElement {
-  const [step, setStep] = useState<'closed' | 'asking' | 'deleting'>('closed');
+  const [step, setStep] = useState<'closed' | 'asking' | 'sure' | 'deleting'>('closed');
   const deleting = step === 'deleting';
   const close = (): void => setStep(deleting ? step : 'closed');
 
@@ -32,13 +32,21 @@ export function DeleteAllRow(): ReactElement {
       {step !== 'closed' && (
         <Dialog
           title="Delete all data?"
-          message="Every record and setting on this device is deleted. This cannot be undone. A purchase, and files that you saved elsewhere, are kept."
+          message="This cannot be undone. A purchase, and backups that you saved elsewhere, are kept."
           onClose={close}
         >
+          {/* So that an unsteady double tap on the row cannot delete the diary. */}
+          <SwitchRow
+            icon="warning-outline"
+            title="I am sure"
+            value={step !== 'asking'}
+            disabled={deleting}
+            onChange={(sure) => setStep(sure ? 'sure' : 'asking')}
+          />
           <Button
             look="danger"
             label="Delete everything"
-            disabled={deleting}
+            disabled={step !== 'sure'}
             onPress={() => void confirm()}
           />
           <Button look="quiet" label="Cancel" disabled={deleting} onPress={close} />
