@@ -8,9 +8,11 @@ import type { Share } from '@/domain/shares';
 export const describeShare = ({ count, of }: Share, noun = 'day'): string =>
   `${count} of ${counted(of, noun)}`;
 
-/** "good after 3 of 8 doses, 2 not rated". */
+/** "good after 3 of 8 doses, 2 not rated". With no rating at all, "good after 0" would read as a failure. */
 export const describeResult = ({ good, unrated }: MedicineResult): string =>
-  `good after ${describeShare(good, 'dose')}, ${unrated} not rated`;
+  unrated === good.of
+    ? `${counted(unrated, 'dose')}, none rated`
+    : `good after ${describeShare(good, 'dose')}, ${unrated} not rated`;
 
 /** "9 Feb – 10 Mar 2027", with the first date's year too when it is another. */
 export function describeRange({ from, to }: DateRange, conventions: Conventions): string {

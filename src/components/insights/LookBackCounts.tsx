@@ -5,6 +5,7 @@ import { COUNT_WORDS } from '@/constants/summaryWords';
 import { KIND_WORDS } from '@/constants/words';
 import type { LookBackCount } from '@/domain/lookBack';
 import type { LookBack } from '@/domain/records';
+import { useSetting } from '@/hooks/useSetting';
 import { Topic } from './Topic';
 
 const GROUPS: Record<string, LookBackCount[]> = {
@@ -13,9 +14,11 @@ const GROUPS: Record<string, LookBackCount[]> = {
   'Daily life': ['medicationDays', 'daysInBed', 'daysOffWork', 'daysNotDriving'],
 };
 
-/** A restored look-back may lack a count, which is then left out and not shown as 0. */
+/** The current mode's counts come first. A restored look-back may lack a count, which is then left out and not shown as 0. */
 export function LookBackCounts({ counts }: Pick<LookBack, 'counts'>): ReactElement[] {
-  return Object.entries(GROUPS).flatMap(([title, names]) => {
+  const first = KIND_WORDS[useSetting('mode')];
+  const groups = Object.entries(GROUPS).sort(([a], [b]) => Number(b === first) - Number(a === first));
+  return groups.flatMap(([title, names]) => {
     const known = names.filter((name) => typeof counts[name] === 'number');
     return known.length === 0 ? (
       []
