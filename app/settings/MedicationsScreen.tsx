@@ -58,7 +58,7 @@ export function MedicationsScreen(): ReactElement {
       <ReadProblems failed={failed} damaged={damaged} />
       {empty ? (
         <EmptyState
-          icon="medical-outline"
+          icon="medkit-outline"
           title="No medicines yet"
           hint="Add what you take, and a dose is two taps from Home."
           action={add}
@@ -68,7 +68,7 @@ export function MedicationsScreen(): ReactElement {
           {inUse.map((medicine) => (
             <SettingsRow
               key={medicine.id}
-              icon={medicine.isPreventive ? 'repeat-outline' : 'medical-outline'}
+              icon={medicine.isPreventive ? 'repeat-outline' : 'medkit-outline'}
               title={medicine.name}
               subtitle={describe(medicine, conventions)}
               onPress={() => setForm({ medicine })}

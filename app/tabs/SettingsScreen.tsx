@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
 
         <ReminderRows />
         <SettingsRow
-          icon="medical-outline"
+          icon="medkit-outline"
           title="Medicines"
           subtitle="Add, edit or delete"
           onPress={() => navigation.navigate('Medications')}

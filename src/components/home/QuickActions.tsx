@@ -8,7 +8,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { openSheet } from '@/stores/sheets';
 
 const ACTIONS = [
-  { name: 'dose', icon: 'medical-outline', label: 'Took medicine' },
+  { name: 'dose', icon: 'medkit-outline', label: 'Took medicine' },
   { name: 'warningSign', icon: 'flag-outline', label: 'Warning sign' },
 ] as const;
 

@@ -28,13 +28,7 @@ export function MedicineChips({
         {records.medications
           .filter(({ archived }) => !archived)
           .map((medicine) => (
-            <Chip
-              key={medicine.id}
-              icon="medical-outline"
-              label={medicine.name}
-              accent={accent}
-              onPress={() => onPick(medicine)}
-            />
+            <Chip key={medicine.id} label={medicine.name} accent={accent} onPress={() => onPick(medicine)} />
           ))}
         <Chip icon="add" label="New medicine" accent={accent} onPress={() => setAdding(true)} />
         {adding && <MedicineForm onDone={finishAdding} />}
