@@ -39,7 +39,7 @@ function describeDurations(episodes: readonly Episode[]): string | undefined {
   const [median, shortest, longest] = [figures.median, figures.shortest, figures.longest].map((seconds) =>
     formatDurationInUnits(seconds),
   );
-  const spread = figures.timed > 1 ? `Median ${median}, range ${shortest} to ${longest}` : median;
+  const spread = shortest !== longest ? `Median ${median}, range ${shortest} to ${longest}` : median;
   return `${spread} (${figures.timed} of ${episodes.length} timed)`;
 }
 

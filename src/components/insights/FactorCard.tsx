@@ -11,7 +11,7 @@ import type { Kind } from '@/domain/records';
 import { affectedShare } from '@/domain/shares';
 import { useCalendar } from '@/hooks/useCalendar';
 import { ShareBar } from './ShareBar';
-import { Stepper } from './Stepper';
+import { Stepper } from '@/components/common/Stepper';
 import { Hint, Topic } from './Topic';
 
 const FACTOR_WORDS: Record<Factor, { yes: string; no: string }> = {
@@ -34,7 +34,7 @@ export function FactorCard({ days, kind }: { days: readonly Day[]; kind: Kind })
     <Card title="Monthly summary">
       <Stepper
         unit="month"
-        text={formatMonth(month)}
+        title={formatMonth(month)}
         atFirst={month <= monthOf(days[0]?.date ?? today)}
         atLast={month >= monthOf(days.at(-1)?.date ?? today)}
         onStep={(by) => setStepped(shiftMonth(month, by))}

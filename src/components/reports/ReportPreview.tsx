@@ -3,7 +3,7 @@ import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
-import { Stepper } from '@/components/insights/Stepper';
+import { Stepper } from '@/components/common/Stepper';
 import { Hint } from '@/components/insights/Topic';
 import type { PagedReport } from '@/hooks/useReport';
 import { PreviewTable } from './PreviewTable';
@@ -17,7 +17,7 @@ export function ReportPreview({ report, pages, paper }: PagedReport): ReactEleme
       <Card>
         <Stepper
           unit="page"
-          text={`Page ${page + 1} of ${pages.length}`}
+          title={`Page ${page + 1} of ${pages.length}`}
           atFirst={page === 0}
           atLast={page === pages.length - 1}
           onStep={(by) => setWanted(page + by)}
