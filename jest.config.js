@@ -17,6 +17,8 @@ const phone = ({ watchPlugins: _unused, ...preset }) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves a core free, which on two cores means one worker.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'Node',

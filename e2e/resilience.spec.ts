@@ -127,6 +127,7 @@ test('the log button stays put while the rest loads, and nothing is asked of ano
   const held = new Promise<void>((resolve) => (release = resolve));
   await page.route(/laterCode|\.ttf|\.woff2/, (route) => held.then(() => route.continue()));
   await launch(page, { records: generateDiary({ today: '2027-03-10', days: 40 }) });
+  await button(page, 'Vertigo').waitFor();
   const before = await button(page, 'Dizzy now').boundingBox();
   release();
   await expect(page.getByText('Pressure unavailable')).toBeVisible();
