@@ -27,12 +27,16 @@ export function useEntryList(search: EntrySearch): EntryList {
   // Very long episodes are always at hand, and must wait until the list has reached their month.
   const from = hasOlder && months ? `${months.at(-pageEnd)}-01` : ALL_DATES.from;
 
+  // The diary arrives in batches, and searching it again after each would take longer than reading it.
+  const waiting = narrowed && state.loading;
+
   const days = useMemo(() => {
+    if (waiting) return [];
     const found = recordedDays(searchRecords(records, search), { ...ALL_DATES, from });
     const shown = found.map((day) => shownDay(day, firstOpen));
     // Even the number of locked matches would tell what a locked day holds.
     return listedDays(narrowed ? shown.map((day) => ({ ...day, locked: 0 })) : shown);
-  }, [records, search, narrowed, from, firstOpen]);
+  }, [records, search, narrowed, waiting, from, firstOpen]);
 
   return {
     ...state,
