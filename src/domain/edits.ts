@@ -24,12 +24,12 @@ export const put = <C extends Collection>(collection: C, record: RecordOf<C>): E
   apply: () => record,
 });
 
-/** Changes a record. If it was deleted meanwhile it comes back, so that what was typed is not lost. */
+/** Changes a record. One that was deleted meanwhile stays deleted. */
 export const change = <C extends Collection>(
   collection: C,
   record: RecordOf<C>,
   update: (current: RecordOf<C>) => RecordOf<C>,
-): Edit<C> => ({ collection, record, existing: true, apply: (current) => update(current ?? record) });
+): Edit<C> => ({ collection, record, existing: true, apply: (current) => current && update(current) });
 
 export const remove = <C extends Collection>(collection: C, record: RecordOf<C>): Edit<C> => ({
   collection,

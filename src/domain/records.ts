@@ -32,6 +32,8 @@ export type Period = (typeof PERIODS)[number];
 const level = answer(oneOf(LEVELS));
 const severity = answer(oneOf(SEVERITIES));
 const yesOrNo = answer(flag);
+/** When the user last changed the record. Of two copies, the later one wins. */
+const updatedAt = answer(timestamp);
 const ear = v.object({ ringing: level, hearing: level, fullness: level });
 
 const episode = v.pipe(
@@ -50,7 +52,7 @@ const episode = v.pipe(
     pressureHpa: answer(between(800, 1200)),
     notes: note,
     createdAt: answer(timestamp),
-    updatedAt: answer(timestamp),
+    updatedAt,
   }),
   v.forward(
     v.check(
@@ -67,6 +69,7 @@ const dose = v.object({
   medicationId: id,
   takenAt: timestamp,
   effect: answer(oneOf(EFFECTS)),
+  updatedAt,
 });
 
 const medication = v.object({
@@ -76,6 +79,7 @@ const medication = v.object({
   isPreventive: v.nullish(flag, false),
   preventiveStart: answer(date),
   archived: v.nullish(flag, false),
+  updatedAt,
 });
 
 const dailyLog = v.object({
@@ -96,9 +100,10 @@ const dailyLog = v.object({
   caffeine: yesOrNo,
   alcohol: yesOrNo,
   menstruation: yesOrNo,
+  updatedAt,
 });
 
-const warningSign = v.object({ id, at: timestamp, signs: texts, note });
+const warningSign = v.object({ id, at: timestamp, signs: texts, note, updatedAt });
 
 const lookBack = v.object({
   id,
@@ -107,9 +112,10 @@ const lookBack = v.object({
   counts: v.nullish(v.record(text, v.unknown()), () => ({})),
   answers: v.nullish(v.pipe(v.array(note), v.maxLength(3, 'must hold at most three answers')), () => []),
   createdAt: timestamp,
+  updatedAt,
 });
 
-const appointment = v.object({ id, at: timestamp, place: note, questions: texts });
+const appointment = v.object({ id, at: timestamp, place: note, questions: texts, updatedAt });
 
 /** What a record must be, on the device and in a backup alike. */
 export const RECORD_SCHEMAS = {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { answer, between, flag, oneOf, text, texts, timestamp } from './fields';
+import { answer, between, flag, id, oneOf, text, texts, timestamp } from './fields';
 import { KINDS } from './records';
 
 export const EMERGENCY_NUMBER = /^\+?\d{2,15}$/;
@@ -23,6 +23,8 @@ export const SETTINGS_SCHEMA = v.object({
   emergencyNumber: answer(v.pipe(text, v.regex(EMERGENCY_NUMBER, 'must be a phone number'))),
   emergencyCountry: answer(text),
   timerDimmed: v.nullish(flag, false),
+  /** When the user last touched the app while this spell ran. */
+  spellAttended: answer(v.object({ id, at: timestamp })),
   lastBackupAt: answer(timestamp),
   customSymptoms: texts,
   customTriggers: texts,

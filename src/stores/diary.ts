@@ -2,20 +2,22 @@ import { create } from 'zustand';
 import { repository } from '@/data/deviceRepository';
 import { partsCovering, withEdits, type PartName, type Parts } from '@/data/parts';
 import { readableParts, type PartReads } from '@/data/repository';
+import type { WriteFailure } from '@/data/writeFailure';
 import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/dates';
 import type { Edit } from '@/domain/edits';
 import { mergeRecords, type Records } from '@/domain/records';
 import { dateOf } from '@/domain/timestamps';
 import { useClock } from './clock';
 import { forgetUnsavedSettings, receiveSettings } from './settings';
-import { hideToast } from './toast';
+import { hideToasts } from './toast';
 
 /** Edits that belong together and are not yet stored. */
 export interface Unsaved {
   edits: readonly Edit[];
   /** What the user did, such as "Headache at 14:32". */
   label: string;
-  failed: boolean;
+  /** Why the last try failed. */
+  failed?: WriteFailure;
 }
 
 interface DiaryState {
@@ -66,7 +68,7 @@ export function updateDiary(update: (state: DiaryState) => Partial<Omit<DiarySta
 
 /** Drops whatever could bring a record of a replaced diary back: failed edits, and Undo. Newer taps stay. */
 export function forgetOldDiary(): void {
-  hideToast();
+  hideToasts();
   forgetUnsavedSettings();
   updateDiary(({ unsaved }) => ({ unsaved: unsaved.filter(({ failed }) => !failed) }));
 }

@@ -28,7 +28,7 @@ async function writeUnsaved(): Promise<void> {
     const keys = recordKeys(entry);
     const parts = keys.some((key) => held.has(key))
       ? undefined
-      : await repository.commit(entry.edits, { again: entry.failed }).catch(() => undefined);
+      : await repository.commit(entry.edits, { again: Boolean(entry.failed) }).catch(() => undefined);
     if (parts) {
       updateDiary(({ reads, unsaved, revision }) => ({
         reads: { ...reads, ...parts },
@@ -38,7 +38,7 @@ async function writeUnsaved(): Promise<void> {
     } else {
       keys.forEach((key) => held.add(key));
       updateDiary(({ unsaved }) => ({
-        unsaved: unsaved.map((other) => (other === entry ? { ...entry, failed: true } : other)),
+        unsaved: unsaved.map((other) => (other === entry ? { ...entry, failed: 'unknown' } : other)),
       }));
     }
   }
@@ -52,7 +52,7 @@ const flush = (): Promise<unknown> => betweenSaves(writeUnsaved);
  */
 export async function save(label: string, ...edits: Edit[]): Promise<boolean> {
   syncClock();
-  updateDiary(({ unsaved }) => ({ unsaved: [...unsaved, { edits, label, failed: false }] }));
+  updateDiary(({ unsaved }) => ({ unsaved: [...unsaved, { edits, label }] }));
   await flush();
   return !useDiary.getState().unsaved.some((entry) => entry.edits === edits);
 }

@@ -1,19 +1,21 @@
 import { create } from 'zustand';
 import { repository } from '@/data/deviceRepository';
 import type { SettingsRead } from '@/data/repository';
+import { writeFailureOf, type WriteFailure } from '@/data/writeFailure';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { logFailure } from '@/services/failureLog';
 
 interface SettingsState extends SettingsRead {
   /** Changes that are in force but not yet stored. */
   unsaved: Partial<Settings>;
-  saveFailed: boolean;
+  /** Why they could not be stored. */
+  saveFailed?: WriteFailure;
 }
 
 export const useSettings = create<SettingsState>(() => ({
   settings: DEFAULT_SETTINGS,
   damaged: false,
   unsaved: {},
-  saveFailed: false,
 }));
 
 export const currentSettings = (): Settings => useSettings.getState().settings;
@@ -26,7 +28,7 @@ export function receiveSettings({ settings: stored, damaged }: SettingsRead): vo
   });
 }
 
-export const forgetUnsavedSettings = (): void => useSettings.setState({ unsaved: {}, saveFailed: false });
+export const forgetUnsavedSettings = (): void => useSettings.setState({ unsaved: {}, saveFailed: undefined });
 
 /** Takes effect at once, and resolves to whether it was stored. A failed change stays in force, with Retry on screen. */
 export async function changeSettings(changes: Partial<Settings>): Promise<boolean> {
@@ -35,12 +37,13 @@ export async function changeSettings(changes: Partial<Settings>): Promise<boolea
   try {
     await repository.changeSettings((stored) => ({ ...stored, ...unsaved }));
     useSettings.setState((state) => ({
-      saveFailed: false,
+      saveFailed: undefined,
       unsaved: state.unsaved === unsaved ? {} : state.unsaved,
     }));
     return true;
-  } catch {
-    useSettings.setState({ saveFailed: true });
+  } catch (error) {
+    logFailure('storing a setting', error);
+    useSettings.setState({ saveFailed: writeFailureOf(error) });
     return false;
   }
 }

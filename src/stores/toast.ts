@@ -14,7 +14,7 @@ export const useToast = create<{ toast?: Toast }>(() => ({}));
 export function showToast(text: string, undo?: () => void): void {
   const toast = { text, undo };
   useToast.setState({ toast });
-  setTimeout(() => useToast.getState().toast === toast && hideToast(), undo ? UNDO_MS : TOAST_MS);
+  setTimeout(() => useToast.getState().toast === toast && hideToasts(), undo ? UNDO_MS : TOAST_MS);
 }
 
-export const hideToast = (): void => useToast.setState({ toast: undefined });
+export const hideToasts = (): void => useToast.setState({ toast: undefined });

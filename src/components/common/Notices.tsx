@@ -6,7 +6,7 @@ import { radius, size, space } from '@/constants/layout';
 import { useDiary } from '@/stores/diary';
 import { retrySaving } from '@/stores/saving';
 import { useSettings } from '@/stores/settings';
-import { hideToast, useToast } from '@/stores/toast';
+import { hideToasts, useToast } from '@/stores/toast';
 import { AppText } from './AppText';
 import { Row } from './Box';
 import { Button } from './Button';
@@ -39,7 +39,7 @@ export function ToastBar(): ReactElement {
     if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
   const undo = (): void => {
-    hideToast();
+    hideToasts();
     toast?.undo?.();
   };
   return (
