@@ -1,39 +1,41 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import * as v from 'valibot';
 import { Button } from '@/components/common/Button';
+import { DraftNote } from '@/components/common/DraftNote';
 import { EmptyState } from '@/components/common/EmptyState';
-import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { ReadProblems } from '@/components/common/ReadProblems';
 import { Screen } from '@/components/common/Screen';
 import { lengthError } from '@/components/common/TextField';
 import { LookBackForm } from '@/components/insights/LookBackForm';
 import { SavedLookBacks } from '@/components/insights/SavedLookBacks';
-import { windowEndingToday } from '@/domain/dates';
+import { shiftDate, windowEndingToday } from '@/domain/dates';
 import { put } from '@/domain/edits';
+import { answer, date } from '@/domain/fields';
 import { formatDay } from '@/domain/formats';
 import { LOOK_BACK_DAYS, lookBackOver } from '@/domain/lookBack';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useDraft } from '@/hooks/useDraft';
 import { useLookBackDue } from '@/hooks/useLookBackDue';
 import { useAllRecords, useRecords } from '@/hooks/useRecords';
 import { newId } from '@/services/ids';
 import { now } from '@/stores/clock';
-import { save } from '@/stores/saving';
-import { showToast } from '@/stores/toast';
+import { saveWithUndo } from '@/stores/undo';
 
-const UNANSWERED = ['', '', ''];
+const DRAFT = v.object({ answers: v.array(v.string()), begunOn: answer(date) });
 
 export function LookBackScreen(): ReactElement {
   const { today, conventions } = useCalendar();
   const { due, dueDate } = useLookBackDue();
-  const [answers, setAnswers] = useState(UNANSWERED);
-  // Once something is answered, midnight no longer moves the 30 days.
-  const [begunOn, setBegunOn] = useState<string>();
-  const lastDay = begunOn ?? today;
+  const draft = useDraft('lookBack', DRAFT, () => ({ answers: ['', '', ''], begunOn: undefined }));
+  const { answers, begunOn } = draft.value;
+  // Once something is answered, midnight no longer moves the 30 days. A draft that is older gets the last 30.
+  const lastDay = begunOn === shiftDate(today, -1) ? begunOn : today;
   const counted = useRecords(windowEndingToday(lastDay, LOOK_BACK_DAYS));
   const all = useAllRecords();
   const period =
     due && counted.failed.length === 0 && !counted.loading && lookBackOver(counted.records, lastDay, today);
 
-  async function submit(): Promise<void> {
+  function submit(): void {
     if (!period) return;
     const lookBack = {
       id: newId(),
@@ -41,27 +43,23 @@ export function LookBackScreen(): ReactElement {
       answers: answers.map((text) => text.trim()),
       createdAt: now(),
     };
-    // From here on the diary holds it, stored or waiting for Retry.
-    setAnswers(UNANSWERED);
-    setBegunOn(undefined);
-    if (await save('Look-back', put('lookBacks', lookBack))) showToast('Look-back saved');
+    draft.take();
+    void saveWithUndo('Look-back saved', put('lookBacks', lookBack));
   }
 
   const tooLong = answers.some((text) => lengthError(text, true));
   return (
     <Screen
       title="Look-back"
-      footer={period ? <Button label="Save" disabled={tooLong} onPress={() => void submit()} /> : undefined}
+      footer={period ? <Button label="Save" disabled={tooLong} onPress={submit} /> : undefined}
     >
       <ReadProblems failed={[...new Set([...counted.failed, ...all.failed])]} damaged={all.damaged} />
+      {period && <DraftNote draft={draft} />}
       {period && (
         <LookBackForm
           period={period}
           answers={answers}
-          onChange={(changed) => {
-            setBegunOn(lastDay);
-            setAnswers(changed);
-          }}
+          onChange={(changed) => draft.change(() => ({ answers: changed, begunOn: lastDay }))}
         />
       )}
       {!due && dueDate !== undefined && (
@@ -72,7 +70,6 @@ export function LookBackScreen(): ReactElement {
         />
       )}
       <SavedLookBacks lookBacks={all.records.lookBacks} />
-      <LeaveGuard dirty={answers.some(Boolean)} />
     </Screen>
   );
 }

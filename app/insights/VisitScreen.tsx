@@ -1,65 +1,74 @@
-import type { ReactElement } from 'react';
-import { Button, IconButton } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { LeaveGuard } from '@/components/common/LeaveGuard';
-import { MomentField } from '@/components/common/MomentField';
-import { FieldError } from '@/components/common/Note';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/common/Button';
+import { DraftNote } from '@/components/common/DraftNote';
+import { Form, SaveButton } from '@/components/common/Form';
 import { ProGate } from '@/components/common/ProGate';
 import { ReadProblems } from '@/components/common/ReadProblems';
 import { Screen } from '@/components/common/Screen';
-import { TextField, lengthError } from '@/components/common/TextField';
+import { AppointmentFields } from '@/components/reports/AppointmentFields';
 import { OtherAppointments } from '@/components/reports/OtherAppointments';
-import { QuestionList } from '@/components/reports/QuestionList';
 import { colors } from '@/constants/colors';
+import { nextAppointment } from '@/domain/appointments';
+import { shiftDate } from '@/domain/dates';
+import { remove, type Edit } from '@/domain/edits';
+import { fromWallTime } from '@/domain/timestamps';
 import { useMay } from '@/hooks/useAccess';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useRecordsDraft } from '@/hooks/useDraft';
+import { useEditSession } from '@/hooks/useEditSession';
 import { useStandingRecords, type LoadedRecords } from '@/hooks/useRecords';
-import { useVisitForm } from '@/hooks/useVisitForm';
+import { newId } from '@/services/ids';
+import { useStack } from '../useScreen';
 
 const TITLE = 'Visit Prep';
-const YEARS_AHEAD = 2;
 
+/** Shows the next appointment, or else a draft of one. */
 function VisitEditor({ records: { appointments }, ...read }: LoadedRecords): ReactElement {
-  const form = useVisitForm(appointments);
-  const { id, at, place, questions } = form.appointment;
-  const invalid = Boolean(
-    form.dateError ?? lengthError(place) ?? questions.some((text) => lengthError(text, true)),
-  );
+  const navigation = useStack();
+  const { today, zone } = useCalendar();
+  const session = useEditSession();
+  const draft = useRecordsDraft('appointment', () => ({
+    appointments: [
+      { id: newId(), at: fromWallTime(`${shiftDate(today, 1)}T09:00:00`, zone), place: '', questions: [] },
+    ],
+  }));
+  // The one being edited stays, though a new date may put it after another.
+  const [editedId, setEditedId] = useState<string>();
+  const stored = appointments.find(({ id }) => id === editedId) ?? nextAppointment(appointments, today);
+  const shown = stored ?? draft.value.appointments[0];
+
+  function apply(edit: Edit): void {
+    setEditedId(stored?.id);
+    void (stored ? session : draft).apply(edit);
+  }
+
+  function close(): void {
+    if (!stored) draft.submit();
+    navigation.goBack();
+  }
+
   return (
-    <Screen
-      title={TITLE}
-      action={
-        form.exists && (
-          <IconButton
-            icon="trash-outline"
-            color={colors.redText}
-            label="Delete appointment"
-            onPress={form.remove}
-          />
-        )
-      }
-      footer={
-        <>
-          <FieldError message={invalid ? 'Correct what is marked in red first.' : undefined} />
-          <Button label="Save" disabled={invalid} onPress={() => void form.save()} />
-        </>
-      }
-    >
-      <ReadProblems {...read} />
-      <Card title="Next appointment" aside={form.exists && !form.changed ? undefined : 'Not saved yet'}>
-        <MomentField
-          label="When"
-          value={at}
-          error={form.dateError}
-          startOpen={!form.exists}
-          yearsAhead={YEARS_AHEAD}
-          onChange={(picked) => form.change({ at: picked })}
-        />
-        <TextField label="Clinic" value={place} onChangeText={(text) => form.change({ place: text })} />
-      </Card>
-      <QuestionList questions={questions} onChange={(list) => form.change({ questions: list })} />
-      <OtherAppointments appointments={appointments.filter((other) => other.id !== id)} />
-      <LeaveGuard dirty={form.changed} />
-    </Screen>
+    <Form>
+      <Screen
+        title={TITLE}
+        action={
+          stored && (
+            <IconButton
+              icon="trash-outline"
+              color={colors.redText}
+              label="Delete appointment"
+              onPress={() => session.remove(remove('appointments', stored))}
+            />
+          )
+        }
+        footer={<SaveButton onSave={close} />}
+      >
+        <ReadProblems {...read} />
+        {!stored && <DraftNote draft={draft} />}
+        {shown && <AppointmentFields key={shown.id} appointment={shown} isNew={!stored} apply={apply} />}
+        <OtherAppointments appointments={appointments.filter((other) => other !== stored)} />
+      </Screen>
+    </Form>
   );
 }
 

@@ -9,12 +9,12 @@ import { DailyLogForm } from '@/components/daily/DailyLogForm';
 import { LockedDailyLog } from '@/components/daily/LockedDailyLog';
 import { colors } from '@/constants/colors';
 import { isDateKey, monthOf, type DateKey } from '@/domain/dates';
+import { answerDay, remove } from '@/domain/edits';
 import { formatDate } from '@/domain/formats';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useEditSession } from '@/hooks/useEditSession';
 import { useRecords } from '@/hooks/useRecords';
-import { changeDailyLog } from '@/stores/dailyLog';
-import { deleteWithUndo } from '@/stores/saving';
 import { useParams, useStack } from '../useScreen';
 
 function DailyLogOf({ date }: { date: DateKey }): ReactElement {
@@ -23,12 +23,13 @@ function DailyLogOf({ date }: { date: DateKey }): ReactElement {
   const locked = date < useFirstOpenDate();
   const { records, loading, failed, damaged } = useRecords({ from: date, to: date });
   const log = records.dailyLogs.find((other) => other.date === date);
+  const session = useEditSession();
   const known = !loading && !failed.includes(monthOf(date));
   // After westward travel a log can be dated tomorrow, and stays editable.
   if (known && date > today && !log) return <NotFound hint="This day has not come yet." />;
 
-  function remove(): void {
-    if (log) void deleteWithUndo('Daily log', 'dailyLogs', log);
+  function deleteLog(): void {
+    session.remove(remove('dailyLogs', { date }));
     navigation.goBack();
   }
 
@@ -37,7 +38,9 @@ function DailyLogOf({ date }: { date: DateKey }): ReactElement {
       title="Daily log"
       action={
         log &&
-        !locked && <IconButton icon="trash-outline" color={colors.redText} label="Delete" onPress={remove} />
+        !locked && (
+          <IconButton icon="trash-outline" color={colors.redText} label="Delete" onPress={deleteLog} />
+        )
       }
     >
       <Column gap="none">
@@ -51,7 +54,10 @@ function DailyLogOf({ date }: { date: DateKey }): ReactElement {
       <ReadProblems failed={failed} damaged={damaged} />
       {known && locked && <LockedDailyLog date={date} stored={log} />}
       {known && !locked && (
-        <DailyLogForm log={log ?? { date }} onAnswer={(update) => void changeDailyLog(date, update)} />
+        <DailyLogForm
+          log={log ?? { date }}
+          onAnswer={(update) => void session.apply(answerDay(date, update))}
+        />
       )}
       {known && <Button label="Done" onPress={() => navigation.goBack()} />}
     </Screen>

@@ -1,25 +1,51 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { DraftNote } from '@/components/common/DraftNote';
 import { NotFound } from '@/components/common/NotFound';
 import { EpisodeEditor } from '@/components/logging/EpisodeEditor';
+import type { StackRoutes } from '@/constants/routes';
 import { isDateKey } from '@/domain/dates';
 import { newEpisode } from '@/domain/episodes';
 import { KINDS } from '@/domain/records';
 import { suggestedTime } from '@/domain/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useRecordsDraft } from '@/hooks/useDraft';
 import { newId } from '@/services/ids';
 import { now } from '@/stores/clock';
 import { useParams, useStack } from '../useScreen';
 
-/** Adds a past spell or headache. Nothing is stored before Save. */
-export function NewEpisodeScreen(): ReactElement {
+function NewEpisode({ date, kind }: StackRoutes['NewEpisode']): ReactElement | null {
   const navigation = useStack();
   const { zone } = useCalendar();
-  const { date, kind } = useParams<'NewEpisode'>();
-  const [episode] = useState(() =>
-    isDateKey(date) && KINDS.includes(kind)
-      ? newEpisode(newId(), kind, suggestedTime(date, now(), zone), now())
-      : undefined,
+  const draft = useRecordsDraft(`${kind}/${date}`, () => {
+    const blank = newEpisode(newId(), kind, suggestedTime(date, now(), zone), now());
+    // Only the timer makes a running spell.
+    return { episodes: [{ ...blank, endUnknown: kind === 'vertigo' || undefined }] };
+  });
+  const {
+    episodes: [episode],
+    doses,
+  } = draft.value;
+  if (!episode) return null;
+  return (
+    <EpisodeEditor
+      key={episode.id}
+      form={{ episode, doses, isNew: true, apply: draft.apply }}
+      onSave={() => {
+        draft.submit();
+        navigation.goBack();
+      }}
+    >
+      <DraftNote draft={draft} />
+    </EpisodeEditor>
   );
-  if (!episode) return <NotFound hint="This link does not name a date and a kind of entry." />;
-  return <EpisodeEditor isNew initial={{ episode, doses: [] }} onDone={() => navigation.goBack()} />;
+}
+
+/** Adds a past spell or headache. It is a draft until Save. */
+export function NewEpisodeScreen(): ReactElement {
+  const { date, kind } = useParams<'NewEpisode'>();
+  return isDateKey(date) && KINDS.includes(kind) ? (
+    <NewEpisode key={kind + date} date={date} kind={kind} />
+  ) : (
+    <NotFound hint="This link does not name a date and a kind of entry." />
+  );
 }

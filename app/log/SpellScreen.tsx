@@ -4,16 +4,18 @@ import { Dialog } from '@/components/common/Dialog';
 import { BackAndDim, StopButton } from '@/components/spell/SpellControls';
 import { SpellFrame } from '@/components/spell/SpellFrame';
 import { SpellTimer } from '@/components/spell/SpellTimer';
-import { EPISODE_WORDS } from '@/constants/words';
-import { mayBeForgotten, startDate, stopOutcome } from '@/domain/episodes';
+import { ended, isRunning, startDate, stopOutcome } from '@/domain/episodes';
+import { isInDoubt } from '@/domain/forgottenSpell';
 import type { Episode } from '@/domain/records';
 import { isTimestamp, type Timestamp } from '@/domain/timestamps';
 import { useRunningSpell, useSecondHand } from '@/hooks/useRunningSpell';
+import { useSetting } from '@/hooks/useSetting';
 import { hapticConfirm } from '@/services/haptics';
 import { now } from '@/stores/clock';
 import { useDiary } from '@/stores/diary';
-import { endEpisode } from '@/stores/logging';
-import { deleteWithUndo } from '@/stores/saving';
+import { endSpell } from '@/stores/logging';
+import { confirmSpell } from '@/stores/spellWatch';
+import { deleteWithUndo } from '@/stores/undo';
 import { laterPart } from '../later';
 import { useParams, useStack } from '../useScreen';
 
@@ -23,21 +25,18 @@ function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episod
   const navigation = useStack();
   const linkedTap = useParams<'Spell'>()?.tappedAt;
   const time = useSecondHand(spell.startedAt);
-  const [stillGoing, setStillGoing] = useState(false);
+  const attended = useSetting('spellAttended');
   const [asking, setAsking] = useState<'askForEnd' | 'askToDiscard'>();
-  const forgotten = !stillGoing && !spell.endedAt && mayBeForgotten(spell, time);
-  const nextSpellAt =
-    forgotten && linkedTap && isTimestamp(linkedTap) && mayBeForgotten(spell, linkedTap)
-      ? linkedTap
-      : undefined;
+  const inDoubt = isRunning(spell) && isInDoubt(spell, attended, time);
+  const nextSpellAt = inDoubt && linkedTap && isTimestamp(linkedTap) ? linkedTap : undefined;
 
   const openDetails = (): void =>
     navigation.replace('Episode', { date: startDate(spell), id: spell.id, after: 'logging' });
 
   function end(endedAt: Timestamp | undefined): void {
-    void endEpisode(spell, endedAt, nextSpellAt);
+    endSpell(spell, endedAt, nextSpellAt);
     if (nextSpellAt) return navigation.setParams({ tappedAt: undefined });
-    onStopped({ ...spell, endedAt });
+    onStopped(ended(spell, endedAt, now()));
     openDetails();
   }
 
@@ -48,31 +47,27 @@ function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episod
     if (outcome === 'done') return end(endedAt);
     setAsking(outcome);
     if (outcome === 'askToDiscard') {
-      void endEpisode(spell, endedAt);
+      endSpell(spell, endedAt);
       onStopped({ ...spell, endedAt });
     }
   }
 
   function discard(): void {
-    void deleteWithUndo(EPISODE_WORDS.vertigo, 'episodes', spell);
+    deleteWithUndo('episodes', spell);
     navigation.goBack();
   }
 
   function carryOn(): void {
-    setStillGoing(forgotten);
+    confirmSpell(spell);
     setAsking(undefined);
+    navigation.setParams({ tappedAt: undefined });
   }
 
-  const questioned = forgotten || asking === 'askForEnd';
+  const questioned = inDoubt || asking === 'askForEnd';
   return (
     <SpellFrame footer={!questioned && <StopButton onPress={stop} />}>
       {questioned ? (
-        <EndQuestion
-          spell={spell}
-          latest={forgotten ? (nextSpellAt ?? time) : undefined}
-          onStillGoing={carryOn}
-          onEnd={end}
-        />
+        <EndQuestion spell={spell} now={nextSpellAt ?? time} onStillGoing={carryOn} onEnd={end} />
       ) : (
         <SpellTimer spell={spell} now={time} />
       )}

@@ -7,14 +7,15 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/common/ReadProblems';
 import { Screen } from '@/components/common/Screen';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { MedicineForm } from '@/components/logging/MedicineForm';
+import { MedicineForm, NewMedicineForm } from '@/components/logging/MedicineForm';
 import { MEDICATION_TYPE_WORDS } from '@/constants/words';
+import { patch } from '@/domain/edits';
 import { formatDate, type Conventions } from '@/domain/formats';
 import { isNameTaken } from '@/domain/medicines';
 import type { Medication } from '@/domain/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useStandingRecords } from '@/hooks/useRecords';
-import { changeMedicine } from '@/stores/medicines';
+import { save } from '@/stores/saving';
 
 function describe({ type, isPreventive, preventiveStart }: Medication, conventions: Conventions): string {
   const since = preventiveStart ? ` since ${formatDate(preventiveStart, conventions, { year: true })}` : '';
@@ -37,7 +38,7 @@ function Archive({ medications }: { medications: readonly Medication[] }): React
               look="quiet"
               label="Use again"
               spoken={`Use again, ${medicine.name}`}
-              onPress={() => void changeMedicine(medicine, { archived: false })}
+              onPress={() => void save(patch('medications', medicine, { archived: false }))}
             />
           )}
         </Row>
@@ -49,8 +50,10 @@ function Archive({ medications }: { medications: readonly Medication[] }): React
 export function MedicationsScreen(): ReactElement {
   const { conventions } = useCalendar();
   const { records, loading, failed, damaged } = useStandingRecords();
-  const [form, setForm] = useState<{ medicine?: Medication }>();
+  const [form, setForm] = useState<{ id?: string }>();
   const inUse = records.medications.filter(({ archived }) => !archived);
+  const edited = inUse.find(({ id }) => id === form?.id);
+  const close = (): void => setForm(undefined);
   const empty = inUse.length === 0 && !loading && failed.length + damaged.length === 0;
   const add = { label: 'New medicine', onPress: () => setForm({}) };
   return (
@@ -71,13 +74,14 @@ export function MedicationsScreen(): ReactElement {
               icon={medicine.isPreventive ? 'repeat-outline' : 'medkit-outline'}
               title={medicine.name}
               subtitle={describe(medicine, conventions)}
-              onPress={() => setForm({ medicine })}
+              onPress={() => setForm({ id: medicine.id })}
             />
           ))}
         </Column>
       )}
       <Archive medications={records.medications} />
-      {form && <MedicineForm medicine={form.medicine} onDone={() => setForm(undefined)} />}
+      {edited && <MedicineForm medicine={edited} onDone={close} />}
+      {form && !form.id && <NewMedicineForm onDone={close} />}
     </Screen>
   );
 }

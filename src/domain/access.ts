@@ -1,4 +1,4 @@
-import { shiftDate, type DateKey } from './dates';
+import { DAY_MS, shiftDate, type DateKey } from './dates';
 import { coveredDates, isRunning } from './episodes';
 import type { Episode } from './records';
 import type { Settings } from './settings';
@@ -12,6 +12,13 @@ export type Standing = Pick<Settings, 'entitlement' | 'proUntil' | 'firstLaunchA
 const TRIAL_MS = 168 * HOUR_MS;
 const TRIAL_FEATURES: readonly Feature[] = ['fullHistory', 'alerts'];
 const FREE_HISTORY_DAYS = 3;
+
+const EARLIEST_TRUE_DATE = '2020-01-01';
+
+/** Whether the clock was wrong at first launch, and is right now. The trial then starts again. */
+export const isFirstLaunchWrong = (firstLaunchAt: Timestamp, now: Timestamp): boolean =>
+  dateOf(now) >= EARLIEST_TRUE_DATE &&
+  (dateOf(firstLaunchAt) < EARLIEST_TRUE_DATE || instantOf(firstLaunchAt) > instantOf(now) + DAY_MS);
 
 export const trialEnd = ({ firstLaunchAt }: Standing): number =>
   firstLaunchAt ? instantOf(firstLaunchAt) + TRIAL_MS : 0;

@@ -13,10 +13,3 @@ export const nextAppointment = (
   today: DateKey,
 ): Appointment | undefined =>
   appointments.filter((appointment) => !hasPassed(appointment, today)).sort(byAppointmentTime)[0];
-
-/** Drops blank questions and the spaces around text. */
-export const tidied = (appointment: Appointment): Appointment => ({
-  ...appointment,
-  place: appointment.place.trim(),
-  questions: appointment.questions.map((question) => question.trim()).filter(Boolean),
-});

@@ -1,6 +1,8 @@
+import { sameAnswers } from './answers';
 import type { DateKey } from './dates';
 import { ended, episodeToResume, isRunning } from './episodes';
 import type { Collection, DailyLog, Episode, RecordOf, Records } from './records';
+import type { Timestamp } from './timestamps';
 
 /**
  * One change to one record. It is worked out against what storage holds at the moment of writing, so that another
@@ -16,7 +18,7 @@ export interface Edit<C extends Collection = Collection> {
   apply(current: RecordOf<C> | undefined, nearby: Records): RecordOf<C> | undefined;
 }
 
-/** Adds a record, or brings back a deleted one. */
+/** Adds a record. */
 export const put = <C extends Collection>(collection: C, record: RecordOf<C>): Edit<C> => ({
   collection,
   record,
@@ -30,6 +32,13 @@ export const change = <C extends Collection>(
   record: RecordOf<C>,
   update: (current: RecordOf<C>) => RecordOf<C>,
 ): Edit<C> => ({ collection, record, existing: true, apply: (current) => current && update(current) });
+
+/** Sets some of a record's fields. */
+export const patch = <C extends Collection>(
+  collection: C,
+  record: RecordOf<C>,
+  fields: Partial<RecordOf<C>>,
+): Edit<C> => change(collection, record, (current) => ({ ...current, ...fields }));
 
 export const remove = <C extends Collection>(collection: C, record: RecordOf<C>): Edit<C> => ({
   collection,
@@ -51,14 +60,21 @@ export function besideRunningSpell(episode: Episode, others: readonly Episode[])
   return clash ? ended(episode, undefined, episode.updatedAt ?? episode.startedAt) : episode;
 }
 
-const isAnswered = (value: unknown): boolean =>
-  typeof value === 'object' && value !== null ? Object.values(value).some(isAnswered) : value !== undefined;
-
 /** Changes a date's answers. A log whose last answer is cleared is removed. */
 export const answerDay = (date: DateKey, update: (log: DailyLog) => DailyLog): Edit<'dailyLogs'> => ({
   ...put('dailyLogs', { date }),
   apply: (current) => {
     const log = update(current ?? { date });
-    return isAnswered({ ...log, date: undefined }) ? log : undefined;
+    return sameAnswers(log, { date }) ? undefined : log;
+  },
+});
+
+/** The edit, marking the record with the time if it changes anything. */
+export const stamped = <C extends Collection>(edit: Edit<C>, updatedAt: Timestamp): Edit<C> => ({
+  ...edit,
+  apply(current, nearby) {
+    const record = edit.apply(current, nearby);
+    if (!record || !current) return record && { ...record, updatedAt: record.updatedAt ?? updatedAt };
+    return sameAnswers(record, current) ? current : { ...record, updatedAt };
   },
 });

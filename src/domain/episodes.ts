@@ -1,10 +1,9 @@
-import { DAY_MS, shiftDate, type DateKey, type DateRange } from './dates';
+import { shiftDate, type DateKey, type DateRange } from './dates';
 import { EARS, type Episode, type Kind } from './records';
-import { HOUR_MS, dateOf, futureError, instantOf, msBetween, type Timestamp } from './timestamps';
+import { HOUR_MS, dateOf, instantOf, msBetween, type Timestamp } from './timestamps';
 
 const ACCIDENTAL_MS = 5_000;
 const REPEAT_TAP_MS = 60_000;
-const FORGOTTEN_MS = 12 * HOUR_MS;
 const OPEN_HEADACHE_MS = 72 * HOUR_MS;
 
 export function newEpisode(
@@ -26,9 +25,13 @@ export function newEpisode(
   };
 }
 
-const isOpen = (episode: Episode): boolean => !episode.endedAt && !episode.endUnknown;
+const hasNoEnd = (episode: Episode): boolean => !episode.endedAt && !episode.endUnknown;
 
-export const isRunning = (episode: Episode): boolean => episode.kind === 'vertigo' && isOpen(episode);
+export const isRunning = (episode: Episode): boolean => episode.kind === 'vertigo' && hasNoEnd(episode);
+
+/** A running spell, or a headache of the last 72 hours that has not been ended. */
+export const isOpen = (episode: Episode, at: Timestamp): boolean =>
+  hasNoEnd(episode) && (episode.kind === 'vertigo' || msBetween(episode.startedAt, at) <= OPEN_HEADACHE_MS);
 
 /** Whole seconds, or undefined for an episode that was not timed. */
 export const durationSec = ({ startedAt, endedAt }: Episode): number | undefined =>
@@ -63,9 +66,6 @@ export function stopOutcome(spell: Episode, now: Timestamp): 'askForEnd' | 'askT
   return elapsed < ACCIDENTAL_MS ? 'askToDiscard' : 'done';
 }
 
-export const mayBeForgotten = (spell: Episode, now: Timestamp): boolean =>
-  msBetween(spell.startedAt, now) > FORGOTTEN_MS;
-
 /** The entry that a tap on the log button returns to, if it should not start a new one. */
 export function episodeToResume(
   episodes: readonly Episode[],
@@ -75,19 +75,16 @@ export function episodeToResume(
   if (kind === 'vertigo') return episodes.find(isRunning);
   return episodes.find(
     (episode) =>
-      episode.kind === 'headache' && Math.abs(msBetween(episode.startedAt, tappedAt)) <= REPEAT_TAP_MS,
+      episode.kind === 'headache' &&
+      hasNoEnd(episode) &&
+      Math.abs(msBetween(episode.startedAt, tappedAt)) <= REPEAT_TAP_MS,
   );
 }
 
 /** Headaches for which Home offers "It's over", newest first. */
 export function openHeadaches(episodes: readonly Episode[], now: Timestamp): Episode[] {
   return episodes
-    .filter(
-      (episode) =>
-        episode.kind === 'headache' &&
-        isOpen(episode) &&
-        msBetween(episode.startedAt, now) <= OPEN_HEADACHE_MS,
-    )
+    .filter((episode) => episode.kind === 'headache' && isOpen(episode, now))
     .sort((a, b) => byStart(b, a));
 }
 
@@ -98,28 +95,4 @@ export function isBare(episode: Episode): boolean {
   return (
     severity === undefined && symptoms.length + painSites.length + triggers.length === 0 && !notes && !anyEar
   );
-}
-
-export interface TimeErrors {
-  start?: string;
-  end?: string;
-}
-
-type Times = Pick<Episode, 'startedAt' | 'endedAt'>;
-
-/** A time that is already `stored` is never refused as future: the device's clock may have been set back since. */
-export function timeErrors({ startedAt, endedAt }: Times, now: Timestamp, stored?: Times): TimeErrors {
-  const future = (at: Timestamp | undefined, kept: Timestamp | undefined): string | undefined =>
-    at && at !== kept ? futureError(at, now) : undefined;
-  const endsTooEarly = endedAt && msBetween(startedAt, endedAt) < 0;
-  return {
-    start: future(startedAt, stored?.startedAt),
-    end: endsTooEarly ? 'The end is before the start.' : future(endedAt, stored?.endedAt),
-  };
-}
-
-/** Where the end picker starts out: now for an episode of the last day, else at its start. */
-export function likelyEnd({ startedAt }: Episode, now: Timestamp): Timestamp {
-  const elapsed = msBetween(startedAt, now);
-  return elapsed >= 0 && elapsed < DAY_MS ? now : startedAt;
 }

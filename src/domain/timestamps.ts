@@ -73,5 +73,6 @@ export function shiftTimestamp(at: Timestamp, ms: number, zone: string): Timesta
 export const suggestedTime = (date: DateKey, now: Timestamp, zone: string): Timestamp =>
   date >= dateOf(now) ? now : fromWallTime(`${date}T12:00:00`, zone);
 
-export const futureError = (at: Timestamp, now: Timestamp): string | undefined =>
-  msBetween(now, at) > 0 ? 'This time is in the future.' : undefined;
+/** By whole minutes, as times are shown: seconds that nobody picked never put a time in the future. */
+export const isFuture = (at: Timestamp, now: Timestamp): boolean =>
+  Math.floor(instantOf(at) / MINUTE_MS) > Math.floor(instantOf(now) / MINUTE_MS);

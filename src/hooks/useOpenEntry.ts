@@ -7,8 +7,7 @@ import { openSheet } from '@/stores/sheets';
 export function useOpenEntry(): (entry: Entry) => void {
   const navigation = useNavigation();
   return ({ type, record }) => {
-    if (type === 'dose') openSheet({ name: 'dose', dose: record });
-    else if (type === 'warningSign') openSheet({ name: 'warningSign', sign: record });
+    if (type !== 'episode') openSheet({ name: type, id: record.id });
     else if (isRunning(record)) navigation.navigate('Spell');
     else navigation.navigate('Episode', { date: startDate(record), id: record.id });
   };

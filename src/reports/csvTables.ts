@@ -129,7 +129,10 @@ const TABLES: { [C in Collection]: Table<RecordOf<C>> } = {
       ['Name', ({ name }) => name],
       ['Type', ({ type }) => MEDICATION_TYPE_WORDS[type]],
       ['Preventive', ({ isPreventive }) => yesOrNo(isPreventive)],
-      ['Preventive since', ({ preventiveStart }) => preventiveStart],
+      [
+        'Preventive since',
+        ({ isPreventive, preventiveStart }) => (isPreventive ? preventiveStart : undefined),
+      ],
       ['Deleted', ({ archived }) => yesOrNo(archived)],
       ID,
     ],

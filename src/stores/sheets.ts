@@ -1,12 +1,10 @@
 import { create } from 'zustand';
 import type { DateKey } from '@/domain/dates';
-import type { Dose, WarningSign } from '@/domain/records';
 
-/** With a record, the sheet edits it. Without one it adds a record, for `date` or else for now. */
+/** With an `id`, the sheet edits that record. Without one it adds a record, for `date` or else for now. */
 export type SheetRequest =
-  | { name: 'headache'; id: string }
-  | { name: 'dose'; date?: DateKey; dose?: Dose }
-  | { name: 'warningSign'; date?: DateKey; sign?: WarningSign };
+  | { name: 'headache' | 'dose' | 'warningSign'; id: string }
+  | { name: 'dose' | 'warningSign'; id?: undefined; date?: DateKey };
 
 export const useSheet = create<{ sheet?: SheetRequest }>(() => ({}));
 

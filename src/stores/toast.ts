@@ -1,20 +1,35 @@
 import { create } from 'zustand';
+import type { Change } from '@/domain/undo';
 
 const TOAST_MS = 4_000;
 const UNDO_MS = 10_000;
 
 export interface Toast {
+  id: number;
+  /** What happened. */
   text: string;
-  undo?: () => void;
+  /** What it happened to, and what Undo takes back. */
+  undo?: { subject: string; changes: readonly Change[] };
 }
 
-export const useToast = create<{ toast?: Toast }>(() => ({}));
+/** Newest first. */
+export const useToasts = create<{ toasts: readonly Toast[]; shown: number }>(() => ({
+  toasts: [],
+  shown: 0,
+}));
 
-/** Its time runs from here, so that an old Undo does not follow the user from screen to screen. */
-export function showToast(text: string, undo?: () => void): void {
-  const toast = { text, undo };
-  useToast.setState({ toast });
-  setTimeout(() => useToast.getState().toast === toast && hideToasts(), undo ? UNDO_MS : TOAST_MS);
+export const hideToast = (id: number): void =>
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+
+/**
+ * It takes the place of an earlier message, but never of an Undo. Its time runs from here, so that an old Undo does
+ * not follow the user from screen to screen.
+ */
+export function showToast(text: string, undo?: Toast['undo']): void {
+  const { toasts, shown } = useToasts.getState();
+  const id = shown + 1;
+  useToasts.setState({ toasts: [{ id, text, undo }, ...toasts.filter((toast) => toast.undo)], shown: id });
+  setTimeout(() => hideToast(id), undo ? UNDO_MS : TOAST_MS);
 }
 
-export const hideToasts = (): void => useToast.setState({ toast: undefined });
+export const hideToasts = (): void => useToasts.setState({ toasts: [] });

@@ -38,5 +38,5 @@ test('check 4: a second rating replaces the first', async () => {
   await tap('Mild', 'Half');
   expect(control('Half')).toBeSelected();
   expect(control('Mild')).not.toBeSelected();
-  expect((await stored()).dailyLogs).toEqual([{ date: '2027-03-10', headacheLevel: 'half' }]);
+  expect((await stored()).dailyLogs).toEqual([{ date: '2027-03-10', headacheLevel: 'half', updatedAt: NOW }]);
 });

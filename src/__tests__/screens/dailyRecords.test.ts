@@ -6,7 +6,7 @@ const date = '2027-03-10';
 test('only what is tapped is answered; None of these fills the rest; the form keeps its date; Undo', async () => {
   await launch();
   await tap('No dizziness today', 'Daily log', 'Stress, slight', 'Stress, slight');
-  expect((await stored()).dailyLogs).toEqual([{ date, dizziness: 0 }]);
+  expect((await stored()).dailyLogs).toEqual([{ date, dizziness: 0, updatedAt: NOW }]);
   await returnAt('2027-03-11T00:01:00+01:00');
   await tap('Caffeine, yes', 'None of these', 'Half an hour more sleep', 'Half an hour less sleep');
   const logs = [
@@ -18,12 +18,13 @@ test('only what is tapped is answered; None of these fills the rest; the form ke
       alcohol: false,
       skippedMeal: false,
       menstruation: false,
+      updatedAt: '2027-03-11T00:01:00+01:00',
     },
   ];
   expect((await stored()).dailyLogs).toEqual(logs);
   await tap('Delete');
   expect((await stored()).dailyLogs).toEqual([]);
-  await tap('Undo');
+  await tap(/^Undo/);
   expect((await stored()).dailyLogs).toEqual(logs);
 });
 
@@ -44,7 +45,7 @@ test('a locked daily log shows nothing stored and takes only the answers it lack
     'Left ear fullness, slight',
   );
   expect((await stored()).dailyLogs).toEqual([
-    { ...earlier, distress: 1, earLeft: { ringing: 2, fullness: 1 } },
+    { ...earlier, distress: 1, earLeft: { ringing: 2, fullness: 1 }, updatedAt: NOW },
   ]);
   expect(screen.getByText('Earlier answers were kept')).toBeTruthy();
 });
@@ -55,17 +56,17 @@ test('a dose takes two taps, gets its effect later, and is deleted with Undo', a
   expect(screen.getByText('1/15')).toBeTruthy();
   await tap(/^Ibuprofen, 14:32/, 'Ibuprofen effect, good', 'Save', /^Ibuprofen, 14:32/, 'Delete');
   expect((await stored()).doses).toEqual([]);
-  await tap('Undo');
+  await tap(/^Undo/);
   expect((await stored()).doses).toMatchObject([{ takenAt: NOW, effect: 'good' }]);
 });
 
-test('a warning sign asks before losing text, and is edited and deleted with Undo', async () => {
+test('a warning sign keeps its text when closed, and is edited and deleted with Undo', async () => {
   await launch();
   await tap('Warning sign');
   await type('Note', 'At lunch');
   await tap(
     'Close',
-    'Keep editing',
+    'Warning sign',
     'Save',
     /^Warning sign, /,
     'Yawning',
@@ -74,21 +75,21 @@ test('a warning sign asks before losing text, and is edited and deleted with Und
     'Delete',
   );
   expect((await stored()).warningSigns).toEqual([]);
-  await tap('Undo');
+  await tap(/^Undo/);
   expect((await stored()).warningSigns).toMatchObject([{ at: NOW, signs: ['Yawning'], note: 'At lunch' }]);
 });
 
-test('a medicine asks before losing text, is edited, and is archived with Undo', async () => {
+test('a medicine keeps its text when closed, is edited, and is archived with Undo', async () => {
   await launch({ path: '/medicines' });
   await tap('New medicine');
   await type('Medicine name', 'Suma');
-  await tap('Cancel', 'Keep editing');
+  await tap('Close', 'New medicine');
   await pick('Medicine type', 'Triptan');
   await tap('Add medicine', 'Suma');
   await type('Medicine name', 'Sumatriptan');
   await tap('Save medicine', 'Sumatriptan', 'Delete');
   expect((await stored()).medications).toMatchObject([{ name: 'Sumatriptan', archived: true }]);
-  await tap('Undo');
+  await tap(/^Undo: Deleted/);
   expect((await stored()).medications).toMatchObject([{ type: 'triptan', archived: false }]);
 });
 

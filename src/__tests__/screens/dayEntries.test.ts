@@ -64,7 +64,7 @@ test('Undo is offered for ten seconds, however many sheets open meanwhile', asyn
   await tap('Hurts now');
   await wait(8_000);
   await tap('Done', 'Warning sign');
-  expect(control('Undo')).toBeOnTheScreen();
+  expect(control(/^Undo/)).toBeOnTheScreen();
   await wait(2_000);
-  expect(screen.queryByLabelText('Undo')).toBeNull();
+  expect(screen.queryByLabelText(/^Undo/)).toBeNull();
 });

@@ -49,7 +49,7 @@ test('a day takes a past spell, and a delete can be undone', async () => {
   expect((await stored()).episodes).toMatchObject([{ startedAt: '2027-02-27T12:00:00+01:00' }]);
   await tap(/^Dizzy spell, 12:00.*add details/, 'Delete');
   expect(screen.getByText('Not recorded')).toBeOnTheScreen();
-  await tap('Undo', 'Back');
+  await tap(/^Undo/, 'Back');
   expect(control('Saturday 27 February 2027, vertigo: 1 spell')).toBeOnTheScreen();
 });
 

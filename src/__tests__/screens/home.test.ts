@@ -39,15 +39,15 @@ test('"mild" at 23:58 and "half" at 00:01 rate two dates', async () => {
   expect(control('Mild')).not.toBeSelected();
   await tap('Half');
   expect((await stored()).dailyLogs).toEqual([
-    { date: '2027-03-10', headacheLevel: 'mild' },
-    { date: '2027-03-11', headacheLevel: 'half' },
+    { date: '2027-03-10', headacheLevel: 'mild', updatedAt: '2027-03-10T23:58:00+01:00' },
+    { date: '2027-03-11', headacheLevel: 'half', updatedAt: '2027-03-11T00:01:00+01:00' },
   ]);
 });
 
 test('a rating can be cleared again', async () => {
   await launch();
   await tap('Dizziness, moderate');
-  expect((await stored()).dailyLogs).toEqual([{ date: '2027-03-10', dizziness: 2 }]);
+  expect((await stored()).dailyLogs).toEqual([{ date: '2027-03-10', dizziness: 2, updatedAt: NOW }]);
   await tap('Dizziness, moderate');
   expect((await stored()).dailyLogs).toEqual([]);
 });
@@ -72,7 +72,7 @@ test('Hurts now within 60 s reopens the same entry; later it adds one, which Und
   await wait(1_000);
   await tap('Hurts now');
   expect((await stored()).episodes).toHaveLength(2);
-  await tap('Undo');
+  await tap(/^Undo/);
   expect((await stored()).episodes).toMatchObject([{ startedAt: NOW, severity: 3 }]);
 });
 

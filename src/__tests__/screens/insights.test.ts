@@ -43,27 +43,27 @@ describe('Visit Prep', () => {
     await launch({ pro: true, path: '/visit' });
     await pick('When day', '9');
     expect(screen.getByText('This date has passed.')).toBeOnTheScreen();
-    expect(control('Save')).toBeDisabled();
+    await tap('Save');
+    expect((await stored()).appointments).toEqual([]);
     await pick('When day', '18');
     await type('Clinic', 'ENT ');
     await tap('Add a question', 'Add a question');
     await type('Question 2', 'May I drive?');
-    await tap('Save', 'Save');
+    await tap('Save', 'Insights', 'Visit Prep');
     const saved = [{ at: '2027-03-18T09:00:00+01:00', place: 'ENT', questions: ['May I drive?'] }];
     expect((await stored()).appointments).toMatchObject(saved);
     await tap('Delete appointment');
     expect((await stored()).appointments).toEqual([]);
-    await tap('Undo');
+    await tap(/^Undo/);
     expect((await stored()).appointments).toMatchObject(saved);
   });
 
-  test('typed text is not lost without a question, nor by a failed save', async () => {
+  test('typed text is not lost by a failed save', async () => {
     await launch({ pro: true, path: '/visit', records: { appointments: [APPOINTMENT] } });
-    await type('Question 1', 'A new one');
-    await tap('Back', 'Keep editing');
     phone.storage.fail((operation) => operation === 'set');
-    await tap('Save');
-    expect(screen.queryByText('Appointment saved')).toBeNull();
+    await type('Question 1', 'A new one');
+    await tap('Save', 'Insights', 'Visit Prep');
+    expect(screen.queryByText('Changes saved')).toBeNull();
     expect(control('Question 1')).toHaveDisplayValue('A new one');
     phone.storage.before = undefined;
     await tap('Retry');

@@ -98,12 +98,12 @@ describe('a spell under 5 seconds', () => {
   test('is deleted by Discard, and comes back with Undo', async () => {
     await tap('Discard');
     expect(await episodes()).toEqual([]);
-    await tap('Undo');
+    await tap(/^Undo/);
     expect(await episodes()).toMatchObject([{ endedAt: '2027-03-10T14:32:04+01:00' }]);
   });
 });
 
-describe('a timer that has run for over 12 hours', () => {
+describe('a timer that has been left alone for weeks', () => {
   const old = spell('2027-01-05T20:00:00+01:00');
   beforeEach(() => launch({ records: { episodes: [old] } }));
 
@@ -117,7 +117,9 @@ describe('a timer that has run for over 12 hours', () => {
 
   test('takes an end time, but none before the start', async () => {
     await tap('Ended at…');
+    expect(control('Save this end')).toBeDisabled();
     await pick('End hour', '19');
+    await pick('End minute', '00');
     expect(screen.getByText('The end is before the start.')).toBeOnTheScreen();
     await pick('End hour', '21');
     await tap('Save this end');
@@ -137,8 +139,10 @@ test('a clock set backwards asks for the end, and never gives a negative duratio
   await launch();
   await tap('Dizzy now');
   await returnAt('2027-03-10T13:00:00+01:00');
+  await tap('Still going');
   expect(screen.getByRole('timer')).toHaveTextContent('00:00');
-  await tap('Stop');
+  await tap('Stop', 'Ended at…');
+  await pick('End hour', '14');
   await pick('End minute', '40');
   await tap('Save this end', 'Save');
   expect(control('Dizzy now')).toBeOnTheScreen();

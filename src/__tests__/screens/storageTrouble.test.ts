@@ -25,7 +25,7 @@ test('a whole spell can be timed while storage is full, and is stored afterwards
   await tap('Stop', 'Spinning', 'Save');
   expect(phone.openedUrls).toEqual(['tel:112']);
   mend();
-  await tap('Save');
+  await tap('Retry');
   expect((await stored()).episodes).toMatchObject([
     { startedAt: NOW, endedAt: '2027-03-10T14:33:05+01:00', symptoms: ['Spinning'] },
   ]);

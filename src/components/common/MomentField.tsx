@@ -2,19 +2,23 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { NO_END_CHOSEN } from '@/constants/problemWords';
 import { formatMoment } from '@/domain/formats';
-import { wallTimeOf, withWallTime, type Timestamp } from '@/domain/timestamps';
+import { dateOf, wallTimeOf, withWallTime, type Timestamp } from '@/domain/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
+import { useRefusal } from './Form';
 import { Icon } from './Icon';
 import { FieldError } from './Note';
 import { Tap } from './Tap';
-import { ClockPicker, DatePicker } from './TimePickers';
+import { ClockPicker, DatePicker, UNCHOSEN } from './TimePickers';
 
 interface Props {
   label: string;
   value: Timestamp;
+  /** The hour and the minute are still to be chosen. `value` gives only the date and seconds to begin with. */
+  unchosen?: boolean;
   onChange: (value: Timestamp) => void;
   error?: string;
   /** For spells, which can be seconds long. */
@@ -29,8 +33,9 @@ interface Props {
 export function MomentField({
   label,
   value,
+  unchosen,
   onChange,
-  error,
+  error = unchosen ? NO_END_CHOSEN : undefined,
   withSeconds,
   startOpen = false,
   yearsAhead,
@@ -38,9 +43,15 @@ export function MomentField({
 }: Props): ReactElement {
   const { today, zone, conventions } = useCalendar();
   const [open, setOpen] = useState(startOpen);
-  const [date = '', clock = ''] = wallTimeOf(value).split('T');
-  const shown = formatMoment(value, today, conventions);
-  const pick = (wall: string): void => onChange(withWallTime(value, wall, zone));
+  const [begun, setBegun] = useState<string>();
+  const wall = wallTimeOf(value);
+  const [date = '', clock = ''] = (
+    unchosen ? (begun ?? `${dateOf(value)}T${UNCHOSEN}:${UNCHOSEN}${wall.slice(-3)}`) : wall
+  ).split('T');
+  const shown = unchosen ? 'Not chosen' : formatMoment(value, today, conventions);
+  const pick = (picked: string): void =>
+    picked.includes(UNCHOSEN) ? setBegun(picked) : onChange(withWallTime(value, picked, zone));
+  useRefusal(error);
   return (
     <Column gap="sm">
       <Tap

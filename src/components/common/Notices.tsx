@@ -1,56 +1,89 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
+import { UNSTORED_WORDS } from '@/constants/problemWords';
+import { useCurrentToasts } from '@/hooks/useCurrentToasts';
 import { useDiary } from '@/stores/diary';
 import { retrySaving } from '@/stores/saving';
 import { useSettings } from '@/stores/settings';
-import { hideToasts, useToast } from '@/stores/toast';
+import type { Toast } from '@/stores/toast';
+import { takeBack } from '@/stores/undo';
 import { AppText } from './AppText';
-import { Row } from './Box';
+import { Column, Row } from './Box';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
 const MAX_SCALE = 1.4;
 
-/** Whatever could not be stored, with Retry. It stays until it is stored. */
+/** Whatever could not be stored, and why, with Retry. It stays until it is stored. */
 export function UnsavedBar(): ReactElement | null {
-  const labels = useDiary(
-    useShallow(({ unsaved }) => unsaved.filter(({ failed }) => failed).map(({ label }) => label)),
-  );
+  const entries = useDiary(useShallow(({ unsaved }) => unsaved.filter(({ failed }) => failed)));
   const settingsFailed = useSettings(({ saveFailed }) => saveFailed);
-  const all = [...new Set(labels), ...(settingsFailed ? ['Settings'] : [])];
+  const all = [...entries, ...(settingsFailed ? [{ label: 'Settings', failed: settingsFailed }] : [])];
   if (all.length === 0) return null;
+  const causes = new Set(all.map(({ failed = 'unknown' }) => UNSTORED_WORDS[failed]));
   return (
     <Row style={[styles.bar, styles.unsaved]}>
       <Icon name="warning-outline" color={colors.redText} />
-      <AppText variant="small" role="alert" maxScale={MAX_SCALE} numberOfLines={4} style={styles.text}>
-        Not stored yet: {all.join('; ')}. Is storage full?
-      </AppText>
+      <Column gap="none" fill role="alert" style={styles.words}>
+        <AppText variant="small" maxScale={MAX_SCALE} numberOfLines={2}>
+          Not stored yet: {[...new Set(all.map(({ label }) => label))].join('; ')}.
+        </AppText>
+        <AppText variant="small" maxScale={MAX_SCALE} color={colors.redText}>
+          {[...causes].join(' ')}
+        </AppText>
+      </Column>
       <Button look="quiet" label="Retry" maxScale={MAX_SCALE} onPress={() => void retrySaving()} />
     </Row>
   );
 }
 
-export function ToastBar(): ReactElement {
-  const toast = useToast((state) => state.toast);
-  useEffect(() => {
-    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
-  }, [toast]);
-  const undo = (): void => {
-    hideToasts();
-    toast?.undo?.();
-  };
+export function UndoButton({ toast }: { toast: Toast }): ReactElement {
   return (
-    <View aria-live="polite" style={styles.passThrough}>
-      {toast && (
-        <Row style={[styles.bar, styles.passThrough]}>
-          <AppText variant="cardTitle" maxScale={MAX_SCALE} digits style={styles.text}>
-            {toast.text}
+    <Button
+      look="quiet"
+      label="Undo"
+      spoken={`Undo: ${toast.text}, ${toast.undo?.subject}`}
+      maxScale={MAX_SCALE}
+      onPress={() => takeBack(toast)}
+    />
+  );
+}
+
+function ToastRow({ toast }: { toast: Toast }): ReactElement {
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+  return (
+    <Row style={styles.bar}>
+      <Column gap="none" fill style={styles.words}>
+        <AppText variant="cardTitle" maxScale={MAX_SCALE} digits>
+          {toast.text}
+        </AppText>
+        {toast.undo && (
+          <AppText variant="caption" muted maxScale={MAX_SCALE} numberOfLines={1}>
+            {toast.undo.subject}
           </AppText>
-          {toast.undo && <Button look="quiet" label="Undo" maxScale={MAX_SCALE} onPress={undo} />}
-        </Row>
+        )}
+      </Column>
+      {toast.undo && <UndoButton toast={toast} />}
+    </Row>
+  );
+}
+
+/** A new message goes on top, so an Undo that is already there stays where it is. */
+export function ToastBar(): ReactElement {
+  const toasts = useCurrentToasts();
+  return (
+    <View aria-live="polite" style={styles.toasts}>
+      {toasts.length > 0 && (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {toasts.map((toast) => (
+            <ToastRow key={toast.id} toast={toast} />
+          ))}
+        </ScrollView>
       )}
     </View>
   );
@@ -60,7 +93,7 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: size.button,
     marginHorizontal: space.lg,
-    marginVertical: space.sm,
+    marginVertical: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.xs,
     borderRadius: radius.row,
@@ -68,7 +101,8 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
-  passThrough: { pointerEvents: 'box-none' },
+  // Two and a half rows, so that it shows when there are more.
+  toasts: { maxHeight: 2.5 * (size.button + space.sm), flexShrink: 1 },
   unsaved: { borderColor: colors.red },
-  text: { flex: 1, paddingVertical: space.sm },
+  words: { paddingVertical: space.xs },
 });

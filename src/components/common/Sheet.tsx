@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -18,23 +18,15 @@ interface Props {
   onClose: () => void;
   /** Pinned at the bottom. */
   footer?: ReactNode;
-  /** For a moment, taps this far from the top are ignored, so that a double tap on what opened it answers nothing. */
-  shieldHeight?: number;
   children: ReactNode;
 }
 
-const DOUBLE_TAP_MS = 400;
 /** At exactly 100% the library takes its position, 0, for none, and leaves the content off screen. */
 const FULL_HEIGHT = ['99.99%'];
 
 /** A bottom sheet that appears without sliding, and is on screen for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, shieldHeight, children }: Props): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  const [justOpened, setJustOpened] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     useSheetShowing.setState(true);
     return () => useSheetShowing.setState(false);
@@ -43,8 +35,9 @@ export function Sheet({ title, onClose, footer, shieldHeight, children }: Props)
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.above}>
-        <ToastBar />
-        <UnsavedBar />
+        <View style={styles.notices}>
+          <ToastBar />
+        </View>
       </View>
       <View style={[styles.panel, { paddingBottom: bottom }]}>
         <Row style={styles.header}>
@@ -75,28 +68,22 @@ export function Sheet({ title, onClose, footer, shieldHeight, children }: Props)
             </BottomSheetScrollView>
           </BottomSheet>
         </GestureHandlerRootView>
+        <UnsavedBar />
         {footer !== undefined && (
           <Column gap="sm" style={styles.footer}>
             {footer}
           </Column>
         )}
       </View>
-      {justOpened && shieldHeight !== undefined && (
-        <View style={[styles.shield, { height: top + shieldHeight }]} />
-      )}
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  shield: { position: 'absolute', top: 0, left: 0, right: 0 },
-  above: {
-    flexGrow: 1,
-    minHeight: size.button + space.lg + space.xs,
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  above: { flexGrow: 1, minHeight: size.button + space.lg + space.xs, pointerEvents: 'box-none' },
+  // Out of the flow, so that a message never moves the sheet's controls.
+  notices: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexBasis: 660,
     flexShrink: 1,

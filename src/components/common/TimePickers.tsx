@@ -8,6 +8,9 @@ import { Select, type Option } from './Select';
 
 const YEARS_BACK = 30;
 
+/** Stands for an hour or a minute that has not been picked. */
+export const UNCHOSEN = '––';
+
 const numbers = (
   first: number,
   last: number,
@@ -98,7 +101,10 @@ export function ClockPicker({ subject, value, onChange }: Props<string>): ReactE
           share={index === 0 ? 1.2 : 1}
           label={label}
           spoken={`${subject} ${label.toLowerCase()}`}
-          options={index === 0 ? hours : SIXTY}
+          options={[
+            ...(fields[index] === UNCHOSEN ? [{ value: UNCHOSEN, label: UNCHOSEN }] : []),
+            ...(index === 0 ? hours : SIXTY),
+          ]}
           value={fields[index] ?? ''}
           onChange={(picked) =>
             onChange(fields.map((field, at) => (at === index ? picked : field)).join(':'))

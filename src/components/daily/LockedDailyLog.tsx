@@ -3,8 +3,9 @@ import { Note } from '@/components/common/Note';
 import { LockedDateNote } from '@/components/logging/LockedDateNote';
 import { keepingEarlier } from '@/domain/dailyLog';
 import type { DateKey } from '@/domain/dates';
+import { answerDay } from '@/domain/edits';
 import type { DailyLog } from '@/domain/records';
-import { changeDailyLog } from '@/stores/dailyLog';
+import { save } from '@/stores/saving';
 import { showToast } from '@/stores/toast';
 import { DailyLogForm } from './DailyLogForm';
 
@@ -18,7 +19,7 @@ export function LockedDailyLog({ date, stored }: { date: DateKey; stored?: Daily
 
   async function answer(update: (log: DailyLog) => DailyLog): Promise<void> {
     setTapped(update);
-    const saved = await changeDailyLog(date, (log) => keepingEarlier(update(log), earlier ?? { date }));
+    const saved = await save(answerDay(date, (log) => keepingEarlier(update(log), earlier ?? { date })));
     if (saved && earlier) showToast('Earlier answers were kept');
   }
 

@@ -27,7 +27,7 @@ export function OpenHeadache(): ReactElement | null {
     const tappedAt = now();
     if (stopOutcome(record, tappedAt) === 'askForEnd')
       openEntry({ type: 'episode', record, at: record.startedAt });
-    else void endHeadache(record, tappedAt);
+    else endHeadache(record, tappedAt);
   }
 
   return (

@@ -9,7 +9,7 @@ import { capitalised } from '@/domain/formats';
 import { newestFirst } from '@/domain/lookBack';
 import type { LookBack } from '@/domain/records';
 import { useCalendar } from '@/hooks/useCalendar';
-import { deleteWithUndo } from '@/stores/saving';
+import { deleteWithUndo } from '@/stores/undo';
 import { LookBackCounts } from './LookBackCounts';
 import { LOOK_BACK_QUESTIONS } from './lookBackWords';
 import { Hint } from './Topic';
@@ -39,7 +39,7 @@ export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }
               look="danger"
               label="Delete"
               spoken="Delete look-back"
-              onPress={() => void deleteWithUndo('Look-back', 'lookBacks', lookBack)}
+              onPress={() => deleteWithUndo('lookBacks', lookBack)}
             />
           </FoldCard>
         );

@@ -13,7 +13,7 @@ import { DISCLAIMER, KIND_WORDS, NO_ACCOUNT, USAGE_EXPLANATION } from '@/constan
 import { earlierOf } from '@/data/backup/carriedSettings';
 import { KINDS } from '@/domain/records';
 import type { Timestamp } from '@/domain/timestamps';
-import { useEmergencyNumberForm } from '@/hooks/useEmergencyNumber';
+import { useEmergencyNumberForm } from '@/hooks/useEmergencyNumberForm';
 import { now } from '@/stores/clock';
 import { restoredStart } from '@/stores/replacing';
 import { changeSettings } from '@/stores/settings';

@@ -1,16 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Column, Row } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { useRefusal } from '@/components/common/Form';
 import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
 import { CHIP_CAUTIONS } from '@/constants/chips';
 import type { Accent } from '@/constants/colors';
-import { MAX_TEXT } from '@/domain/fields';
 import { sameText } from '@/domain/matching';
 import type { CustomChipList } from '@/domain/settings';
-import { useSetting } from '@/hooks/useSetting';
+import { useField } from '@/hooks/useField';
 import { changeSettings, currentSettings } from '@/stores/settings';
+import { storeTyping } from '@/stores/typing';
 
 const REMEMBERED = 20;
 
@@ -25,23 +26,41 @@ interface Props {
   accent?: Accent;
 }
 
-/** Chips to choose from, and a field for one's own. What is typed counts as chosen at once, so Save never misses it. */
+/** Keeps an entry of the user's own for next time, unless it is too long for a chip. */
+function rememberChip(list: CustomChipList, presets: readonly string[], chip: string | undefined): void {
+  const known = currentSettings()[list];
+  if (chip && ![...presets, ...known].includes(chip) && !lengthError(chip))
+    void changeSettings({ [list]: [chip, ...known].slice(0, REMEMBERED) });
+}
+
+/** Chips to choose from, and a field for one's own. What is typed counts as chosen without a further tap. */
 export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }: Props): ReactElement {
-  const remembered = useSetting(remember);
+  // No chip moves or goes while the form is open.
+  const [shown, setShown] = useState(() => [...presets, ...currentSettings()[remember], ...chosen]);
   const [typing, setTyping] = useState<{ text: string; added?: string }>();
   const settled = chosen.filter((chip) => chip !== typing?.added);
-  const chips = [...new Set([...presets, ...remembered, ...settled])];
+  const chips = [...new Set([...shown, ...settled])];
+  const own = useRef<string>(undefined);
 
-  function type(text: string): void {
-    const entry = chips.find((chip) => sameText(chip, text)) ?? text.trim().slice(0, MAX_TEXT);
-    const added = entry && !settled.includes(entry) ? entry : undefined;
-    setTyping({ text, added });
-    onChange(added ? [...settled, added] : settled);
+  function choose(text: string): void {
+    const entry = chips.find((chip) => sameText(chip, text)) ?? text.trim();
+    own.current = entry && !settled.includes(entry) ? entry : undefined;
+    setTyping({ text, added: own.current });
+    onChange(own.current ? [...settled, own.current] : settled);
   }
 
+  const field = useField(typing?.text ?? '', choose, {
+    typed: true,
+    check: (text) => lengthError(text, true),
+  });
+  useRefusal(field.problem);
+  useEffect(() => () => rememberChip(remember, presets, own.current), [presets, remember]);
+
   function finishTyping(): void {
-    if (lengthError(typing?.text ?? '', true)) return;
-    rememberChips(remember, presets, chosen);
+    if (field.problem) return;
+    storeTyping();
+    rememberChip(remember, presets, own.current);
+    setShown(own.current ? [...chips, own.current] : chips);
     setTyping(undefined);
   }
 
@@ -76,8 +95,8 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
             autoFocus
             long
             label={`Your own ${noun}`}
-            value={typing.text}
-            onChangeText={type}
+            value={field.value}
+            onChangeText={field.onChange}
             onSubmitEditing={finishTyping}
             returnKeyType="done"
           />
@@ -89,17 +108,4 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
         .map((caution) => caution && <Note key={caution} tone="amber" text={caution} />)}
     </Column>
   );
-}
-
-/** Keeps the user's own entries for next time, the latest first, unless too long for a chip. A form calls it as it saves. */
-export function rememberChips(
-  list: CustomChipList,
-  presets: readonly string[],
-  chosen: readonly string[],
-): void {
-  const known = currentSettings()[list];
-  const fresh = chosen.filter(
-    (chip) => !presets.includes(chip) && !known.includes(chip) && !lengthError(chip),
-  );
-  if (fresh.length > 0) void changeSettings({ [list]: [...fresh, ...known].slice(0, REMEMBERED) });
 }

@@ -1,48 +1,50 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
+import { MomentField } from '@/components/common/MomentField';
 import { Select } from '@/components/common/Select';
 import { Sheet } from '@/components/common/Sheet';
+import { FUTURE_TIME } from '@/constants/problemWords';
 import type { DateKey } from '@/domain/dates';
-import { change, put, remove } from '@/domain/edits';
-import { formatTime } from '@/domain/formats';
+import { doseAt } from '@/domain/doses';
+import { patch, put, remove } from '@/domain/edits';
 import { medicineName, type Dose, type Medication } from '@/domain/records';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useEntryTime } from '@/hooks/useEntryTime';
-import { useStandingRecords } from '@/hooks/useRecords';
+import { dateOf, isFuture, suggestedTime, type Timestamp } from '@/domain/timestamps';
+import { useEditSession } from '@/hooks/useEditSession';
+import { useMedicineNames } from '@/hooks/useMedicineNames';
+import { useRecords } from '@/hooks/useRecords';
 import { hapticConfirm } from '@/services/haptics';
 import { newId } from '@/services/ids';
-import { deleteWithUndo, save } from '@/stores/saving';
+import { now, useClock } from '@/stores/clock';
 import { closeSheet } from '@/stores/sheets';
-import { showToast } from '@/stores/toast';
+import { saveWithUndo } from '@/stores/undo';
 import { EffectChoice } from './EffectChoice';
 import { EntrySheet } from './EntrySheet';
-import { EntryTimeField } from './EntryTimeField';
+import { LockedDateNote } from './LockedDateNote';
 import { MedicineChips } from './MedicineChips';
+import { PastTimeField } from './PastTimeField';
 
-/** A tap on a medicine is all it takes. */
-function NewDose({ date }: { date?: DateKey }): ReactElement {
-  const { conventions } = useCalendar();
-  const { height } = useWindowDimensions();
-  const time = useEntryTime(undefined, date);
-  const [taken, setTaken] = useState(false);
+/** A tap on a medicine is all it takes. Until a time is picked it is now, however long the sheet has been open. */
+export function NewDoseSheet({ date }: { date?: DateKey }): ReactElement {
+  const clock = useClock();
+  const [picked, setPicked] = useState<Timestamp>();
+  const timeAt = (at: Timestamp): Timestamp => picked ?? (date ? suggestedTime(date, at, clock.zone) : at);
+  const shown = timeAt(clock.now);
+  const { episodes } = useRecords({ from: dateOf(shown), to: dateOf(shown) }).records;
+  const error = isFuture(shown, clock.now) ? FUTURE_TIME : undefined;
 
-  async function take({ id, name }: Medication): Promise<void> {
-    if (time.error || taken) return;
-    setTaken(true);
+  function take(medicine: Medication): void {
+    if (error) return;
     hapticConfirm();
-    const dose = { id: newId(), medicationId: id, takenAt: time.value };
-    const label = `${name} at ${formatTime(dose.takenAt, conventions)}`;
-    const stored = await save(label, put('doses', dose));
+    void saveWithUndo('Saved', put('doses', doseAt(newId(), medicine, timeAt(now()), episodes)));
     closeSheet();
-    if (stored) showToast(`Saved ${label}`, () => void save(`Deleting: ${label}`, remove('doses', dose)));
   }
 
   return (
-    <Sheet title="What did you take?" onClose={closeSheet} shieldHeight={height}>
-      <EntryTimeField label="Taken" time={time} />
-      <MedicineChips onPick={(medicine) => void take(medicine)} />
+    <Sheet title="What did you take?" onClose={closeSheet}>
+      <MomentField label="Taken" value={shown} error={error} onChange={setPicked} />
+      <LockedDateNote date={dateOf(shown)} />
+      <MedicineChips onPick={take} />
       <AppText variant="small" muted>
         A tap on a medicine saves it. Open the entry later to add how well it worked.
       </AppText>
@@ -50,42 +52,34 @@ function NewDose({ date }: { date?: DateKey }): ReactElement {
   );
 }
 
-function StoredDose({ dose }: { dose: Dose }): ReactElement {
-  const { medications } = useStandingRecords().records;
-  const time = useEntryTime(dose.takenAt);
-  const [medicationId, setMedicationId] = useState(dose.medicationId);
-  const [effect, setEffect] = useState(dose.effect);
-  const changes = { medicationId, effect, takenAt: time.value };
-  const name = medicineName(medications, { ...dose, medicationId });
+export function DoseSheet({ dose }: { dose: Dose }): ReactElement {
+  const medications = useMedicineNames();
+  const session = useEditSession();
+  const change = (fields: Partial<Dose>): void => void session.apply(patch('doses', dose, fields));
+  const [first] = useState(dose);
   const options = [
-    { value: dose.medicationId, label: medicineName(medications, dose) },
+    { value: first.medicationId, label: medicineName(medications, first) },
     ...medications
-      .filter(({ id, archived }) => !archived && id !== dose.medicationId)
-      .map((medicine) => ({ value: medicine.id, label: medicine.name })),
+      .filter(({ id, archived }) => (!archived || id === dose.medicationId) && id !== first.medicationId)
+      .map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
-    <EntrySheet
-      name="Dose"
-      dirty={time.changed || medicationId !== dose.medicationId || effect !== dose.effect}
-      problem={time.error && 'Correct the time first.'}
-      onSave={() =>
-        save(
-          name,
-          change('doses', dose, (current) => ({ ...current, ...changes })),
-        )
-      }
-      onDelete={() => deleteWithUndo('Dose', 'doses', dose)}
-    >
-      <Select label="Medicine" options={options} value={medicationId} onChange={setMedicationId} />
+    <EntrySheet title="Dose" onDelete={() => session.remove(remove('doses', dose))}>
+      <Select
+        label="Medicine"
+        options={options}
+        value={dose.medicationId}
+        onChange={(medicationId) => change({ medicationId })}
+      />
       <Column gap="sm">
         <AppText variant="label">How well did it work?</AppText>
-        <EffectChoice medicine={name} value={effect} onChange={setEffect} />
+        <EffectChoice
+          medicine={medicineName(medications, dose)}
+          value={dose.effect}
+          onChange={(effect) => change({ effect })}
+        />
       </Column>
-      <EntryTimeField label="Taken" time={time} />
+      <PastTimeField label="Taken" value={dose.takenAt} onStore={(takenAt) => change({ takenAt })} />
     </EntrySheet>
   );
-}
-
-export function DoseSheet({ date, dose }: { date?: DateKey; dose?: Dose }): ReactElement {
-  return dose ? <StoredDose key={dose.id} dose={dose} /> : <NewDose date={date} />;
 }

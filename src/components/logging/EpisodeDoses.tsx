@@ -4,33 +4,33 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { MomentField } from '@/components/common/MomentField';
 import { accents, colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { likelyDoseTime } from '@/domain/episodeDraft';
-import { medicineName, type Dose, type Medication } from '@/domain/records';
-import type { EpisodeForm } from '@/hooks/useEpisodeForm';
-import { useStandingRecords } from '@/hooks/useRecords';
+import { doseFor } from '@/domain/doses';
+import { patch, put, remove } from '@/domain/edits';
+import { medicineName, type Medication } from '@/domain/records';
+import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { newId } from '@/services/ids';
 import { now } from '@/stores/clock';
+import { deleteWithUndo } from '@/stores/undo';
 import { EffectChoice } from './EffectChoice';
+import type { EpisodeForm } from './episodeForm';
 import { MedicineChips } from './MedicineChips';
+import { PastTimeField } from './PastTimeField';
 
+/** The doses stand under the chips, so that adding one moves no chip. */
 export function EpisodeDoses({
-  form: { episode, doses, setDoses, doseError },
+  form: { episode, doses, isNew, apply },
 }: {
   form: EpisodeForm;
 }): ReactElement {
-  const { medications } = useStandingRecords().records;
-  const add = ({ id }: Medication): void =>
-    setDoses([
-      ...doses,
-      { id: newId(), episodeId: episode.id, medicationId: id, takenAt: likelyDoseTime(episode, now()) },
-    ]);
-  const change = (dose: Dose, changes: Partial<Dose>): void =>
-    setDoses(doses.map((other) => (other === dose ? { ...dose, ...changes } : other)));
+  const medications = useMedicineNames();
+  // An attack that is being written up afterwards is not going on, whether or not it has an end yet.
+  const add = (medicine: Medication): void =>
+    apply(put('doses', doseFor(newId(), medicine, episode, isNew ? episode.startedAt : now())));
   return (
     <Card title="Medicines taken">
+      <MedicineChips accent={accents[episode.kind]} onPick={add} />
       {doses.map((dose) => {
         const name = medicineName(medications, dose);
         return (
@@ -42,28 +42,26 @@ export function EpisodeDoses({
               <IconButton
                 icon="close"
                 label={`Remove ${name}`}
-                onPress={() => setDoses(doses.filter((other) => other !== dose))}
+                onPress={() => (isNew ? apply(remove('doses', dose)) : deleteWithUndo('doses', dose))}
               />
             </Row>
             <EffectChoice
               medicine={name}
               value={dose.effect}
-              onChange={(effect) => change(dose, { effect })}
+              onChange={(effect) => apply(patch('doses', dose, { effect }))}
             />
-            <MomentField
+            <PastTimeField
               label="Taken"
               value={dose.takenAt}
-              error={doseError(dose)}
-              onChange={(takenAt) => change(dose, { takenAt })}
+              onStore={(takenAt) => apply(patch('doses', dose, { takenAt }))}
             />
           </Column>
         );
       })}
-      <MedicineChips accent={accents[episode.kind]} onPick={add} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  dose: { paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  dose: { paddingTop: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
 });

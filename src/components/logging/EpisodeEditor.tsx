@@ -1,93 +1,63 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Button, IconButton } from '@/components/common/Button';
+import type { ReactElement, ReactNode } from 'react';
+import { IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { LeaveGuard } from '@/components/common/LeaveGuard';
-import { FieldError } from '@/components/common/Note';
+import { Form, SaveButton } from '@/components/common/Form';
 import { Screen } from '@/components/common/Screen';
-import { TextField, lengthError } from '@/components/common/TextField';
+import { StoredText } from '@/components/common/StoredText';
 import { colors } from '@/constants/colors';
 import { EPISODE_WORDS } from '@/constants/words';
-import type { EpisodeDraft } from '@/domain/episodeDraft';
+import { patch } from '@/domain/edits';
 import { coveredDates } from '@/domain/episodes';
-import { useEpisodeForm } from '@/hooks/useEpisodeForm';
-import { deleteWithUndo } from '@/stores/saving';
-import { showToast } from '@/stores/toast';
 import { EpisodeDoses } from './EpisodeDoses';
+import type { EpisodeForm } from './episodeForm';
 import { EpisodeTimes } from './EpisodeTimes';
-import { EpisodeTopics, rememberEpisodeChips } from './EpisodeTopics';
+import { EpisodeTopics } from './EpisodeTopics';
 import { LockedDateNote } from './LockedDateNote';
 import { SeverityChoice } from './SeverityChoice';
 
 interface Props {
-  initial: EpisodeDraft;
-  isNew?: boolean;
-  /** Leaves the screen, after Save or Delete. */
-  onDone: () => void;
+  form: EpisodeForm;
+  onSave: () => void;
+  onDelete?: () => void;
+  /** Above the fields. */
+  children?: ReactNode;
 }
 
 /** Episode Details, for both kinds. Everything in it is optional. */
-export function EpisodeEditor({ initial, isNew = false, onDone }: Props): ReactElement {
-  const form = useEpisodeForm(initial, isNew);
-  const { episode } = form;
-  const name = EPISODE_WORDS[episode.kind];
-  const [step, setStep] = useState<'editing' | 'refused' | 'saving' | 'done'>('editing');
-  const problem = form.timesAreValid
-    ? lengthError(episode.notes, true) && 'The notes are too long.'
-    : 'Correct the time marked in red first.';
-
-  // Leaving waits for a render, so that the guard has let go by then.
-  const leave = useEffectEvent(onDone);
-  useEffect(() => {
-    if (step === 'done') leave();
-  }, [step]);
-
-  async function submit(): Promise<void> {
-    if (problem) return setStep('refused');
-    setStep('saving');
-    rememberEpisodeChips(episode);
-    const stored = await form.save();
-    if (stored) showToast(`${name} saved`);
-    setStep(stored ? 'done' : 'editing');
-  }
-
-  function remove(): void {
-    void deleteWithUndo(name, 'episodes', initial.episode);
-    setStep('done');
-  }
-
+export function EpisodeEditor({ form, onSave, onDelete, children }: Props): ReactElement {
+  const { episode, apply } = form;
   return (
-    <Screen
-      title={name}
-      action={
-        !isNew && <IconButton icon="trash-outline" color={colors.redText} label="Delete" onPress={remove} />
-      }
-      footer={
-        <>
-          <FieldError message={step === 'refused' ? problem : undefined} />
-          <Button label="Save" disabled={step === 'saving'} onPress={() => void submit()} />
-        </>
-      }
-    >
-      <EpisodeTimes form={form} isNew={isNew} />
-      <LockedDateNote date={coveredDates(episode).to} />
-      <Card title="Severity">
-        <SeverityChoice episode={episode} onChange={(severity) => form.change({ severity })} />
-      </Card>
-      <EpisodeTopics form={form} />
-      <EpisodeDoses form={form} />
-      <Card title="Notes">
-        <TextField
-          hideLabel
-          multiline
-          label="Notes"
-          value={episode.notes}
-          onChangeText={(notes) => form.change({ notes })}
-        />
-      </Card>
-      <LeaveGuard
-        dirty={form.changed && step !== 'done'}
-        message={isNew ? undefined : 'The entry and its time are kept. What you changed here will be lost.'}
-      />
-    </Screen>
+    <Form>
+      <Screen
+        title={EPISODE_WORDS[episode.kind]}
+        action={
+          onDelete && (
+            <IconButton icon="trash-outline" color={colors.redText} label="Delete" onPress={onDelete} />
+          )
+        }
+        footer={<SaveButton onSave={onSave} />}
+      >
+        {children}
+        <EpisodeTimes form={form} />
+        <LockedDateNote date={coveredDates(episode).to} />
+        <Card title="Severity">
+          <SeverityChoice
+            episode={episode}
+            onChange={(severity) => apply(patch('episodes', episode, { severity }))}
+          />
+        </Card>
+        <EpisodeTopics form={form} />
+        <EpisodeDoses form={form} />
+        <Card title="Notes">
+          <StoredText
+            hideLabel
+            multiline
+            label="Notes"
+            value={episode.notes}
+            onStore={(notes) => apply(patch('episodes', episode, { notes }))}
+          />
+        </Card>
+      </Screen>
+    </Form>
   );
 }

@@ -3,10 +3,11 @@ import { FoldCard } from '@/components/common/Card';
 import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS } from '@/constants/chips';
 import { accents } from '@/constants/colors';
 import { describeEars } from '@/constants/earWords';
+import { patch } from '@/domain/edits';
 import type { Episode, Kind } from '@/domain/records';
-import type { EpisodeForm } from '@/hooks/useEpisodeForm';
-import { ChipPicker, rememberChips } from './ChipPicker';
+import { ChipPicker } from './ChipPicker';
 import { EarScales } from './EarScales';
+import type { EpisodeForm } from './episodeForm';
 
 const chipTopics = (kind: Kind) =>
   [
@@ -36,13 +37,9 @@ const chipTopics = (kind: Kind) =>
     },
   ] as const;
 
-export function rememberEpisodeChips(episode: Episode): void {
-  for (const { field, presets, remember } of chipTopics(episode.kind))
-    rememberChips(remember, presets, episode[field]);
-}
-
 /** Symptoms, pain location, triggers and ears. All but the first start folded, showing what is chosen. */
-export function EpisodeTopics({ form: { episode, change } }: { form: EpisodeForm }): ReactElement {
+export function EpisodeTopics({ form: { episode, apply } }: { form: EpisodeForm }): ReactElement {
+  const change = (fields: Partial<Episode>): void => apply(patch('episodes', episode, fields));
   return (
     <>
       {chipTopics(episode.kind).map(({ field, title, open, ...picker }) => (

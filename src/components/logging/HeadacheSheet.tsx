@@ -9,91 +9,69 @@ import { CallButton } from '@/components/emergency/CallButton';
 import { EmergencySigns } from '@/components/emergency/EmergencySigns';
 import { PAIN_SITE_CHIPS } from '@/constants/chips';
 import { accents, colors } from '@/constants/colors';
-import { size, space } from '@/constants/layout';
-import { put } from '@/domain/edits';
+import { size } from '@/constants/layout';
+import { doseFor } from '@/domain/doses';
+import { patch, put } from '@/domain/edits';
 import { startDate } from '@/domain/episodes';
-import { formatTime } from '@/domain/formats';
-import { medicineName, type Medication } from '@/domain/records';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useRecentRecords } from '@/hooks/useRecords';
+import { medicineName, type Episode, type Medication } from '@/domain/records';
+import { useMedicineNames } from '@/hooks/useMedicineNames';
+import { useDosesOf } from '@/hooks/useStoredRecord';
 import { newId } from '@/services/ids';
 import { now } from '@/stores/clock';
-import { changeEpisode } from '@/stores/logging';
-import { deleteWithUndo, save } from '@/stores/saving';
+import { labelOf } from '@/stores/labels';
+import { save } from '@/stores/saving';
 import { closeSheet } from '@/stores/sheets';
-import { ChipPicker, rememberChips } from './ChipPicker';
+import { deleteWithUndo } from '@/stores/undo';
+import { ChipPicker } from './ChipPicker';
 import { MedicineChips } from './MedicineChips';
 import { SeverityChoice } from './SeverityChoice';
 
-const LOG_BUTTON_BOTTOM = size.pressureStrip + size.target + size.logButton + 3 * space.md;
-
 /** Follows a Hurts now tap. Each answer is stored as it is tapped, so dismissing it loses nothing. */
-export function HeadacheSheet({ id }: { id: string }): ReactElement | null {
+export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
   const navigation = useNavigation();
-  const { conventions } = useCalendar();
-  const { episodes, doses, medications } = useRecentRecords().records;
+  const medications = useMedicineNames();
+  const doses = useDosesOf(episode.id);
   const [signsShown, setSignsShown] = useState(false);
-  const episode = episodes.find((other) => other.id === id);
-  if (!episode) return null;
-
-  const close = (): void => {
-    rememberChips('customPainSites', PAIN_SITE_CHIPS, episode.painSites);
-    closeSheet();
-  };
-  const openDetails = (): void => {
-    close();
-    navigation.navigate('Episode', { date: startDate(episode), id, after: 'logging' });
-  };
+  const change = (fields: Partial<Episode>): void => void save(patch('episodes', episode, fields));
   const take = (medicine: Medication): void =>
-    void save(
-      medicine.name,
-      put('doses', { id: newId(), episodeId: id, medicationId: medicine.id, takenAt: now() }),
-    );
+    void save(put('doses', doseFor(newId(), medicine, episode, now())));
+  const openDetails = (): void => {
+    closeSheet();
+    navigation.navigate('Episode', { date: startDate(episode), id: episode.id, after: 'logging' });
+  };
 
   return (
     <Sheet
       title="Add more, if you can"
-      onClose={close}
-      shieldHeight={LOG_BUTTON_BOTTOM}
+      onClose={closeSheet}
       footer={
-        // Pinned well below the log button, where the second tap of a double tap cannot land.
         <Row wrap gap="md" style={styles.footer}>
           <View style={styles.share}>
             <CallButton />
           </View>
-          <Button look="outline" label="Done" onPress={close} style={[styles.share, styles.done]} />
+          <Button look="outline" label="Done" onPress={closeSheet} style={[styles.share, styles.done]} />
         </Row>
       }
     >
       <Column gap="sm">
         <AppText variant="label">Severity</AppText>
-        <SeverityChoice
-          episode={episode}
-          onChange={(severity) => void changeEpisode(episode, { severity })}
-        />
+        <SeverityChoice episode={episode} onChange={(severity) => change({ severity })} />
       </Column>
       <Column gap="sm">
         <AppText variant="label">Medicine taken</AppText>
-        {doses
-          .filter(({ episodeId }) => episodeId === id)
-          .map((dose) => {
-            const name = medicineName(medications, dose);
-            return (
-              <Row key={dose.id}>
-                <Column fill>
-                  <AppText
-                    color={colors.lavenderText}
-                  >{`${name} at ${formatTime(dose.takenAt, conventions)}`}</AppText>
-                </Column>
-                <IconButton
-                  icon="close"
-                  label={`Remove ${name}`}
-                  onPress={() => void deleteWithUndo('Dose', 'doses', dose)}
-                />
-              </Row>
-            );
-          })}
         <MedicineChips accent={accents.headache} onPick={take} />
+        {doses.map((dose) => (
+          <Row key={dose.id}>
+            <Column fill>
+              <AppText color={colors.lavenderText}>{labelOf({ collection: 'doses', record: dose })}</AppText>
+            </Column>
+            <IconButton
+              icon="close"
+              label={`Remove ${medicineName(medications, dose)}`}
+              onPress={() => deleteWithUndo('doses', dose)}
+            />
+          </Row>
+        ))}
       </Column>
       <Column gap="sm">
         <AppText variant="label">Pain location</AppText>
@@ -103,7 +81,7 @@ export function HeadacheSheet({ id }: { id: string }): ReactElement | null {
           remember="customPainSites"
           accent={accents.headache}
           chosen={episode.painSites}
-          onChange={(painSites) => void changeEpisode(episode, { painSites })}
+          onChange={(painSites) => change({ painSites })}
         />
       </Column>
       <Column gap="xs">

@@ -5,7 +5,7 @@ import { ReadProblems } from '@/components/common/ReadProblems';
 import type { Accent } from '@/constants/colors';
 import type { Medication } from '@/domain/records';
 import { useStandingRecords } from '@/hooks/useRecords';
-import { MedicineForm } from './MedicineForm';
+import { NewMedicineForm } from './MedicineForm';
 
 /** One tap for each of the user's medicines, and a way to add one in place. */
 export function MedicineChips({
@@ -31,7 +31,7 @@ export function MedicineChips({
             <Chip key={medicine.id} label={medicine.name} accent={accent} onPress={() => onPick(medicine)} />
           ))}
         <Chip icon="add" label="New medicine" accent={accent} onPress={() => setAdding(true)} />
-        {adding && <MedicineForm onDone={finishAdding} />}
+        {adding && <NewMedicineForm onDone={finishAdding} />}
       </Row>
     </>
   );

@@ -1,126 +1,104 @@
-import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/common/AppText';
-import { Column } from '@/components/common/Box';
+import type { ReactElement } from 'react';
+import * as v from 'valibot';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import { FieldError } from '@/components/common/Note';
-import { Select } from '@/components/common/Select';
-import { SwitchRow } from '@/components/common/SettingsRow';
-import { TextField, lengthError } from '@/components/common/TextField';
-import { DatePicker } from '@/components/common/TimePickers';
-import { useCloseGuard } from '@/components/common/useCloseGuard';
-import { MEDICATION_TYPE_EXAMPLES, MEDICATION_TYPE_WORDS } from '@/constants/words';
-import { put } from '@/domain/edits';
-import { isNameTaken } from '@/domain/medicines';
-import { MEDICATION_TYPES, type Medication } from '@/domain/records';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useStandingRecords } from '@/hooks/useRecords';
+import { DraftNote } from '@/components/common/DraftNote';
+import { Form, SaveButton } from '@/components/common/Form';
+import { StoredText } from '@/components/common/StoredText';
+import { TextField } from '@/components/common/TextField';
+import { NAME_PROBLEM_WORDS } from '@/constants/problemWords';
+import { patch, put } from '@/domain/edits';
+import { nameProblem } from '@/domain/medicines';
+import { RECORD_SCHEMAS, type Medication } from '@/domain/records';
+import { useDraft } from '@/hooks/useDraft';
+import { useEditSession } from '@/hooks/useEditSession';
+import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { newId } from '@/services/ids';
-import { changeMedicine, deleteMedicine } from '@/stores/medicines';
 import { save } from '@/stores/saving';
+import { MedicineFields, type MedicineAnswers } from './MedicineFields';
 
-interface Props {
-  /** The medicine to edit; without it, a new one is added. */
-  medicine?: Medication;
-  /** Called with the medicine once it is in the diary, or with nothing on Cancel and Delete. */
-  onDone: (medicine?: Medication) => void;
+const NAME = 'Medicine name';
+const DRAFT = v.object({
+  ...v.partial(v.pick(RECORD_SCHEMAS.medications, ['type', 'isPreventive', 'preventiveStart'])).entries,
+  name: v.string(),
+});
+
+function useNameCheck(ownId?: string): (name: string) => string | undefined {
+  const medications = useMedicineNames();
+  return (name) => {
+    const problem = nameProblem(medications, name, ownId);
+    return problem && NAME_PROBLEM_WORDS[problem];
+  };
 }
 
-const TYPES = [
-  { value: '' as const, label: 'Choose a type' },
-  ...MEDICATION_TYPES.map((value) => ({ value, label: MEDICATION_TYPE_WORDS[value] })),
-];
+/** `onDone` is given the medicine once it is in the diary, or nothing when the dialog is closed. */
+export function NewMedicineForm({ onDone }: { onDone: (medicine?: Medication) => void }): ReactElement {
+  const draft = useDraft<MedicineAnswers & { name: string }>('medicine', DRAFT, () => ({ name: '' }));
+  const { name, type } = draft.value;
+  const nameError = useNameCheck()(name);
+  const change = (answers: Partial<typeof draft.value>): void =>
+    draft.change((old) => ({ ...old, ...answers }));
 
-/** A dialog that adds, edits or deletes a medicine. */
-export function MedicineForm({ medicine, onDone }: Props): ReactElement {
-  const { today } = useCalendar();
-  const { medications } = useStandingRecords().records;
-  const [initial] = useState(() => ({
-    name: medicine?.name ?? '',
-    type: medicine?.type ?? ('' as const),
-    isPreventive: medicine?.isPreventive ?? false,
-    start: medicine?.preventiveStart ?? today,
-  }));
-  const [draft, setDraft] = useState(initial);
-  const { name, type, isPreventive, start } = draft;
-  const edit = (changes: Partial<typeof draft>): void => setDraft({ ...draft, ...changes });
-  const { requestClose, question } = useCloseGuard(JSON.stringify(draft) !== JSON.stringify(initial), () =>
-    onDone(),
-  );
-  const [tried, setTried] = useState(false);
-
-  const repeated = isNameTaken(medications, name, medicine?.id);
-  const errors = {
-    name: !name.trim()
-      ? 'Enter the medicine’s name.'
-      : repeated
-        ? 'This medicine is already in your list.'
-        : lengthError(name),
-    type: type ? undefined : 'Choose a type. Medication days are counted by type.',
-    start: isPreventive && start > today ? 'This date is in the future.' : undefined,
-  };
-
-  function submit(): void {
-    setTried(true);
-    if (!type || errors.name || errors.start) return;
-    const next: Medication = {
-      id: medicine?.id ?? newId(),
-      archived: medicine?.archived ?? false,
-      name: name.trim(),
-      type,
-      isPreventive,
-      preventiveStart: isPreventive ? start : undefined,
-    };
-    void (medicine ? changeMedicine(medicine, next) : save(next.name, put('medications', next)));
-    onDone(next);
-  }
-
-  function remove(): void {
-    if (medicine) void deleteMedicine(medicine);
-    onDone();
+  function add(): void {
+    const medicine = v.parse(RECORD_SCHEMAS.medications, { ...draft.take(), id: newId(), name: name.trim() });
+    void save(put('medications', medicine));
+    onDone(medicine);
   }
 
   return (
-    <Dialog title={medicine ? 'Edit medicine' : 'New medicine'} onClose={requestClose}>
-      <TextField
-        autoFocus={!medicine}
-        label="Medicine name"
-        value={name}
-        onChangeText={(name) => edit({ name })}
-        error={tried ? errors.name : undefined}
-      />
-      <Select
-        label="Type"
-        spoken="Medicine type"
-        options={TYPES}
-        value={type}
-        onChange={(type) => edit({ type })}
-      />
-      {type ? (
-        <AppText variant="small" muted>
-          {MEDICATION_TYPE_EXAMPLES[type]}
-        </AppText>
-      ) : (
-        <FieldError message={tried ? errors.type : undefined} />
-      )}
-      <SwitchRow
-        icon="repeat-outline"
-        title="Preventive"
-        subtitle="Taken regularly"
-        value={isPreventive}
-        onChange={(isPreventive) => edit({ isPreventive })}
-      />
-      {isPreventive && (
-        <Column gap="xs">
-          <AppText variant="label">Started on</AppText>
-          <DatePicker subject="Started on" value={start} onChange={(start) => edit({ start })} />
-          <FieldError message={errors.start} />
-        </Column>
-      )}
-      <Button label={medicine ? 'Save medicine' : 'Add medicine'} onPress={submit} />
-      {medicine && <Button look="danger" label="Delete" onPress={remove} />}
-      <Button look="quiet" label="Cancel" onPress={requestClose} />
-      {question}
-    </Dialog>
+    <Form>
+      <Dialog title="New medicine" onClose={() => onDone()}>
+        <DraftNote draft={draft} />
+        <TextField
+          autoFocus
+          label={NAME}
+          value={name}
+          onChangeText={(text) => change({ name: text })}
+          error={name ? nameError : undefined}
+        />
+        <MedicineFields medicine={draft.value} onChange={change} />
+        <SaveButton
+          label="Add medicine"
+          lacking={nameError ?? (type ? undefined : 'Choose a type.')}
+          onSave={add}
+        />
+        <Button look="quiet" label="Close" onPress={() => onDone()} />
+      </Dialog>
+    </Form>
+  );
+}
+
+export function MedicineForm({
+  medicine,
+  onDone,
+}: {
+  medicine: Medication;
+  onDone: () => void;
+}): ReactElement {
+  const session = useEditSession();
+  const change = (fields: Partial<Medication>): void =>
+    void session.apply(patch('medications', medicine, fields));
+  return (
+    <Form>
+      <Dialog title="Edit medicine" onClose={onDone}>
+        <StoredText
+          label={NAME}
+          value={medicine.name}
+          check={useNameCheck(medicine.id)}
+          onStore={(name) => change({ name })}
+        />
+        <MedicineFields medicine={medicine} onChange={change} />
+        <SaveButton label="Save medicine" onSave={onDone} />
+        {/* It is archived, so that its doses keep their name and their days still count. */}
+        <Button
+          look="danger"
+          label="Delete"
+          onPress={() => {
+            session.remove(patch('medications', medicine, { archived: true }));
+            onDone();
+          }}
+        />
+      </Dialog>
+    </Form>
   );
 }

@@ -1,11 +1,49 @@
-import type { ReactElement } from 'react';
-import type { SheetRequest } from '@/stores/sheets';
-import { DoseSheet } from './DoseSheet';
+import { useEffect, type ReactElement } from 'react';
+import type { Collection, RecordOf } from '@/domain/records';
+import { useStoredRecord } from '@/hooks/useStoredRecord';
+import { closeSheet, type SheetRequest } from '@/stores/sheets';
+import { DoseSheet, NewDoseSheet } from './DoseSheet';
 import { HeadacheSheet } from './HeadacheSheet';
-import { WarningSignSheet } from './WarningSignSheet';
+import { NewWarningSignSheet, WarningSignSheet } from './WarningSignSheet';
+
+interface StoredProps<C extends Collection> {
+  collection: C;
+  id: string;
+  children: (record: RecordOf<C>) => ReactElement;
+}
+
+/** Shows the record as it is stored, and closes the sheet when it is deleted. */
+function Stored<C extends Collection>({ collection, id, children }: StoredProps<C>): ReactElement | null {
+  const record = useStoredRecord(collection, id);
+  useEffect(() => {
+    if (!record) closeSheet();
+  }, [record]);
+  return record ? children(record) : null;
+}
 
 export function SheetHost({ sheet }: { sheet: SheetRequest }): ReactElement {
-  if (sheet.name === 'headache') return <HeadacheSheet id={sheet.id} />;
-  if (sheet.name === 'dose') return <DoseSheet date={sheet.date} dose={sheet.dose} />;
-  return <WarningSignSheet date={sheet.date} sign={sheet.sign} />;
+  if (sheet.id === undefined)
+    return sheet.name === 'dose' ? (
+      <NewDoseSheet date={sheet.date} />
+    ) : (
+      <NewWarningSignSheet date={sheet.date} />
+    );
+  const { name, id } = sheet;
+  if (name === 'headache')
+    return (
+      <Stored key={id} collection="episodes" id={id}>
+        {(episode) => <HeadacheSheet episode={episode} />}
+      </Stored>
+    );
+  if (name === 'dose')
+    return (
+      <Stored key={id} collection="doses" id={id}>
+        {(dose) => <DoseSheet dose={dose} />}
+      </Stored>
+    );
+  return (
+    <Stored key={id} collection="warningSigns" id={id}>
+      {(sign) => <WarningSignSheet sign={sign} />}
+    </Stored>
+  );
 }

@@ -1,43 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
-import { TextField, lengthError } from '@/components/common/TextField';
+import { DraftNote } from '@/components/common/DraftNote';
+import { StoredText } from '@/components/common/StoredText';
 import { WARNING_SIGN_CHIPS } from '@/constants/chips';
 import type { DateKey } from '@/domain/dates';
-import { change, put } from '@/domain/edits';
+import { patch, remove, type Edit } from '@/domain/edits';
 import type { WarningSign } from '@/domain/records';
-import { useEntryTime } from '@/hooks/useEntryTime';
+import { suggestedTime } from '@/domain/timestamps';
+import { useRecordsDraft } from '@/hooks/useDraft';
+import { useEditSession } from '@/hooks/useEditSession';
 import { newId } from '@/services/ids';
-import { deleteWithUndo, save } from '@/stores/saving';
-import { ChipPicker, rememberChips } from './ChipPicker';
+import { now, useClock } from '@/stores/clock';
+import { ChipPicker } from './ChipPicker';
 import { EntrySheet } from './EntrySheet';
-import { EntryTimeField } from './EntryTimeField';
+import { PastTimeField } from './PastTimeField';
 
-const NAME = 'Warning sign';
+const TITLE = 'Warning sign';
 
-export function WarningSignSheet({ date, sign }: { date?: DateKey; sign?: WarningSign }): ReactElement {
-  const initial = sign ?? { signs: [], note: '' };
-  const time = useEntryTime(sign?.at, date);
-  const [signs, setSigns] = useState<string[]>(initial.signs);
-  const [note, setNote] = useState(initial.note);
-  const problem =
-    (time.error && 'Correct the time first.') ??
-    (lengthError(note, true) && 'The note is too long.') ??
-    (signs.length === 0 && !note.trim() ? 'Choose a sign, or write a note.' : undefined);
-
-  function store(): Promise<boolean> {
-    rememberChips('customSigns', WARNING_SIGN_CHIPS, signs);
-    const next = { id: sign?.id ?? newId(), at: time.value, signs, note };
-    return save(NAME, sign ? change('warningSigns', sign, () => next) : put('warningSigns', next));
-  }
-
+function Fields({ sign, apply }: { sign: WarningSign; apply: (edit: Edit) => unknown }): ReactElement {
+  const change = (fields: Partial<WarningSign>): void => void apply(patch('warningSigns', sign, fields));
   return (
-    <EntrySheet
-      name={NAME}
-      dirty={time.changed || note !== initial.note || signs.join('\n') !== initial.signs.join('\n')}
-      problem={problem}
-      onSave={store}
-      onDelete={sign && (() => deleteWithUndo(NAME, 'warningSigns', sign))}
-    >
+    <>
       <AppText variant="small" muted>
         Something you notice before an attack. You do not need to be in pain.
       </AppText>
@@ -45,11 +28,37 @@ export function WarningSignSheet({ date, sign }: { date?: DateKey; sign?: Warnin
         noun="sign"
         presets={WARNING_SIGN_CHIPS}
         remember="customSigns"
-        chosen={signs}
-        onChange={setSigns}
+        chosen={sign.signs}
+        onChange={(signs) => change({ signs })}
       />
-      <EntryTimeField label="Noticed" time={time} />
-      <TextField multiline label="Note" value={note} onChangeText={setNote} />
+      <PastTimeField label="Noticed" value={sign.at} onStore={(at) => change({ at })} />
+      <StoredText multiline label="Note" value={sign.note} onStore={(note) => change({ note })} />
+    </>
+  );
+}
+
+export function NewWarningSignSheet({ date }: { date?: DateKey }): ReactElement | null {
+  const draft = useRecordsDraft(`warningSign/${date ?? 'now'}`, () => {
+    const at = date ? suggestedTime(date, now(), useClock.getState().zone) : now();
+    return { warningSigns: [{ id: newId(), at, signs: [], note: '' }] };
+  });
+  const [sign] = draft.value.warningSigns;
+  if (!sign) return null;
+  const lacking =
+    sign.signs.length === 0 && !sign.note.trim() ? 'Choose a sign, or write a note.' : undefined;
+  return (
+    <EntrySheet title={TITLE} lacking={lacking} onSave={draft.submit}>
+      <DraftNote draft={draft} />
+      <Fields key={sign.id} sign={sign} apply={draft.apply} />
+    </EntrySheet>
+  );
+}
+
+export function WarningSignSheet({ sign }: { sign: WarningSign }): ReactElement {
+  const session = useEditSession();
+  return (
+    <EntrySheet title={TITLE} onDelete={() => session.remove(remove('warningSigns', sign))}>
+      <Fields sign={sign} apply={session.apply} />
     </EntrySheet>
   );
 }

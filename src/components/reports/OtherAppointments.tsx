@@ -7,7 +7,7 @@ import { byAppointmentTime } from '@/domain/appointments';
 import { counted, formatMoment } from '@/domain/formats';
 import type { Appointment } from '@/domain/records';
 import { useCalendar } from '@/hooks/useCalendar';
-import { deleteWithUndo } from '@/stores/saving';
+import { deleteWithUndo } from '@/stores/undo';
 
 export function OtherAppointments({ appointments }: { appointments: Appointment[] }): ReactElement | null {
   const { today, conventions } = useCalendar();
@@ -32,7 +32,7 @@ export function OtherAppointments({ appointments }: { appointments: Appointment[
               look="danger"
               label="Delete"
               spoken="Delete this appointment"
-              onPress={() => void deleteWithUndo('Appointment', 'appointments', appointment)}
+              onPress={() => deleteWithUndo('appointments', appointment)}
             />
           </FoldCard>
         ))}

@@ -2,18 +2,31 @@ import { useState, type ReactElement } from 'react';
 import { Column, Row } from '@/components/common/Box';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { TextField } from '@/components/common/TextField';
+import { useRefusal } from '@/components/common/Form';
+import { TextField, lengthError } from '@/components/common/TextField';
 import { Hint } from '@/components/insights/Topic';
 import { colors } from '@/constants/colors';
 import { newestFirst } from '@/domain/lookBack';
+import { useField } from '@/hooks/useField';
 import { useRecentRecords } from '@/hooks/useRecords';
 
 interface Props {
-  questions: readonly string[];
-  onChange: (questions: string[]) => void;
+  value: string[];
+  onStore: (questions: string[]) => void;
 }
 
-export function QuestionList({ questions, onChange }: Props): ReactElement {
+/** A blank question is on screen, ready to be written, and is never stored. */
+export function QuestionList({ value, onStore }: Props): ReactElement {
+  const {
+    value: questions,
+    problem,
+    onChange,
+  } = useField(value, onStore, {
+    typed: true,
+    check: (list) => list.map((text) => lengthError(text, true)).find(Boolean),
+    tidy: (list) => list.map((text) => text.trim()).filter(Boolean),
+  });
+  useRefusal(problem);
   const [added, setAdded] = useState<number>();
   const fromLookBack = newestFirst(useRecentRecords().records.lookBacks)[0]?.answers[2]?.trim();
   return (

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
+import { DraftNote } from '@/components/common/DraftNote';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { useCloseGuard } from '@/components/common/useCloseGuard';
 import { EmergencyNumberField } from '@/components/emergency/EmergencyNumberField';
-import { useEmergencyNumber, useEmergencyNumberForm } from '@/hooks/useEmergencyNumber';
+import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
+import { useEmergencyNumberForm } from '@/hooks/useEmergencyNumberForm';
 
 function NumberDialog({ onClose }: { onClose: () => void }): ReactElement {
   const form = useEmergencyNumberForm();
-  const { requestClose, question } = useCloseGuard(form.text !== form.digits, onClose);
   return (
-    <Dialog title="Calling for help" onClose={requestClose}>
+    <Dialog title="Calling for help" onClose={onClose}>
+      <DraftNote draft={form.draft} />
       <EmergencyNumberField form={form} />
       <Button label="Save" onPress={() => form.submit() && onClose()} />
-      <Button look="quiet" label="Cancel" onPress={requestClose} />
-      {question}
+      <Button look="quiet" label="Close" onPress={onClose} />
     </Dialog>
   );
 }

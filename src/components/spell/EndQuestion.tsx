@@ -5,53 +5,61 @@ import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { MomentField } from '@/components/common/MomentField';
 import { space } from '@/constants/layout';
-import { timeErrors } from '@/domain/episodes';
+import { TIME_PROBLEM_WORDS } from '@/constants/problemWords';
+import { timeProblem, withEnd } from '@/domain/episodeTimes';
 import { formatMoment } from '@/domain/formats';
 import type { Episode } from '@/domain/records';
-import type { Timestamp } from '@/domain/timestamps';
+import { msBetween, type Timestamp } from '@/domain/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 
 interface Props {
   spell: Episode;
-  /** The latest end that can be true. Missing when the device's clock was set back and cannot tell. */
-  latest?: Timestamp;
+  /** The time, or that of the tap which is waiting to start the next spell. */
+  now: Timestamp;
   onStillGoing: () => void;
   /** Undefined stands for "don't know". */
   onEnd: (endedAt: Timestamp | undefined) => void;
 }
 
 /** Asks when a spell ended, where the timer cannot know. It stands in the timer's place and never covers Call. */
-export function EndQuestion({ spell, latest, onStillGoing, onEnd }: Props): ReactElement {
-  const { today, conventions } = useCalendar();
-  const [endedAt, setEndedAt] = useState(latest ? undefined : spell.startedAt);
-  const error = endedAt && timeErrors({ ...spell, endedAt }, latest ?? endedAt, spell).end;
-  const started = `It started ${formatMoment(spell.startedAt, today, conventions).replace('Today', 'today')}.`;
+export function EndQuestion({ spell, now, onStillGoing, onEnd }: Props): ReactElement {
+  const { today, zone, conventions } = useCalendar();
+  const [picking, setPicking] = useState(false);
+  const [endedAt, setEndedAt] = useState<Timestamp>();
+  // A clock that has been set back cannot tell which ends lie in the future.
+  const setBack = msBetween(spell.startedAt, now) < 0;
+  const problem =
+    endedAt &&
+    timeProblem({ episode: spell, doses: [] }, { ...spell, endedAt }, setBack ? endedAt : now, zone);
   return (
     <Column gap="sm" style={styles.question}>
-      <AppText variant="screenTitle">{latest ? 'Is this spell still going?' : 'When did it end?'}</AppText>
-      <AppText muted>{latest ? started : `${started} The clock has been set back since.`}</AppText>
-      {endedAt ? (
+      <AppText variant="screenTitle">Is this spell still going?</AppText>
+      <AppText muted>
+        Started: {formatMoment(spell.startedAt, today, conventions)}.
+        {setBack && ' The clock has been set back since.'}
+      </AppText>
+      <Button look="outline" label="Still going" onPress={onStillGoing} />
+      <Button look="outline" label="Don't know" onPress={() => onEnd(undefined)} />
+      {picking ? (
         <>
           <MomentField
             startOpen
             withSeconds
             label="End"
-            value={endedAt}
-            onChange={setEndedAt}
-            error={error}
+            value={endedAt ?? spell.startedAt}
+            unchosen={!endedAt}
+            onChange={(picked) => setEndedAt(withEnd(spell, picked, zone).endedAt)}
+            error={problem ? TIME_PROBLEM_WORDS[problem] : undefined}
           />
           <Button
-            look="outline"
             label="Save this end"
-            disabled={Boolean(error)}
+            disabled={!endedAt || Boolean(problem)}
             onPress={() => onEnd(endedAt)}
           />
         </>
       ) : (
-        <Button look="outline" label="Ended at…" onPress={() => setEndedAt(spell.startedAt)} />
+        <Button look="outline" label="Ended at…" onPress={() => setPicking(true)} />
       )}
-      <Button look="outline" label="Don't know" onPress={() => onEnd(undefined)} />
-      <Button look="outline" label="Still going" onPress={onStillGoing} />
     </Column>
   );
 }

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Column, Row } from '@/components/common/Box';
-import { Chip } from '@/components/common/Chip';
+import { Row } from '@/components/common/Box';
+import { UndoButton } from '@/components/common/Notices';
 import { colors } from '@/constants/colors';
-import { space } from '@/constants/layout';
+import { size } from '@/constants/layout';
 import { elapsedSec } from '@/domain/episodes';
-import { counted, formatDurationInUnits, formatMoment, formatTime, formatTimer } from '@/domain/formats';
-import type { Episode } from '@/domain/records';
+import { formatDurationInUnits, formatMoment, formatTime, formatTimer } from '@/domain/formats';
+import { keyOf, type Episode } from '@/domain/records';
 import { dateOf, type Timestamp } from '@/domain/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
-import { hapticTick } from '@/services/haptics';
-import { startEarlier } from '@/stores/logging';
-
-const EARLIER_MINUTES = [1, 5, 15];
+import { useCurrentToasts } from '@/hooks/useCurrentToasts';
+import { StartedEarlier } from './StartedEarlier';
 
 export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): ReactElement {
   const { today, conventions } = useCalendar();
@@ -24,10 +22,9 @@ export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): 
       : formatMoment(spell.startedAt, today, conventions);
   // Spoken in whole minutes, so that a screen reader is not made to speak each second.
   const spoken = seconds < 60 ? 'under a minute' : formatDurationInUnits(seconds - (seconds % 60), 'spoken');
-  const moveStart = (minutes: number): void => {
-    hapticTick();
-    startEarlier(spell, minutes);
-  };
+  const moved = useCurrentToasts().find(({ undo }) =>
+    undo?.changes.some(({ before }) => before && keyOf(before) === spell.id),
+  );
   return (
     <>
       <View style={styles.face}>
@@ -43,28 +40,20 @@ export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): 
             {formatTimer(seconds)}
           </AppText>
         </View>
-        <AppText variant="small" muted center digits>
-          Started {started}
-        </AppText>
-      </View>
-      <Column gap="xs">
-        <AppText variant="caption" muted center>
-          Started earlier?
-        </AppText>
-        <Row wrap>
-          {EARLIER_MINUTES.map((minutes) => (
-            <Chip
-              key={minutes}
-              boxed
-              label={`${minutes} min`}
-              spoken={`Started earlier by ${counted(minutes, 'minute')}`}
-              onPress={() => moveStart(minutes)}
-            />
-          ))}
+        <Row style={styles.started}>
+          <AppText variant="small" muted center digits maxScale={1.4}>
+            Started {started}
+          </AppText>
+          {moved && <UndoButton toast={moved} />}
         </Row>
-      </Column>
+      </View>
+      <StartedEarlier episode={spell} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ face: { flexGrow: 1, justifyContent: 'center', paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  face: { flexGrow: 1, justifyContent: 'center' },
+  // As high as Undo, so that nothing moves when that appears.
+  started: { minHeight: size.target, justifyContent: 'center' },
+});

@@ -1,0 +1,66 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { storeTyping } from '@/stores/typing';
+import { Button } from './Button';
+import { FieldError } from './Note';
+
+/** For each field, whether it holds a value that it could not store. */
+const newRefusals = (): StoreApi<Record<string, boolean>> => createStore(() => ({}));
+
+const Refusals = createContext(newRefusals());
+
+/** Lets the Save button inside it know of the fields inside it. */
+export function Form({ children }: { children: ReactNode }): ReactElement {
+  const [refusals] = useState(newRefusals);
+  return <Refusals value={refusals}>{children}</Refusals>;
+}
+
+/** Holds Save back for as long as a field shows an error, so that what it holds is not dropped unnoticed. */
+export function useRefusal(error: string | undefined): void {
+  const refusals = use(Refusals);
+  const id = useId();
+  const refused = error !== undefined;
+  useEffect(() => {
+    if (!refused) return undefined;
+    refusals.setState({ [id]: true });
+    return () => refusals.setState({ [id]: false });
+  }, [id, refusals, refused]);
+}
+
+interface SaveProps {
+  label?: string;
+  /** What a new record still lacks. */
+  lacking?: string;
+  onSave: () => void;
+}
+
+/** Its message stands above it in a pinned footer, where nothing under the finger moves. */
+export function SaveButton({ label = 'Save', lacking, onSave }: SaveProps): ReactElement {
+  const refused = useStore(use(Refusals), (fields) => Object.values(fields).some(Boolean));
+  const [presses, setPresses] = useState(0);
+  const problem = refused ? 'Correct what is marked in red first.' : lacking;
+  // It is judged a render after the press, when the last keystrokes have reached the form.
+  const judge = useEffectEvent(() => problem ?? onSave());
+  useEffect(() => void (presses > 0 && judge()), [presses]);
+  return (
+    <>
+      <FieldError message={presses > 0 ? problem : undefined} />
+      <Button
+        label={label}
+        onPress={() => {
+          storeTyping();
+          setPresses(presses + 1);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { MomentField } from '@/components/common/MomentField';
+import { FUTURE_TIME } from '@/constants/problemWords';
+import { dateOf, isFuture, type Timestamp } from '@/domain/timestamps';
+import { useField } from '@/hooks/useField';
+import { now } from '@/stores/clock';
+import { LockedDateNote } from './LockedDateNote';
+
+interface Props {
+  label: string;
+  value: Timestamp;
+  onStore: (value: Timestamp) => void;
+}
+
+/** When something happened. A future time is refused. */
+export function PastTimeField({ label, value, onStore }: Props): ReactElement {
+  const { problem, ...field } = useField(value, onStore, {
+    check: (at) => (at !== value && isFuture(at, now()) ? FUTURE_TIME : undefined),
+  });
+  return (
+    <>
+      <MomentField label={label} error={problem} {...field} />
+      <LockedDateNote date={dateOf(value)} />
+    </>
+  );
+}

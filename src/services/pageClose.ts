@@ -1,0 +1,5 @@
+/** A phone closes an app without asking. */
+export const askBeforeClosing =
+  (_shouldAsk: () => boolean): (() => void) =>
+  () =>
+    undefined;
