@@ -95,6 +95,23 @@ export default defineConfig([
     },
   },
   {
+    files: ['app/**', 'src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'CatchClause[param=null]',
+          'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+          'CallExpression[callee.property.name="then"] > :function[params.length=0]:nth-child(2)',
+        ].map((selector) => ({
+          selector,
+          message: 'Do not drop an error: use it, or pass it to logFailure.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['**/__tests__/**', 'e2e/**', 'bench/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'off',

@@ -1,11 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { TouchGuard } from '@/components/common/TouchGuard';
 import { SwitcherCover } from '@/components/launch/SwitcherCover';
 import { colors } from '@/constants/colors';
 import { followOtherTabs, useDiary } from '@/stores/diary';
+import { keepFailureLog } from '@/stores/failures';
 import { crashScreen } from './crashScreen';
 import { useFontsReady } from './launch';
 import { Navigation } from './Navigation';
@@ -13,13 +16,20 @@ import { Navigation } from './Navigation';
 export function App(): ReactElement {
   const fontsReady = useFontsReady();
   const opening = useDiary(({ status }) => status === 'opening');
-  useEffect(followOtherTabs, []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
       <StatusBar style="light" />
-      <ErrorBoundary fallback={crashScreen}>{fontsReady && !opening && <Navigation />}</ErrorBoundary>
-      <SwitcherCover />
+      <TouchGuard>
+        <ErrorBoundary during="showing the app" fallback={crashScreen}>
+          {fontsReady && !opening && <Navigation />}
+        </ErrorBoundary>
+      </TouchGuard>
+      <Contained quiet during="starting the app">
+        <Task run={keepFailureLog} />
+        <Task run={followOtherTabs} />
+        <SwitcherCover />
+      </Contained>
     </SafeAreaProvider>
   );
 }

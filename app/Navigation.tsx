@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
+import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { colors } from '@/constants/colors';
 import type { StackRoutes } from '@/constants/routes';
@@ -16,7 +17,8 @@ import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
 import { runClock } from '@/stores/clock';
 import { recordsIn, useDiary } from '@/stores/diary';
 import { loadIcons } from '@/stores/icons';
-import { useSheet } from '@/stores/sheets';
+import { closeSheet, useSheet } from '@/stores/sheets';
+import { showToast } from '@/stores/toast';
 import { crashScreen } from './crashScreen';
 import { laterPart, laterScreen, loadLaterCode } from './later';
 import { linking } from './links';
@@ -56,17 +58,24 @@ const LATER_SCREENS = (
 const SheetHost = laterPart('SheetHost');
 const Upkeep = laterPart('Upkeep');
 
-function Sheets(): ReactElement | null {
-  const sheet = useSheet((state) => state.sheet);
-  return sheet ? <SheetHost sheet={sheet} /> : null;
+/** Closing it lets the next sheet start afresh. */
+function dropSheet(): void {
+  closeSheet();
+  showToast('That could not be shown. Your records are not affected.');
 }
 
-/** What every screen but the first paint of Home needs. */
-function SecondStage(): null {
-  useEffect(loadLaterCode, []);
-  useEffect(loadIcons, []);
-  useEffect(runClock, []);
-  // Looked up ahead of time, so that the timer does not wait for the table of time zones.
+function Sheets(): ReactElement | null {
+  const sheet = useSheet((state) => state.sheet);
+  if (!sheet) return null;
+  return (
+    <ErrorBoundary during="showing a sheet" fallback={() => <Task run={dropSheet} />}>
+      <SheetHost sheet={sheet} />
+    </ErrorBoundary>
+  );
+}
+
+/** Looks it up ahead of time, so that the timer does not wait for the table of time zones. */
+function EmergencyNumberLookup(): null {
   useEmergencyNumber();
   return null;
 }
@@ -98,7 +107,11 @@ export function Navigation(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}
-        screenLayout={({ children }) => <ErrorBoundary fallback={crashScreen}>{children}</ErrorBoundary>}
+        screenLayout={({ children }) => (
+          <ErrorBoundary during="showing a screen" fallback={crashScreen}>
+            {children}
+          </ErrorBoundary>
+        )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="LogDizzy" component={LogLinkScreen} />
@@ -110,8 +123,13 @@ export function Navigation(): ReactElement {
       </Stack.Navigator>
       <Sheets />
       <AfterPaint>
-        <SecondStage />
-        {ready && open && <Upkeep />}
+        <Contained quiet during="finishing the launch">
+          <Task run={loadLaterCode} />
+          <Task run={loadIcons} />
+          <Task run={runClock} />
+          <EmergencyNumberLookup />
+          {ready && open && <Upkeep />}
+        </Contained>
       </AfterPaint>
     </NavigationContainer>
   );

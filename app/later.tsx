@@ -1,6 +1,9 @@
 import { createElement, type ComponentProps, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Trouble } from '@/components/launch/Trouble';
+import { logFailure } from '@/services/failureLog';
+import { crashScreen } from './crashScreen';
 import type { LATER } from './laterCode';
 
 type Later = typeof LATER;
@@ -12,7 +15,10 @@ const useLater = create<{ code?: Later; failed: boolean }>(() => ({ failed: fals
 export function loadLaterCode(): void {
   import('./laterCode').then(
     ({ LATER: code }) => useLater.setState({ code, failed: false }),
-    () => useLater.setState({ failed: true }),
+    (error: unknown) => {
+      logFailure('loading the screens', error);
+      useLater.setState({ failed: true });
+    },
   );
 }
 
@@ -36,7 +42,10 @@ export function laterScreen(name: keyof Later): ComponentType {
         onRetry={loadLaterCode}
       />
     ) : (
-      <Part />
+      // The tabs share one stack screen, and none of them may take Home with it.
+      <ErrorBoundary during="showing a screen" fallback={crashScreen}>
+        <Part />
+      </ErrorBoundary>
     );
   };
 }

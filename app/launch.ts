@@ -1,11 +1,13 @@
 import { create } from 'zustand';
 import { loadFonts } from '@/services/fonts';
+import { logUncaught } from '@/services/uncaught';
 import { openDiary } from '@/stores/diary';
 
 export const useFontsReady = create<boolean>(() => false);
 
 /** Starts what the first screen waits for. Storage and fonts then work while React is still getting ready. */
 export function beginLaunch(): void {
+  logUncaught();
   void openDiary();
   void loadFonts().then(() => useFontsReady.setState(true));
 }

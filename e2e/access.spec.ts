@@ -3,20 +3,17 @@ import { fall, series } from '@/__tests__/support/forecasts';
 import { size } from '@/constants/layout';
 import { doubleTextSize, expectAccessible } from './support/access';
 import { button, launch, setTime, stored, tap } from './support/app';
-import { outsideColumn, skippedByTab, untouchable, front } from './support/reach';
-import { TOURS, type View } from './support/views';
+import { outsideColumn, skippedByTab, untouchable } from './support/reach';
+import { TOURS, closeOverlay, show, type View } from './support/views';
 
 const SMALL = { width: 320, height: 568 };
 const WIDE = { width: 1280, height: 800 };
 
 test.use({ viewport: SMALL, contextOptions: { reducedMotion: 'reduce' } });
 
-async function check(page: Page, { name, path, taps = [], arrange, shows, overlay }: View) {
-  if (path) await page.goto(path);
-  await tap(page, ...taps);
-  await arrange?.(page);
-  const proof = front(page).getByText(shows).filter({ visible: true }).first();
-  await expect(proof).toBeVisible();
+async function check(page: Page, view: View) {
+  const { name } = view;
+  await show(page, view);
   await expectAccessible(page);
   expect.soft(await outsideColumn(page, SMALL.width), `${name}: overflows`).toEqual([]);
   expect.soft(await untouchable(page), `${name}: out of reach`).toEqual([]);
@@ -24,9 +21,7 @@ async function check(page: Page, { name, path, taps = [], arrange, shows, overla
   await page.setViewportSize(WIDE);
   await expect.poll(() => outsideColumn(page, size.column), `${name}: leaves the column`).toEqual([]);
   await page.setViewportSize(SMALL);
-  if (!overlay) return;
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  if (view.overlay) await closeOverlay(page);
 }
 
 for (const [tour, { start, views }] of Object.entries(TOURS)) {

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { generateDiary } from '@/__tests__/support/generateDiary';
 import { headache } from '@/__tests__/support/samples';
 import { expectAccessible } from './support/access';
-import { button, launch, tab, tap } from './support/app';
+import { button, launch, tab, tap, touch } from './support/app';
 
 test('check 6: on day 9 entries from 5 days ago are locked, and appear once Pro is bought', async ({
   page,
@@ -11,7 +11,7 @@ test('check 6: on day 9 entries from 5 days ago are locked, and appear once Pro 
     records: { episodes: [headache('2027-03-05T08:00:00+01:00', { notes: 'On the ferry' })] },
     settings: { firstLaunchAt: '2027-03-02T09:00:00+01:00' },
   });
-  await tab(page, 'History').click();
+  await touch(tab(page, 'History'));
   await expect(button(page, 'Friday 5 March 2027, 1 locked entry')).toBeVisible();
   expect(await page.content()).not.toContain('ferry');
   await expectAccessible(page);
@@ -49,11 +49,11 @@ test('the list reads older months as it scrolls, and keeps its place', async ({ 
   const row = button(page, (await older.getAttribute('aria-label'))!);
   await expect(async () => {
     await row.scrollIntoViewIfNeeded();
-    await row.click({ trial: true });
+    await row.hover();
     await expect(row).toBeInViewport();
   }).toPass();
   const before = await row.boundingBox();
-  await row.click();
+  await touch(row);
   await tap(page, 'Next day', 'Back');
   await expect.poll(() => row.boundingBox()).toEqual(before);
 });

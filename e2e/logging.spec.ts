@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { NOW } from '@/__tests__/support/samples';
-import { button, launch, setTime, stored, tab, tap } from './support/app';
+import { button, launch, setTime, stored, tab, tap, touch } from './support/app';
 
 test('check 1: from first launch, a 65-second spell shows in History as 1:05', async ({ page }) => {
   await launch(page, { fresh: true });
@@ -12,7 +12,7 @@ test('check 1: from first launch, a 65-second spell shows in History as 1:05', a
   await page.getByLabel('Notes').pressSequentially('On the stairs');
   await tap(page, 'Save');
   await expect(button(page, 'Dizzy now')).toBeVisible();
-  await tab(page, 'History').click();
+  await touch(tab(page, 'History'));
   await expect(button(page, /^Dizzy spell, /)).toHaveText(/1:05.*On the stairs/);
 });
 

@@ -3,7 +3,7 @@ import { TEN_TRIPTAN_DAYS } from '@/__tests__/support/tenTriptanDays';
 import { SCREEN_LINKS } from '@/__tests__/support/usageWalk';
 import { USAGE_FEATURES, USAGE_SCREENS, type UsageEvent } from '@/domain/wire';
 import { expectAccessible } from './support/access';
-import { button, launch, tab, tap } from './support/app';
+import { button, launch, tab, tap, touch } from './support/app';
 
 async function walk(page: Page, answer: string) {
   const sent: UsageEvent[] = [];
@@ -43,7 +43,7 @@ test('with Send, requests hold only listed names, and opting out deletes the ins
     expect(rest).toEqual({ appVersion: '1.0.0', installId: await storedId() });
   }
   await tap(page, 'Back');
-  await tab(page, 'Settings').click();
-  await page.getByRole('switch', { name: 'Send usage data' }).click();
+  await touch(tab(page, 'Settings'));
+  await touch(page.getByRole('switch', { name: 'Send usage data' }));
   await expect.poll(storedId).toBeNull();
 });

@@ -4,6 +4,7 @@ import { Column } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { WebLink } from '@/components/common/WebLink';
+import { FailureLogCard } from '@/components/settings/FailureLogCard';
 import { DISCLAIMER, NO_ACCOUNT } from '@/constants/words';
 import { TIP_SOURCES } from '@/data/tips';
 import { APP_VERSION } from '@/services/appVersion';
@@ -32,6 +33,7 @@ export function AboutScreen(): ReactElement {
           place, rounded to about 10 km. It sends usage data only if you agree.
         </AppText>
       </Card>
+      <FailureLogCard />
       <Card title="Credits">
         {Object.entries(CREDITS).map(([subject, credit]) => (
           <Column key={subject} gap="none">

@@ -7,6 +7,7 @@ import { Section, SettingsRow } from '@/components/common/SettingsRow';
 import { ProFeatures } from '@/components/settings/ProFeatures';
 import { usePlan } from '@/hooks/usePlan';
 import { billing, type Product, type ProductId } from '@/services/billing';
+import { logFailure } from '@/services/failureLog';
 import { buy, restorePurchases, type StoreOutcome } from '@/stores/entitlement';
 import { showToast } from '@/stores/toast';
 import { countFeature } from '@/stores/usage';
@@ -35,7 +36,14 @@ export function PaywallScreen(): ReactElement {
   const [products, setProducts] = useState<Product[]>([]);
   const [busy, setBusy] = useState(false);
   const [setback, setSetback] = useState<keyof typeof SETBACKS>();
-  useEffect(() => void billing.products().then(setProducts, () => setSetback('noProducts')), []);
+  useEffect(
+    () =>
+      void billing.products().then(setProducts, (error: unknown) => {
+        logFailure('loading the prices', error);
+        setSetback('noProducts');
+      }),
+    [],
+  );
 
   async function ask(request: () => Promise<StoreOutcome>): Promise<void> {
     setBusy(true);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AfterPaint } from '@/components/common/AfterPaint';
+import { Contained } from '@/components/common/Contained';
 import { Screen } from '@/components/common/Screen';
 import { LogButton } from '@/components/home/LogButton';
 import { ModeSwitch } from '@/components/home/ModeSwitch';
@@ -20,15 +21,19 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen tab>
       <View style={{ height: size.pressureStrip }}>
-        <PressureStrip />
+        <Contained quiet during="showing the pressure on Home">
+          <PressureStrip />
+        </Contained>
       </View>
       <ModeSwitch value={mode} onChange={(next) => void changeSettings({ mode: next })} />
       <LogButton kind={mode} />
       <AfterPaint>
-        <OpenHeadache />
-        <TodayEntries />
-        <TodayCard mode={mode} />
-        <HomeExtras />
+        <Contained during="showing Home">
+          <OpenHeadache />
+          <TodayEntries />
+          <TodayCard mode={mode} />
+          <HomeExtras />
+        </Contained>
       </AfterPaint>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { Contained } from '@/components/common/Contained';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { SpellBar } from '@/components/spell/SpellBar';
@@ -20,7 +21,9 @@ const ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View role="navigation">
-      <SpellBar />
+      <Contained quiet during="showing the spell bar">
+        <SpellBar />
+      </Contained>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map(({ key, name }, index) => {
           const icon = ICONS[name as keyof TabRoutes];

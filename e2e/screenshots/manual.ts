@@ -5,7 +5,7 @@ import { generateDiary } from '@/__tests__/support/generateDiary';
 import { timestampAt } from '@/domain/timestamps';
 import { ZONE } from '@/__tests__/support/samples';
 import { sampleForecaster } from '../../server/forecast/sample';
-import { button, launch, setTime, tab, tap } from '../support/app';
+import { button, launch, setTime, tab, tap, touch } from '../support/app';
 
 const NOW = '2027-03-26T14:32:00+01:00';
 
@@ -47,9 +47,9 @@ test('the manual’s pictures', async ({ page }) => {
   await page.goto('/daily/2027-03-25');
   await picture('daily-log');
   await page.goto('/');
-  await tab(page, 'Pressure').click();
+  await touch(tab(page, 'Pressure'));
   await picture('pressure');
-  await tab(page, 'Insights').click();
+  await touch(tab(page, 'Insights'));
   await picture('insights');
   await tap(page, 'Reports');
   await picture('reports');

@@ -1,14 +1,34 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { MemoryStorage, recordsIn } from '@/__tests__/support/memoryStorage';
 import { NOW } from '@/__tests__/support/samples';
 import { PRO_RECEIPT, storedValues, type Start } from '@/__tests__/support/startingDiary';
+import { DOUBLE_TAP_MS, isNear, type Contact } from '@/domain/taps';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
+const lastTouches = new WeakMap<Page, Contact>();
+/** Under Playwright's clock an event's time moves in steps of up to 100 ms. */
+const PAUSE_MS = DOUBLE_TAP_MS + 150;
+
+/** Taps as a person does, who pauses before a second tap in one place so as not to make a double tap. */
+export async function touch(control: Locator) {
+  const page = control.page();
+  await control.hover();
+  const middle = await control.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+  const last = lastTouches.get(page);
+  if (last && isNear(last, middle))
+    await page.waitForTimeout(Math.max(0, last.at + PAUSE_MS - performance.now()));
+  await control.click();
+  lastTouches.set(page, { ...middle, at: performance.now() });
+}
+
 export async function tap(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await button(page, name).last().click();
+  for (const name of names) await touch(button(page, name).last());
 }
 
 /** Writes values into the browser’s store or, given none, reads all that it holds. */

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-const CONTROLS =
+export const CONTROLS =
   'a[href], button, input, select, textarea, [role=button], [role=tab], [role=switch], [role=slider]';
 
 /** The top sheet or dialog, or else the whole app. */

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
+import { logged } from '@/services/failureLog';
 import { onForeground } from '@/services/foreground';
 
 const TAG = 'spell';
@@ -7,12 +8,12 @@ const TAG = 'spell';
 /** Keeps the screen on. A browser may refuse, and lets go whenever the page is hidden. */
 export function useStayAwake(): void {
   useEffect(() => {
-    const hold = (): void => void activateKeepAwakeAsync(TAG).catch(() => undefined);
+    const hold = (): void => void activateKeepAwakeAsync(TAG).catch(logged('keeping the screen on'));
     hold();
     const stopListening = onForeground(hold);
     return () => {
       stopListening();
-      deactivateKeepAwake(TAG).catch(() => undefined);
+      deactivateKeepAwake(TAG).catch(logged('letting the screen sleep'));
     };
   }, []);
 }

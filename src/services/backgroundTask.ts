@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { logFailure, logged } from './failureLog';
 
 const NAME = 'forecast';
 const INTERVAL_MINUTES = 180;
@@ -8,7 +9,10 @@ export const defineBackgroundTask = (work: () => Promise<void>): void =>
   defineTask(NAME, () =>
     work().then(
       () => BackgroundTaskResult.Success,
-      () => BackgroundTaskResult.Failed,
+      (error: unknown) => {
+        logFailure('running the background task', error);
+        return BackgroundTaskResult.Failed;
+      },
     ),
   );
 
@@ -17,5 +21,5 @@ export function wantBackgroundTask(wanted: boolean): void {
   const change = wanted
     ? registerTaskAsync(NAME, { minimumInterval: INTERVAL_MINUTES })
     : unregisterTaskAsync(NAME);
-  change.catch(() => undefined);
+  change.catch(logged('setting up the background task'));
 }

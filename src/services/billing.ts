@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { DAY_MS } from '@/domain/dates';
+import { logged } from './failureLog';
 import { readSecret, writeSecret } from './secrets';
 
 /** From the shortest term to the longest. */
@@ -46,7 +47,7 @@ export const billing: Billing = {
     {
       id: 'monthly',
       price: 'No charge',
-      trialDays: (await readReceipt().catch(() => undefined)) ? undefined : MONTHLY_TRIAL_DAYS,
+      trialDays: (await readReceipt().catch(logged('reading the receipt'))) ? undefined : MONTHLY_TRIAL_DAYS,
     },
     { id: 'yearly', price: 'No charge' },
     { id: 'oneTime', price: 'No charge' },

@@ -1,5 +1,6 @@
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { logFailure } from './failureLog';
 
 /**
  * Opens the dialler, and tells whether it is known to have opened. A browser never says.
@@ -8,5 +9,8 @@ import { Platform } from 'react-native';
 export const dial = (digits: string): Promise<boolean> =>
   openURL(`tel:${digits}`).then(
     () => Platform.OS !== 'web',
-    () => false,
+    (error: unknown) => {
+      logFailure('opening the dialler', error);
+      return false;
+    },
   );

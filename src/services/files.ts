@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { logFailure } from './failureLog';
 
 export interface OutgoingFile {
   /** What the receiver sees, with its extension. */
@@ -30,8 +31,9 @@ const printed = (): Directory => new Directory(Paths.cache, 'Print');
 function discard(entry: File | Directory): void {
   try {
     if (entry.exists) entry.delete();
-  } catch {
+  } catch (error) {
     // The next launch tries again, and the system empties the cache too.
+    logFailure('deleting a temporary file', error);
   }
 }
 

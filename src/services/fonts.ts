@@ -4,6 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
 import type { TextStyle } from 'react-native';
 import type { Weight } from '@/constants/typography';
+import { logged } from './failureLog';
 
 const FILES: Record<Weight, number> = {
   regular: Inter_400Regular,
@@ -14,4 +15,4 @@ const FILES: Record<Weight, number> = {
 export const fontStyle = (weight: Weight): TextStyle => ({ fontFamily: weight });
 
 /** Resolves when text can be drawn. Without the fonts it is drawn in the system's. */
-export const loadFonts = (): Promise<void> => loadAsync(FILES).catch(() => undefined);
+export const loadFonts = (): Promise<void> => loadAsync(FILES).catch(logged('loading the fonts'));

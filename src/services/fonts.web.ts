@@ -3,6 +3,7 @@ import semibold from '@fontsource/inter/files/inter-latin-600-normal.woff2';
 import bold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
 import type { TextStyle } from 'react-native';
 import type { Weight } from '@/constants/typography';
+import { logged } from './failureLog';
 
 // Inter's Latin letters only, a fourteenth of the whole. The system's font draws any others.
 const FACES = {
@@ -21,6 +22,6 @@ export async function loadFonts(): Promise<void> {
   for (const { weight, url } of Object.values(FACES)) {
     const face = new FontFace('Inter', `url("${url}")`, { weight, display: 'swap' });
     document.fonts.add(face);
-    face.load().catch(() => undefined);
+    face.load().catch(logged('loading the fonts'));
   }
 }

@@ -1,5 +1,6 @@
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import type { Coordinates } from '@/domain/place';
+import { logFailure } from './failureLog';
 
 /** Indoors a fix may never come, and the library has no timeout. */
 const PATIENCE_MS = 15_000;
@@ -15,7 +16,8 @@ export async function findRoughLocation(): Promise<Coordinates | LocationFailure
       new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE_MS)),
     ]);
     return position ? { lat: position.coords.latitude, lon: position.coords.longitude } : 'failed';
-  } catch {
+  } catch (error) {
+    logFailure('finding the location', error);
     return 'failed';
   }
 }

@@ -1,5 +1,6 @@
 import { addListener, initial, setItems, type Action } from 'expo-quick-actions';
 import { LOG_WORDS } from '@/constants/words';
+import { logged } from './failureLog';
 
 const SHORTCUTS: Action[] = [
   { id: 'log/dizzy', title: LOG_WORDS.vertigo, icon: 'symbol:timer' },
@@ -7,7 +8,7 @@ const SHORTCUTS: Action[] = [
 ];
 
 /** Puts the two log actions on the app icon's long-press menu. A shortcut's id is the path that it opens. */
-export const installShortcuts = (): void => void setItems(SHORTCUTS).catch(() => undefined);
+export const installShortcuts = (): void => void setItems(SHORTCUTS).catch(logged('adding the shortcuts'));
 
 export const launchShortcut = (): string | undefined => initial?.id;
 

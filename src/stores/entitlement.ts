@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { proEnd } from '@/domain/access';
 import { instantOf, timestampAt } from '@/domain/timestamps';
 import { billing, type ProductId, type Receipt } from '@/services/billing';
+import { logFailure, logged } from '@/services/failureLog';
 import { now } from './clock';
 import { changeSettings, currentSettings } from './settings';
 
@@ -14,7 +15,8 @@ async function takeReceipt(read: () => Promise<Receipt | undefined>): Promise<bo
   let receipt: Receipt | undefined;
   try {
     receipt = await read();
-  } catch {
+  } catch (error) {
+    logFailure('reading the receipt', error);
     return false;
   }
   useEntitlement.setState({ receipt });
@@ -31,7 +33,7 @@ export async function checkEntitlement(): Promise<void> {
 }
 
 export async function buy(id: ProductId): Promise<StoreOutcome> {
-  const answer = await billing.purchase(id).catch(() => 'refused' as const);
+  const answer = (await billing.purchase(id).catch(logged('buying Pro'))) ?? 'refused';
   if (answer !== 'purchased') return answer;
   return (await takeReceipt(() => billing.entitlement())) ? 'unlocked' : 'unreadable';
 }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { repository } from '@/data/deviceRepository';
 import { FORECAST, hoursFrom, usableForecast, type Forecast } from '@/domain/forecast';
 import { instantOf, type Timestamp } from '@/domain/timestamps';
+import { logged } from '@/services/failureLog';
 import { currentSettings } from './settings';
 
 // Logging uses this, so it is in the launch bundle. Fetching is in weatherUpdates.ts.
@@ -13,14 +14,14 @@ export const useForecastCache = create<{ cache?: Forecast; read: boolean }>(() =
 /** Reads the stored forecast, once. One that cannot be read counts as none. */
 export async function readForecastCache(): Promise<void> {
   if (useForecastCache.getState().read) return;
-  const cache = await repository.readDeviceValue(CACHE, FORECAST).catch(() => undefined);
+  const cache = await repository.readDeviceValue(CACHE, FORECAST).catch(logged('reading the forecast'));
   useForecastCache.setState((state) => (state.read ? state : { cache, read: true }));
 }
 
 /** One that cannot be stored still shows, and is fetched again at the next launch. */
 export async function cacheForecast(cache: Forecast | undefined): Promise<void> {
   useForecastCache.setState({ cache, read: true });
-  await repository.writeDeviceValue(CACHE, cache).catch(() => undefined);
+  await repository.writeDeviceValue(CACHE, cache).catch(logged('storing the forecast'));
 }
 
 export const forecastAt = (instant: number): Forecast | undefined =>

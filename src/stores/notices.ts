@@ -8,6 +8,7 @@ import {
   type AlertLog,
   type Notice,
 } from '@/domain/notices';
+import { logFailure, logged } from '@/services/failureLog';
 import { notifier } from '@/services/notifier';
 import type { Permission } from '@/services/notifierTypes';
 import { useClock } from './clock';
@@ -32,7 +33,9 @@ export const useNotices = create<NoticeState>(() => ({ failed: false, log: [], w
 
 async function keepLog(log: AlertLog): Promise<void> {
   useNotices.setState({ log });
-  await repository.writeDeviceValue(LOG, log.length > 0 ? log : undefined).catch(() => undefined);
+  await repository
+    .writeDeviceValue(LOG, log.length > 0 ? log : undefined)
+    .catch(logged('storing the alerts shown'));
 }
 
 function logAlert(notice: Notice): void {
@@ -72,7 +75,10 @@ export function rebuildNotices(): Promise<void> {
     .work.then(rebuild)
     .then(
       () => useNotices.setState({ failed: false }),
-      () => useNotices.setState({ failed: true }),
+      (error: unknown) => {
+        logFailure('scheduling notifications', error);
+        useNotices.setState({ failed: true });
+      },
     );
   useNotices.setState({ work });
   return work;
@@ -80,6 +86,7 @@ export function rebuildNotices(): Promise<void> {
 
 /** Only ever from a tap in Pressure or Settings, so that no prompt stands before logging. */
 export async function askToNotify(): Promise<void> {
-  if (useNotices.getState().permission === 'undecided') await notifier.askPermission().catch(() => undefined);
+  if (useNotices.getState().permission === 'undecided')
+    await notifier.askPermission().catch(logged('asking to notify'));
   await rebuildNotices();
 }

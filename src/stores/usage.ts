@@ -3,6 +3,7 @@ import { keyOf, type Collection } from '@/domain/records';
 import type { USAGE_FEATURES, USAGE_SCREENS, UsageEvent } from '@/domain/wire';
 import { APP_VERSION } from '@/services/appVersion';
 import { backend, hasBackend } from '@/services/backend';
+import { logged } from '@/services/failureLog';
 import { newId } from '@/services/ids';
 import { readSecret, writeSecret } from '@/services/secrets';
 import { useDiary } from './diary';
@@ -17,7 +18,7 @@ const useUsage = create<{ screen?: UsageScreen; idWork: Promise<unknown> }>(() =
 
 /** Work on the install id takes turns, so that only one is made and none is written after its deletion. */
 function inTurn(task: () => Promise<void>): void {
-  useUsage.setState(({ idWork }) => ({ idWork: idWork.then(task).catch(() => undefined) }));
+  useUsage.setState(({ idWork }) => ({ idWork: idWork.then(task).catch(logged('keeping the install id')) }));
 }
 
 const agreed = (): boolean => hasBackend && currentSettings().usageOptIn;
@@ -32,13 +33,13 @@ async function installId(): Promise<string> {
 
 export const forgetInstallId = (): void => inTurn(() => writeSecret('installId', null));
 
-/** Sends one count, if the user has agreed. It never waits, and a failure is dropped. */
+/** Sends one count, if the user has agreed. It never waits, and one that fails is not sent again. */
 export function countFeature(feature: UsageFeature): void {
   if (!agreed()) return;
   const screen = feature === 'log' ? 'log' : (useUsage.getState().screen ?? 'home');
   inTurn(async () => {
     const event: UsageEvent = { screen, feature, appVersion: APP_VERSION, installId: await installId() };
-    if (agreed()) backend.post('/usage', event).catch(() => undefined);
+    if (agreed()) backend.post('/usage', event).catch(logged('sending usage data'));
   });
 }
 

@@ -3,6 +3,7 @@ import { findEvenings } from '@/domain/evenings';
 import { isStale, usableForecast } from '@/domain/forecast';
 import { placeOf, samePlace, type Coordinates } from '@/domain/place';
 import { readDeviceLocale } from '@/services/deviceLocale';
+import { logged } from '@/services/failureLog';
 import { fetchForecast } from '@/services/forecasts';
 import { syncClock, useClock } from './clock';
 import { openDiary, useDiary } from './diary';
@@ -44,7 +45,7 @@ export async function refreshForecast(): Promise<void> {
   const { request } = useForecastFetch.getState();
   if (request && samePlace(request.place, place)) return request.done;
   const done: Promise<void> = fetchAndCache(place)
-    .catch(() => false)
+    .catch(logged('fetching the forecast'))
     .then((kept) =>
       useForecastFetch.setState((state) =>
         state.request?.done === done ? { request: undefined, failed: !kept } : state,

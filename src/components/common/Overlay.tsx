@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { size } from '@/constants/layout';
+import { TouchShield } from './TouchGuard';
 
 interface Props {
   label: string;
@@ -13,6 +14,11 @@ interface Props {
 /** Darkens the screen and holds the focus. Escape, Android's Back and a tap outside all close it. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  function dismiss(event: GestureResponderEvent): void {
+    // A browser follows a touch with a click, which would land on what the scrim was covering.
+    event.preventDefault();
+    onClose();
+  }
   return (
     <Modal
       transparent
@@ -22,7 +28,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={dismiss} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.column, { paddingTop: top }]}
@@ -30,6 +36,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       >
         {children}
       </KeyboardAvoidingView>
+      <TouchShield />
     </Modal>
   );
 }

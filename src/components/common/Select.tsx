@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
+import { noteActivity } from '@/services/touches';
 import { AppText, textStyle } from './AppText';
 import { Column } from './Box';
 
@@ -42,6 +43,7 @@ export function Select<T extends string | number>({
           selectedValue={value}
           onValueChange={(_, index) => {
             const option = options[index];
+            noteActivity();
             if (option) onChange(option.value);
           }}
           mode="dropdown"

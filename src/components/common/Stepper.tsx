@@ -27,6 +27,7 @@ export function Stepper({ unit, title, atFirst, atLast, onStep, onChoose }: Step
   return (
     <Row gap="none">
       <IconButton
+        repeats
         icon="chevron-back"
         label={`Previous ${unit}`}
         disabled={atFirst}
@@ -40,7 +41,13 @@ export function Stepper({ unit, title, atFirst, atLast, onStep, onChoose }: Step
       ) : (
         <Row style={styles.middle}>{heading}</Row>
       )}
-      <IconButton icon="chevron-forward" label={`Next ${unit}`} disabled={atLast} onPress={() => onStep(1)} />
+      <IconButton
+        repeats
+        icon="chevron-forward"
+        label={`Next ${unit}`}
+        disabled={atLast}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
 import { MAX_TEXT_SCALE } from '@/constants/typography';
 import { MAX_LABEL, MAX_TEXT } from '@/domain/fields';
+import { noteActivity } from '@/services/touches';
 import { AppText, textStyle } from './AppText';
 import { Column } from './Box';
 import { FieldError } from './Note';
@@ -43,6 +44,7 @@ export function TextField({
         aria-label={label}
         value={value}
         multiline={multiline}
+        onChange={noteActivity}
         autoComplete="off"
         keyboardAppearance="dark"
         placeholderTextColor={colors.secondary}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { logFailure } from '@/services/failureLog';
 import { openWebPage } from '@/services/webPage';
 import { showToast } from '@/stores/toast';
 import { AppText } from './AppText';
@@ -10,7 +11,11 @@ import { Tap } from './Tap';
 
 /** Opens a page outside the app. */
 export function WebLink({ label, url }: { label: string; url: string }): ReactElement {
-  const open = (): void => void openWebPage(url).catch(() => showToast('No browser could be opened'));
+  const open = (): void =>
+    void openWebPage(url).catch((error: unknown) => {
+      logFailure('opening a web page', error);
+      showToast('No browser could be opened');
+    });
   return (
     <Tap label={label} style={styles.link} onPress={open}>
       <AppText variant="label" color={colors.goldText} style={styles.label}>

@@ -30,7 +30,14 @@ export function SleepStepper({ hours, onChange }: Props): ReactElement {
         />
       </Row>
       <Row>
-        <Chip boxed label="−" spoken="Half an hour less sleep" style={styles.step} onPress={() => step(-1)} />
+        <Chip
+          boxed
+          repeats
+          label="−"
+          spoken="Half an hour less sleep"
+          style={styles.step}
+          onPress={() => step(-1)}
+        />
         <Column fill aria-live="polite">
           <AppText
             variant={hours === undefined ? 'small' : 'screenTitle'}
@@ -42,7 +49,14 @@ export function SleepStepper({ hours, onChange }: Props): ReactElement {
             {hours === undefined ? 'Not answered' : `${hours} h`}
           </AppText>
         </Column>
-        <Chip boxed label="+" spoken="Half an hour more sleep" style={styles.step} onPress={() => step(1)} />
+        <Chip
+          boxed
+          repeats
+          label="+"
+          spoken="Half an hour more sleep"
+          style={styles.step}
+          onPress={() => step(1)}
+        />
       </Row>
     </Column>
   );

@@ -33,7 +33,6 @@ export function MonthView({ month, onMonth, onChooseMonth }: Props): ReactElemen
   const current = month === monthOf(today);
   return (
     <HistoryScroll>
-      <ReadProblems failed={failed} damaged={damaged} />
       <PeriodCard
         unit="month"
         title={formatMonth(month)}
@@ -43,6 +42,7 @@ export function MonthView({ month, onMonth, onChooseMonth }: Props): ReactElemen
         <DayGrid days={days} complete={complete} onOpen={openDay} keys={keys} />
         <MonthLegend />
       </PeriodCard>
+      <ReadProblems failed={failed} damaged={damaged} />
       {latest.some(({ locked }) => locked > 0) && <UnlockNote />}
       {complete && days.some(holdsEntries) && (
         <CountsCard period={monthName(month)} days={countable} today={today} />

@@ -34,7 +34,6 @@ export function YearView({ month, onMonth, onOpen }: Props): ReactElement {
   const anyLocked = days.some(({ locked }) => locked > 0);
   return (
     <HistoryScroll>
-      <ReadProblems failed={failed} damaged={damaged} />
       <PeriodCard
         unit="year"
         title={year}
@@ -63,6 +62,7 @@ export function YearView({ month, onMonth, onOpen }: Props): ReactElement {
           )}
         </Legend>
       </PeriodCard>
+      <ReadProblems failed={failed} damaged={damaged} />
       {anyLocked && <UnlockNote />}
       {complete && days.some(holdsEntries) && <CountsCard period={year} days={countable} today={today} />}
       {choosing && (

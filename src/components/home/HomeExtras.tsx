@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Contained } from '@/components/common/Contained';
 import { LookBackBanner } from './LookBackBanner';
 import { MedicationDaysCard } from './MedicationDaysCard';
 import { QuickActions } from './QuickActions';
@@ -7,11 +8,11 @@ import { TipCard } from './TipCard';
 /** The lower part of Home, which is drawn after the log button works. */
 export function HomeExtras(): ReactElement {
   return (
-    <>
+    <Contained during="showing Home">
       <QuickActions />
       <MedicationDaysCard />
       <TipCard />
       <LookBackBanner />
-    </>
+    </Contained>
   );
 }

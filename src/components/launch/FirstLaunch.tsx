@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { RestoreButton } from '@/components/backup/RestoreControls';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Row } from '@/components/common/Box';
+import { Button, IconButton } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { EmergencyNumberField } from '@/components/emergency/EmergencyNumberField';
@@ -24,15 +26,33 @@ interface StepProps {
   title: string;
   text: string;
   footer: ReactNode;
+  onBack?: () => void;
   children?: ReactNode;
 }
 
-function Step({ number, icon, title, text, footer, children }: StepProps): ReactElement {
+/** Only while the step is in front, since a shortcut can open the timer over it. */
+function useAndroidBack(onBack: (() => void) | undefined): void {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !focused || !onBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [focused, onBack]);
+}
+
+function Step({ number, icon, title, text, footer, onBack, children }: StepProps): ReactElement {
+  useAndroidBack(onBack);
   return (
     <Screen footer={footer}>
-      <AppText variant="section" role={undefined} style={styles.count}>
-        Step {number} of 4
-      </AppText>
+      <Row gap="xs" style={styles.top}>
+        {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
+        <AppText variant="section" role={undefined}>
+          Step {number} of 4
+        </AppText>
+      </Row>
       <View style={styles.above} />
       <Icon name={icon} size="huge" />
       <AppText variant="tabTitle" maxScale={1.4}>
@@ -52,6 +72,7 @@ export function FirstLaunch(): ReactElement {
   useEffect(() => void restoredStart().then(setDiaryStart), [step]);
   const emergency = useEmergencyNumberForm();
   const next = (): void => setStep(step + 1);
+  const back = (): void => setStep(step - 1);
   const chooseUsage = (send: boolean): void => {
     setUsageOptIn(send);
     next();
@@ -91,6 +112,7 @@ export function FirstLaunch(): ReactElement {
         title="Share anonymous usage data?"
         text={`${USAGE_EXPLANATION} You can change this in Settings.`}
         footer={answers}
+        onBack={back}
       />
     );
   }
@@ -103,6 +125,7 @@ export function FirstLaunch(): ReactElement {
         title="Where are you?"
         text="For the air-pressure forecast only. The place is rounded to about 10 km."
         footer={<Button look="quiet" label="Skip" onPress={next} />}
+        onBack={back}
       >
         <PlaceChooser onChosen={next} />
       </Step>
@@ -125,12 +148,13 @@ export function FirstLaunch(): ReactElement {
       title="What will you log most?"
       text="Home starts in this mode. One tap switches it, and records of both are always kept."
       footer={modes}
+      onBack={back}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  count: { marginTop: space.sm },
+  top: { minHeight: size.target },
   above: { flexGrow: 1 },
   below: { flexGrow: 2 },
   mode: { minHeight: size.button + space.md },

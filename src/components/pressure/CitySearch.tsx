@@ -8,12 +8,19 @@ import { TextField } from '@/components/common/TextField';
 import { CITIES_CREDIT, loadCities } from '@/data/cities';
 import { searchCities, type City } from '@/domain/cities';
 import { formatCoordinates } from '@/domain/place';
+import { logged } from '@/services/failureLog';
 
 export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactElement {
   const [cities, setCities] = useState<City[] | 'failed'>();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const load = useCallback(() => void loadCities().then(setCities, () => setCities('failed')), []);
+  const load = useCallback(
+    () =>
+      void loadCities()
+        .catch(logged('loading the cities'))
+        .then((list) => setCities(list ?? 'failed')),
+    [],
+  );
   useEffect(load, [load]);
   const found = useMemo(() => (Array.isArray(cities) ? searchCities(cities, query) : []), [cities, query]);
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
+import { logged } from '@/services/failureLog';
 import { askToNotify, rebuildNotices, useNotices } from '@/stores/notices';
 
 /** What stands between a planned notification and its being shown, and the way past that. */
@@ -54,7 +55,7 @@ export function PermissionNote({ subject }: { subject: 'Alerts' | 'Reminders' })
             look="outline"
             role="link"
             label="Open system settings"
-            onPress={() => void openSettings().catch(() => undefined)}
+            onPress={() => void openSettings().catch(logged('opening the system settings'))}
           />
         </Note>
       );

@@ -6,6 +6,7 @@ import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
 import { counted } from '@/domain/formats';
 import { useWidth } from '@/hooks/useWidth';
+import { noteActivity } from '@/services/touches';
 
 const THUMB = 20;
 const KEY_DIRECTIONS: Record<string, number> = {
@@ -48,6 +49,7 @@ export function Scrubber({ value, last, step, spokenValue, onChange }: Props): R
   return (
     <Row gap="none">
       <IconButton
+        repeats
         icon="chevron-back"
         label={`${counted(step, 'hour')} earlier`}
         disabled={value === 0}
@@ -62,9 +64,10 @@ export function Scrubber({ value, last, step, spokenValue, onChange }: Props): R
         aria-valuenow={value}
         aria-valuetext={spokenValue}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(value + (nativeEvent.actionName === 'increment' ? step : -step))
-        }
+        onAccessibilityAction={({ nativeEvent }) => {
+          noteActivity();
+          moveTo(value + (nativeEvent.actionName === 'increment' ? step : -step));
+        }}
         onLayout={onLayout}
         onStartShouldSetResponder={() => true}
         onResponderGrant={follow}
@@ -76,6 +79,7 @@ export function Scrubber({ value, last, step, spokenValue, onChange }: Props): R
         <View style={[styles.thumb, { left }]} />
       </View>
       <IconButton
+        repeats
         icon="chevron-forward"
         label={`${counted(step, 'hour')} later`}
         disabled={value === last}

@@ -4,6 +4,7 @@ import { FieldError } from '@/components/common/Note';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { PagedReport } from '@/hooks/useReport';
 import { reportHtml } from '@/reports/reportHtml';
+import { logFailure } from '@/services/failureLog';
 import { PDF_ACTION, sharePdf } from '@/services/print';
 import { countFeature } from '@/stores/usage';
 
@@ -20,7 +21,8 @@ export function SharePdfButton({ report, pages, paper }: PagedReport): ReactElem
       await sharePdf({ name, html: reportHtml(report, pages, paper), paper });
       countFeature('report');
       setStep('ready');
-    } catch {
+    } catch (error) {
+      logFailure('sharing a PDF', error);
       setStep('failed');
     }
   }

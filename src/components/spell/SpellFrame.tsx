@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Contained } from '@/components/common/Contained';
 import { UnsavedBar } from '@/components/common/Notices';
 import { KEYBOARD_SCROLLABLE } from '@/components/common/Screen';
 import { CallButton } from '@/components/emergency/CallButton';
@@ -10,12 +11,18 @@ import { size, space } from '@/constants/layout';
 import { useSetting } from '@/hooks/useSetting';
 import { useStayAwake } from '@/hooks/useStayAwake';
 
+const DURING = 'showing the timer';
+
+function StayAwake(): null {
+  useStayAwake();
+  return null;
+}
+
 /** Call is pinned at the top and `footer` at the bottom. With large text, what lies between them scrolls. */
 export function SpellFrame({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const dimmed = useSetting('timerDimmed');
   const header = dimmed && styles.dimmedHeader;
-  useStayAwake();
   return (
     <View role="main" style={[styles.page, { paddingBottom: insets.bottom }]}>
       <View style={[styles.call, header, { paddingTop: insets.top + space.md }]}>
@@ -26,15 +33,20 @@ export function SpellFrame({ footer, children }: { footer?: ReactNode; children:
         contentContainerStyle={styles.signsContent}
         {...KEYBOARD_SCROLLABLE}
       >
-        <EmergencySigns />
+        <Contained during={DURING}>
+          <EmergencySigns />
+        </Contained>
       </ScrollView>
       <ScrollView
         style={[styles.body, !footer && styles.bodyAlone]}
         contentContainerStyle={styles.bodyContent}
       >
-        {children}
+        <Contained during={DURING}>{children}</Contained>
       </ScrollView>
-      <UnsavedBar />
+      <Contained quiet during={DURING}>
+        <UnsavedBar />
+        <StayAwake />
+      </Contained>
       <View style={styles.footer}>{footer}</View>
       {dimmed && <View style={styles.veil} />}
     </View>
