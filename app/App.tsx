@@ -9,6 +9,8 @@ import { SwitcherCover } from '@/components/launch/SwitcherCover';
 import { colors } from '@/constants/colors';
 import { followOtherTabs, useDiary } from '@/stores/diary';
 import { keepFailureLog } from '@/stores/failures';
+import { watchSpell } from '@/stores/spellWatch';
+import { guardUnstored } from '@/stores/typing';
 import { crashScreen } from './crashScreen';
 import { useFontsReady } from './launch';
 import { Navigation } from './Navigation';
@@ -28,6 +30,8 @@ export function App(): ReactElement {
       <Contained quiet during="starting the app">
         <Task run={keepFailureLog} />
         <Task run={followOtherTabs} />
+        <Task run={guardUnstored} />
+        <Task run={watchSpell} />
         <SwitcherCover />
       </Contained>
     </SafeAreaProvider>

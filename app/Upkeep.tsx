@@ -9,6 +9,7 @@ import { clearTemporaryFiles } from '@/services/files';
 import { onForeground } from '@/services/foreground';
 import { installShortcuts } from '@/services/shortcuts';
 import { checkEntitlement } from '@/stores/entitlement';
+import { watchFirstLaunch } from '@/stores/trial';
 
 // Whatever these two leave over is tried again at the next launch.
 const tidyStorage = (): void => void repository.tidy().catch(logged('tidying storage'));
@@ -30,6 +31,7 @@ export function Upkeep(): ReactElement {
       <Task run={tidyStorage} />
       <Task run={tidyFiles} />
       <Task run={followEntitlement} />
+      <Task run={watchFirstLaunch} />
     </Contained>
   );
 }

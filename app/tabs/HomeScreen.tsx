@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { LogButton } from '@/components/home/LogButton';
 import { ModeSwitch } from '@/components/home/ModeSwitch';
 import { OpenHeadache } from '@/components/home/OpenHeadache';
+import { QuickActions } from '@/components/home/QuickActions';
 import { TodayCard } from '@/components/home/TodayCard';
 import { TodayEntries } from '@/components/home/TodayEntries';
 import { size } from '@/constants/layout';
@@ -29,9 +30,11 @@ export function HomeScreen(): ReactElement {
       <LogButton kind={mode} />
       <AfterPaint>
         <Contained during="showing Home">
+          <TodayCard mode={mode} />
+          <QuickActions />
+          {/* What a tap adds comes after the controls, so that none of them moves. */}
           <OpenHeadache />
           <TodayEntries />
-          <TodayCard mode={mode} />
           <HomeExtras />
         </Contained>
       </AfterPaint>

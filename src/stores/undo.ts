@@ -21,8 +21,9 @@ export function changesOf(edits: readonly Edit[], view: Parts = useDiary.getStat
   );
 }
 
-/** Says what was done to `about`, with an Undo for exactly these changes. */
-export function offerUndo(text: string, changes: readonly Change[], about = changes[0]): void {
+/** Says what was done, with an Undo for exactly these changes. It names their episode if they have one. */
+export function offerUndo(text: string, changes: readonly Change[]): void {
+  const about = changes.findLast(({ collection }) => collection === 'episodes') ?? changes.at(-1);
   if (about) showToast(text, { subject: labelOf(about), changes });
 }
 

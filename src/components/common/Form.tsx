@@ -13,8 +13,8 @@ import { storeTyping } from '@/stores/typing';
 import { Button } from './Button';
 import { FieldError } from './Note';
 
-/** For each field, whether it holds a value that it could not store. */
-const newRefusals = (): StoreApi<Record<string, boolean>> => createStore(() => ({}));
+/** The label of each field that holds a value which it could not store. */
+const newRefusals = (): StoreApi<Record<string, string | undefined>> => createStore(() => ({}));
 
 const Refusals = createContext(newRefusals());
 
@@ -25,15 +25,15 @@ export function Form({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Holds Save back for as long as a field shows an error, so that what it holds is not dropped unnoticed. */
-export function useRefusal(error: string | undefined): void {
+export function useRefusal(label: string, error: string | undefined): void {
   const refusals = use(Refusals);
   const id = useId();
   const refused = error !== undefined;
   useEffect(() => {
     if (!refused) return undefined;
-    refusals.setState({ [id]: true });
-    return () => refusals.setState({ [id]: false });
-  }, [id, refusals, refused]);
+    refusals.setState({ [id]: label });
+    return () => refusals.setState({ [id]: undefined });
+  }, [id, label, refusals, refused]);
 }
 
 interface SaveProps {
@@ -45,9 +45,9 @@ interface SaveProps {
 
 /** Its message stands above it in a pinned footer, where nothing under the finger moves. */
 export function SaveButton({ label = 'Save', lacking, onSave }: SaveProps): ReactElement {
-  const refused = useStore(use(Refusals), (fields) => Object.values(fields).some(Boolean));
+  const refused = useStore(use(Refusals), (fields) => Object.values(fields).find(Boolean));
   const [presses, setPresses] = useState(0);
-  const problem = refused ? 'Correct what is marked in red first.' : lacking;
+  const problem = refused ? `Correct “${refused}” first.` : lacking;
   // It is judged a render after the press, when the last keystrokes have reached the form.
   const judge = useEffectEvent(() => problem ?? onSave());
   useEffect(() => void (presses > 0 && judge()), [presses]);

@@ -51,7 +51,7 @@ export function MomentField({
   const shown = unchosen ? 'Not chosen' : formatMoment(value, today, conventions);
   const pick = (picked: string): void =>
     picked.includes(UNCHOSEN) ? setBegun(picked) : onChange(withWallTime(value, picked, zone));
-  useRefusal(error);
+  useRefusal(label, error);
   return (
     <Column gap="sm">
       <Tap

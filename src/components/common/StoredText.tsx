@@ -16,6 +16,6 @@ export function StoredText({ value, onStore, check, ...rest }: Props): ReactElem
     check: check ?? ((text) => lengthError(text, rest.multiline)),
     tidy: (text) => (rest.multiline ? text : text.trim()),
   });
-  useRefusal(field.problem);
+  useRefusal(rest.label, field.problem);
   return <TextField {...rest} value={field.value} error={field.problem} onChangeText={field.onChange} />;
 }

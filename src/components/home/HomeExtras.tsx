@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { Contained } from '@/components/common/Contained';
 import { LookBackBanner } from './LookBackBanner';
 import { MedicationDaysCard } from './MedicationDaysCard';
-import { QuickActions } from './QuickActions';
 import { TipCard } from './TipCard';
 
 /** The lower part of Home, which is drawn after the log button works. */
 export function HomeExtras(): ReactElement {
   return (
     <Contained during="showing Home">
-      <QuickActions />
       <MedicationDaysCard />
       <TipCard />
       <LookBackBanner />

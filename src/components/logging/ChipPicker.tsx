@@ -53,7 +53,7 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
     typed: true,
     check: (text) => lengthError(text, true),
   });
-  useRefusal(field.problem);
+  useRefusal(`Your own ${noun}`, field.problem);
   useEffect(() => () => rememberChip(remember, presets, own.current), [presets, remember]);
 
   function finishTyping(): void {

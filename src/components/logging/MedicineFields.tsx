@@ -28,7 +28,7 @@ function StartDate({ medicine, onChange }: Props): ReactElement {
     (preventiveStart) => onChange({ preventiveStart }),
     { check: (date) => (date > today ? 'This date is in the future.' : undefined) },
   );
-  useRefusal(problem);
+  useRefusal('Started on', problem);
   return (
     <Column gap="xs">
       <AppText variant="label">Started on</AppText>

@@ -26,7 +26,7 @@ export function QuestionList({ value, onStore }: Props): ReactElement {
     check: (list) => list.map((text) => lengthError(text, true)).find(Boolean),
     tidy: (list) => list.map((text) => text.trim()).filter(Boolean),
   });
-  useRefusal(problem);
+  useRefusal('Questions for the doctor', problem);
   const [added, setAdded] = useState<number>();
   const fromLookBack = newestFirst(useRecentRecords().records.lookBacks)[0]?.answers[2]?.trim();
   return (
