@@ -1,29 +1,48 @@
 import { besideRunningSpell } from './edits';
-import { isRunning } from './episodes';
+import { byStart, isRunning } from './episodes';
+import { isObject } from './fields';
 import { keyOf, mapCollections, mergeRecords, type Collection, type RecordOf, type Records } from './records';
-import type { Settings } from './settings';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { instantOf } from './timestamps';
 
-const overlaid = <T extends object>(older: T, newer: T): T => ({
-  ...older,
-  ...Object.fromEntries(Object.entries(newer).filter(([, value]) => value !== undefined)),
-});
+/** Answer by answer, down to those of one ear. */
+export function overlaid<T extends object>(older: T, newer: Partial<T>): T {
+  const result = { ...older } as Record<string, unknown>;
+  for (const [name, value] of Object.entries(newer)) {
+    const under = result[name];
+    if (value !== undefined)
+      result[name] = isObject(under) && isObject(value) ? overlaid(under, value) : value;
+  }
+  return result as T;
+}
+
+const changedAt = ({ updatedAt }: RecordOf<Collection>): number =>
+  updatedAt ? instantOf(updatedAt) : -Infinity;
+
+/** Of several running spells, the one that started last runs on. The others get an unknown end. */
+export function withOneRunningSpell(records: Records): Records {
+  const latest = records.episodes.filter(isRunning).sort(byStart).slice(-1);
+  return { ...records, episodes: records.episodes.map((episode) => besideRunningSpell(episode, latest)) };
+}
 
 /**
- * Makes one diary of several, oldest first. Of two records with one id the later stays, a date's answers are joined,
- * and only the last running spell goes on running.
+ * Makes one diary of several, of which the device's comes last. Of two records with one id the one that was changed
+ * later stays, or else the device's. A date's answers are joined by the same rule.
  */
 export function combineRecords(...diaries: Records[]): Records {
   const all = mergeRecords(diaries);
-  const records = mapCollections(<C extends Collection>(collection: C) => {
-    const byKey = new Map<string, RecordOf<C>>();
-    for (const record of all[collection]) {
-      const older = collection === 'dailyLogs' ? byKey.get(keyOf(record)) : undefined;
-      byKey.set(keyOf(record), older ? overlaid(older, record) : record);
-    }
-    return [...byKey.values()];
-  });
-  const running = records.episodes.filter(isRunning).slice(-1);
-  return { ...records, episodes: records.episodes.map((episode) => besideRunningSpell(episode, running)) };
+  return withOneRunningSpell(
+    mapCollections(<C extends Collection>(collection: C) => {
+      const byKey = new Map<string, RecordOf<C>>();
+      for (const record of all[collection]) {
+        const other = byKey.get(keyOf(record)) ?? record;
+        const [older, newer]: [RecordOf<C>, RecordOf<C>] =
+          changedAt(other) > changedAt(record) ? [record, other] : [other, record];
+        byKey.set(keyOf(record), collection === 'dailyLogs' ? overlaid<RecordOf<C>>(older, newer) : newer);
+      }
+      return [...byKey.values()];
+    }),
+  );
 }
 
 /** Choices made in a new first launch stand. The older diary supplies the rest, and the date of first use. */
@@ -35,4 +54,12 @@ export function combineSettings(older: Settings, newer: Settings): Settings {
       : [],
   );
   return { ...overlaid(older, newer), ...Object.fromEntries(lists), firstLaunchAt: older.firstLaunchAt };
+}
+
+/** A setting that damage has taken reads as its default, so the copy supplies those. */
+export function mendedSettings(copy: Settings, damaged: Settings): Settings {
+  const left = Object.entries(damaged).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULT_SETTINGS[name as keyof Settings]),
+  );
+  return { ...copy, ...Object.fromEntries(left) };
 }

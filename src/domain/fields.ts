@@ -16,6 +16,8 @@ export const flag = v.boolean('must be true or false');
 export const date = v.pipe(v.string('must be text'), v.check(isDateKey, 'must be a date such as 2027-03-10'));
 export const timestamp = v.pipe(
   v.string('must be text'),
+  // RFC 3339 allows a space in the place of the T, and databases write one.
+  v.transform((at) => at.replace(' ', 'T')),
   v.check(isTimestamp, 'must be a time with its UTC offset, such as 2027-03-10T08:00:00+01:00'),
 );
 export const note = v.nullish(text, '');
@@ -40,4 +42,17 @@ export function answer<T>(
       v.transform((value) => value ?? undefined),
     ),
   );
+}
+
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** The fields that hold something in `given` and that a schema left out of `parsed`, such as `earLeft.pain`. */
+export function droppedFields(given: unknown, parsed: unknown): string[] {
+  if (!isObject(given) || !isObject(parsed)) return [];
+  return Object.keys(given).flatMap((name) => {
+    if (given[name] == null) return [];
+    if (!Object.hasOwn(parsed, name)) return [name];
+    return droppedFields(given[name], parsed[name]).map((inner) => `${name}.${inner}`);
+  });
 }
