@@ -23,7 +23,7 @@ export function Tabs(): ReactElement {
   const isNew = useSettings(({ settings, damaged }) => !settings.firstLaunchAt && !damaged);
 
   // A diary that could not be read is never taken for a new one.
-  if (!open || (isNew && anyUnread)) return <StorageTrouble restore={<RestoreButton />} />;
+  if (!open || (isNew && anyUnread)) return <StorageTrouble restore={<RestoreButton unreadable />} />;
   if (isNew) return <FirstLaunch />;
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

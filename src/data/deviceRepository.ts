@@ -1,4 +1,5 @@
+import { copiesOnDisk } from './secondCopy/folders';
 import { withSecondCopy } from './secondCopy/keeper';
 import { openDeviceStore } from './storage/deviceStore';
 
-export const { repository, secondCopy } = withSecondCopy(openDeviceStore());
+export const { repository, secondCopy } = withSecondCopy(openDeviceStore(), copiesOnDisk);

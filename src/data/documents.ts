@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { droppedFields, isObject } from '@/domain/fields';
 import {
   COLLECTIONS,
   RECORD_SCHEMAS,
@@ -8,6 +9,7 @@ import {
   type Records,
 } from '@/domain/records';
 import { DEFAULT_SETTINGS, SETTINGS_SCHEMA, type Settings } from '@/domain/settings';
+import { closedEarly } from './cutJson';
 import { SCHEMA_VERSION, upgrade, type Document } from './migrations';
 
 /** What could be read of a stored text. */
@@ -31,26 +33,37 @@ const VERSIONED = v.pipe(
 /** A field that is not `expected` may be a damaged name with records under it. */
 function open(text: string | null, expected: readonly string[]): Decoded<Document> {
   if (text === null) return { value: {}, whole: true };
-  const parsed = v.safeParse(VERSIONED, text);
+  const intact = v.safeParse(VERSIONED, text);
+  const parsed = intact.success ? intact : v.safeParse(VERSIONED, closedEarly(text));
   if (!parsed.success) return { value: {}, whole: false };
   const { schemaVersion, ...stored } = parsed.output;
   const value = upgrade(stored, schemaVersion);
-  return { value, whole: Object.keys(value).every((field) => expected.includes(field)) };
+  return { value, whole: intact.success && Object.keys(value).every((field) => expected.includes(field)) };
 }
 
 const seal = (document: Document): string => JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...document });
+
+/**
+ * The app stores no field that it does not know, so such a field is a damaged name, and the record would be misread
+ * without it. Version 1 did keep whatever a restored file had in `counts`.
+ */
+function soundRecord<C extends Collection>(collection: C, item: unknown): RecordOf<C>[] {
+  const { success, output } = v.safeParse(RECORD_SCHEMAS[collection], item);
+  return success && droppedFields(item, output).every((field) => field.startsWith('counts.'))
+    ? [output as RecordOf<C>]
+    : [];
+}
 
 export const recordsCodec: Codec<Records> = {
   decode(text) {
     const document = open(text, COLLECTIONS);
     let whole = document.whole;
-    const value = mapCollections(<C extends Collection>(collection: C) => {
+    const value = mapCollections((collection) => {
       const list = document.value[collection] ?? [];
-      const results = (Array.isArray(list) ? list : [null]).map((item) =>
-        v.safeParse(RECORD_SCHEMAS[collection], item),
-      );
-      whole &&= results.every((result) => result.success);
-      return results.flatMap((result) => (result.success ? [result.output as RecordOf<C>] : []));
+      const items: unknown[] = Array.isArray(list) ? list : [null];
+      const records = items.flatMap((item) => soundRecord(collection, item));
+      whole &&= records.length === items.length;
+      return records;
     });
     return { value, whole };
   },
@@ -67,7 +80,10 @@ export const settingsCodec: Codec<Settings> = {
     const document = open(text, ['settings']);
     const stored = document.value.settings ?? {};
     const parsed = v.safeParse(SETTINGS_SCHEMA, stored);
-    if (parsed.success) return { value: parsed.output, whole: document.whole && !Array.isArray(stored) };
+    if (parsed.success) {
+      const known = isObject(stored) && droppedFields(stored, parsed.output).length === 0;
+      return { value: parsed.output, whole: document.whole && known };
+    }
     const invalid = parsed.issues.map((issue) => issue.path?.[0].key);
     const rest = v.safeParse(
       SETTINGS_SCHEMA,
@@ -76,4 +92,22 @@ export const settingsCodec: Codec<Settings> = {
     return { value: rest.success ? rest.output : DEFAULT_SETTINGS, whole: false };
   },
   encode: (settings) => seal({ settings: v.parse(SETTINGS_SCHEMA, settings) }),
+};
+
+/** The settings that must not change even when theirs is the value that is lost. */
+const VITAL = v.pick(SETTINGS_SCHEMA, ['firstLaunchAt', 'emergencyNumber', 'emergencyCountry']);
+const CONTENTS = v.object({ names: v.array(v.string()), vital: VITAL });
+
+/** The names of the values that a diary should have, so that one that is missing is not taken for empty. */
+export type Contents = v.InferOutput<typeof CONTENTS>;
+
+export const contentsCodec = {
+  /** Undefined when it is missing or damaged. */
+  decode(text: string | null): Contents | undefined {
+    const { value, whole } = open(text, ['names', 'vital']);
+    const parsed = v.safeParse(CONTENTS, value);
+    return whole && parsed.success ? parsed.output : undefined;
+  },
+  encode: ({ names, vital }: Contents): string =>
+    seal({ names: [...new Set(names)].sort(), vital: v.parse(VITAL, vital) }),
 };

@@ -1,61 +1,46 @@
-import { SUCCESSOR_MARK } from './slots';
+import { logFailure, logged } from '@/services/failureLog';
+import { SETTINGS } from './parts';
 import type { KeyValueStore } from './storage/keyValueStore';
+import { writeFailureOf } from './writeFailure';
 
 /**
  * A diary's values share a key prefix such as `diary/3/`. One small value names the current prefix, so a restore can
  * be written beside the old diary and take its place in one step.
  */
 export const CURRENT = 'current';
-export const SETTINGS = 'settings';
+export const CONTENTS = 'contents';
+/** Written last and removed first, so either shows that a generation is a whole diary. Version 1 has only settings. */
+const SEALS = [CONTENTS, SETTINGS];
 const PREFIX = /^diary\/(\d+)\//;
-const NAME = new RegExp(`^diary/\\d+/([^#${SUCCESSOR_MARK}]+)`);
 
 const KEYS_PER_WRITE = 24;
+
+export type Progress = (share: number) => void;
+type NamedTexts = [name: string, text: string][];
 
 export const prefixOf = (generation: number): string => `diary/${generation}/`;
 
 const generationOf = (key: string): number => Number(PREFIX.exec(key)?.[1]);
 
-const storedGenerations = async (store: KeyValueStore): Promise<number[]> =>
-  [...new Set((await store.keys()).map(generationOf))].filter(Number.isInteger);
+export const generationsIn = (keys: readonly string[]): number[] =>
+  [...new Set(keys.map(generationOf))].filter(Number.isInteger).sort((a, b) => a - b);
 
-/** Undefined when the pointer is unsound and several diaries are stored. */
-async function findGeneration(store: KeyValueStore): Promise<number | undefined> {
+export async function readPointer(store: KeyValueStore): Promise<number | undefined> {
   const text = await store.get(CURRENT);
-  const named = text !== null && /^\d{1,9}$/.test(text) ? Number(text) : undefined;
-  // Settings that are there, readable or not, show that the pointer leads to a diary.
-  if (named !== undefined && (await store.get(prefixOf(named) + SETTINGS).catch(() => '')) !== null)
-    return named;
-  const stored = await storedGenerations(store);
+  return /^[1-9]\d{0,8}$/.test(text ?? '') ? Number(text) : undefined;
+}
+
+/** Checks the pointer against what is stored. Undefined when either of two generations could be the diary. */
+export function chooseGeneration(named: number | undefined, keys: readonly string[]): number | undefined {
+  const stored = generationsIn(keys);
+  const sealed = SEALS.map((seal) => stored.filter((each) => keys.includes(prefixOf(each) + seal)));
+  if (sealed.flat().some((each) => each === named)) return named;
+  const isStored = stored.some((each) => each === named);
+  const whole = sealed.find(({ length }) => length > 0);
+  if (whole) return whole.length > 1 || isStored ? undefined : whole[0];
   // Before first launch is over there may be nothing stored, or only a restore that was cut short.
-  if (
-    named !== undefined &&
-    (stored.includes(named) || (named === 1 && stored.every((other) => other === 2)))
-  )
-    return named;
-  return stored.length > 1 ? undefined : (stored[0] ?? 1);
+  return named === 1 || isStored ? named : (stored[0] ?? named ?? 1);
 }
-
-export async function currentGeneration(store: KeyValueStore): Promise<number> {
-  const generation = await findGeneration(store);
-  if (generation === undefined) throw new Error('The diary’s index is damaged.');
-  return generation;
-}
-
-/** Goes with every write, so that the pointer is there from the first one on. */
-export async function pointerWrites(store: KeyValueStore, generation: number): Promise<[string, string][]> {
-  return (await store.get(CURRENT)) === null ? [[CURRENT, String(generation)]] : [];
-}
-
-/** `2027-03` for any key that holds some of that value; undefined for a key outside the diary. */
-export const nameOf = (key: string): string | undefined => NAME.exec(key)?.[1];
-
-export async function valueNames(store: KeyValueStore, generation: number): Promise<string[]> {
-  const keys = (await store.keys()).filter((key) => key.startsWith(prefixOf(generation)));
-  return [...new Set(keys.flatMap((key) => nameOf(key) ?? []))].sort();
-}
-
-export type Progress = (share: number) => void;
 
 async function writeInBatches(
   store: KeyValueStore,
@@ -69,15 +54,21 @@ async function writeInBatches(
 }
 
 export async function removeKeys(store: KeyValueStore, unwanted: (key: string) => boolean): Promise<void> {
-  await writeInBatches(
-    store,
-    (await store.keys()).filter(unwanted).map((key) => [key, null]),
-  );
+  const keys = (await store.keys()).filter(unwanted);
+  const seals = SEALS.flatMap((seal) => keys.filter((key) => key.replace(PREFIX, '') === seal));
+  for (const some of [seals, keys.filter((key) => !seals.includes(key))])
+    await writeInBatches(
+      store,
+      some.map((key) => [key, null]),
+    );
 }
 
 /** Removes whatever does not belong to the given generation: an old diary, or a restore that was cut short. */
 export const removeOtherGenerations = (store: KeyValueStore, generation: number): Promise<void> =>
   removeKeys(store, (key) => PREFIX.test(key) && generationOf(key) !== generation);
+
+const keyed = (generation: number, values: NamedTexts): [string, string][] =>
+  values.map(([name, text]) => [prefixOf(generation) + name, text]);
 
 /**
  * Writes a whole diary beside the current one, then switches to it. It works even if the current one cannot be
@@ -85,31 +76,44 @@ export const removeOtherGenerations = (store: KeyValueStore, generation: number)
  */
 export async function switchGeneration(
   store: KeyValueStore,
-  values: [name: string, text: string][],
+  values: NamedTexts,
   onProgress?: Progress,
 ): Promise<number> {
-  const old = await findGeneration(store);
+  const named = await readPointer(store).catch(logged('finding the diary to replace'));
+  const old = chooseGeneration(named, await store.keys());
   if (old !== undefined) {
     // Without a sound pointer, a restore that was cut short could be taken for the diary.
-    await store.write(new Map([[CURRENT, String(old)]]));
+    if (old !== named) await store.write(new Map([[CURRENT, String(old)]]));
     await removeOtherGenerations(store, old);
   }
-  const next = Math.max(old ?? 0, ...(await storedGenerations(store))) + 1;
+  const next = Math.max(old ?? 0, ...generationsIn(await store.keys())) + 1;
   try {
-    await writeInBatches(
-      store,
-      values.map(([name, text]) => [prefixOf(next) + name, text]),
-      onProgress,
-    );
+    await writeInBatches(store, keyed(next, values), onProgress);
     await store.write(new Map([[CURRENT, String(next)]]));
   } catch (error) {
     // A write can fail after it has taken effect.
-    if ((await store.get(CURRENT)) !== String(next)) {
-      await removeKeys(store, (key) => generationOf(key) === next).catch(() => undefined);
+    if ((await readPointer(store)) !== next) {
+      await removeKeys(store, (key) => generationOf(key) === next).catch(logged('undoing a restore'));
       throw error;
     }
+    logFailure('switching diaries', error);
   }
   // Leftovers only take up room, and are tidied away later.
-  await removeOtherGenerations(store, next).catch(() => undefined);
+  await removeOtherGenerations(store, next).catch(logged('removing the old diary'));
   return next;
+}
+
+/** Leaves nothing but a diary of these values. It is all or nothing, unless the store has no room for even those. */
+export async function startAfresh(store: KeyValueStore, values: NamedTexts): Promise<void> {
+  try {
+    const kept = prefixOf(await switchGeneration(store, values));
+    await removeKeys(store, (key) => key !== CURRENT && !key.startsWith(kept));
+  } catch (error) {
+    if (writeFailureOf(error) !== 'full') throw error;
+    const next = Math.max(0, ...generationsIn(await store.keys())) + 1;
+    await store.clear();
+    await store
+      .write(new Map([...keyed(next, values), [CURRENT, String(next)]]))
+      .catch(logged('starting an empty diary'));
+  }
 }

@@ -7,7 +7,10 @@ export type Migration = (document: Document) => Document;
  * Entry n turns version n + 1 into version n + 2. Backups and stored values have the same shape, so one entry serves
  * both. A stored value is upgraded as it is read, and written in the new form when it next changes.
  */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [
+  // Version 2 only adds optional fields. A record without `updatedAt` counts as older than any that has one.
+  (document) => document,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

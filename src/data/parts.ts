@@ -25,6 +25,9 @@ const LOOK_BACK_DAYS = 14;
 /** The small parts that belong to no month. */
 export const STANDING_PARTS: readonly PartName[] = [ONGOING, 'medications', 'appointments'];
 
+/** Stored beside the parts, and named like one where something is wrong with it. */
+export const SETTINGS = 'settings';
+
 export const isMonthPart = (name: PartName): boolean => /^\d{4}-\d\d$/.test(name);
 
 const PLACES: { [C in Collection]: (record: RecordOf<C>) => PartName } = {
@@ -122,7 +125,7 @@ const PART_WORDS: Record<PartName, string> = {
   [ONGOING]: 'running and very long episodes',
   medications: 'your medicines',
   appointments: 'your appointments',
-  settings: 'your settings',
+  [SETTINGS]: 'your settings',
 };
 const NAMED_AT_MOST = 3;
 

@@ -5,20 +5,30 @@ export interface Slot<T> {
   value: T;
   /** Where the next write goes. */
   key: string;
-  /** True when some of what was stored under this name could not be understood. */
+  /** True when some of what was stored under this name is missing or could not be understood. */
   damaged: boolean;
 }
 
 export const SUCCESSOR_MARK = '+';
 
 /**
- * Reads a named value. A damaged text is never overwritten: whatever can be read of it is carried on under the same
- * key with a `+` added, so that logging goes on and the original stays for repair.
+ * Reads a named value. One that is damaged, or `expected` and missing, is left so: whatever can be read of it is
+ * carried on under the same key with a `+` added, so that logging goes on and the loss is not covered up.
  */
-export async function readSlot<T>(store: KeyValueStore, name: string, codec: Codec<T>): Promise<Slot<T>> {
+export async function readSlot<T>(
+  store: KeyValueStore,
+  name: string,
+  codec: Codec<T>,
+  expected = false,
+): Promise<Slot<T>> {
   const successor = name + SUCCESSOR_MARK;
   const [text, later] = await Promise.all([store.get(name), store.get(successor)]);
   if (later !== null) return { ...(await readSlot(store, successor, codec)), damaged: true };
   const { value, whole } = codec.decode(text);
-  return { value, key: whole ? name : successor, damaged: !whole };
+  const damaged = !whole || (expected && text === null);
+  return { value, key: damaged ? successor : name, damaged };
 }
+
+/** The value's first key, then each that has carried on from it. */
+export const keysOf = ({ key }: { key: string }): [string, ...string[]] =>
+  key.endsWith(SUCCESSOR_MARK) ? [...keysOf({ key: key.slice(0, -1) }), key] : [key];

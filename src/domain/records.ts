@@ -105,11 +105,17 @@ const dailyLog = v.object({
 
 const warningSign = v.object({ id, at: timestamp, signs: texts, note, updatedAt });
 
+/** Only numbers are kept, since anything else could be nested too deeply to be written again. */
+const counts = v.pipe(
+  v.record(text, v.unknown()),
+  v.transform((all) => Object.fromEntries(Object.entries(all).filter(([, count]) => Number.isFinite(count)))),
+);
+
 const lookBack = v.object({
   id,
   periodStart: date,
   periodEnd: date,
-  counts: v.nullish(v.record(text, v.unknown()), () => ({})),
+  counts: v.nullish(counts, () => ({})),
   answers: v.nullish(v.pipe(v.array(note), v.maxLength(3, 'must hold at most three answers')), () => []),
   createdAt: timestamp,
   updatedAt,

@@ -1,5 +1,6 @@
-import type { DateKey } from '@/domain/dates';
-import { lookBackDueDate } from '@/domain/lookBack';
+import { shiftDate, type DateKey } from '@/domain/dates';
+import { LOOK_BACK_DAYS, lookBackDueDate } from '@/domain/lookBack';
+import { useSettings } from '@/stores/settings';
 import { useCalendar } from './useCalendar';
 import { useRecentRecords } from './useRecords';
 import { useSetting } from './useSetting';
@@ -9,7 +10,10 @@ export function useLookBackDue(): { due: boolean; dueDate?: DateKey } {
   const { today } = useCalendar();
   const { records, loading, failed } = useRecentRecords();
   const firstLaunchAt = useSetting('firstLaunchAt');
-  if (loading || failed.length > 0 || !firstLaunchAt) return { due: false };
-  const dueDate = lookBackDueDate(records.lookBacks, firstLaunchAt);
+  const damaged = useSettings((state) => state.damaged);
+  // A diary whose first day was lost with its settings counts as old enough.
+  const start = firstLaunchAt ?? (damaged ? shiftDate(today, -LOOK_BACK_DAYS) : undefined);
+  if (loading || failed.length > 0 || !start) return { due: false };
+  const dueDate = lookBackDueDate(records.lookBacks, start);
   return { due: dueDate <= today, dueDate };
 }

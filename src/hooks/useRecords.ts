@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { STANDING_PARTS, partsCovering, type PartName } from '@/data/parts';
 import type { DateRange, MonthKey } from '@/domain/dates';
 import { mergeRecords, type Records } from '@/domain/records';
+import { logFailure } from '@/services/failureLog';
 import { useClock } from '@/stores/clock';
 import { loadParts, recentRange, storedMonths, useDiary } from '@/stores/diary';
 
@@ -10,7 +11,7 @@ export interface ReadState {
   loading: boolean;
   /** Parts that could not be read this time. Their records are missing, so never show the result as "nothing". */
   failed: PartName[];
-  /** Parts of which only some records could be understood. */
+  /** Parts that are missing, or of which only some records could be understood. */
   damaged: PartName[];
 }
 
@@ -60,7 +61,10 @@ export function useStoredMonths(): StoredMonths {
         setFound((old) =>
           !old.failed && old.months?.join() === months.join() ? old : { months, failed: false },
         ),
-      () => setFound((old) => ({ ...old, failed: true })),
+      (error: unknown) => {
+        logFailure('listing the months', error);
+        setFound((old) => ({ ...old, failed: true }));
+      },
     );
   }, [revision]);
   return found;

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { BackupError, type Backup } from '@/data/backup/format';
+import type { ReadBackup } from '@/data/backup/format';
+import { logFailure, logged } from '@/services/failureLog';
 import { pickFile } from '@/services/files';
 import { readWholeDiary, type WholeDiary } from '@/stores/exporting';
 import { openBackup, restore } from '@/stores/replacing';
 
-const UNREADABLE = 'The file could not be opened. Copy it to this device, and choose it again.';
-const NOT_STORED = 'The backup could not be stored. Check that there is free space, and try again.';
-
 export interface Comparison {
-  backup: Backup;
+  backup: ReadBackup;
   /** Missing when the diary cannot be read at all. */
   current?: WholeDiary;
   /** From 0 to 1, once the user has confirmed. */
@@ -18,7 +16,7 @@ export interface Comparison {
 export interface Restoring {
   checking?: boolean;
   comparison?: Comparison;
-  refusal?: string;
+  refusal?: { during: 'checking' | 'storing'; error: unknown };
   choose: () => void;
   confirm: () => void;
   close: () => void;
@@ -28,15 +26,22 @@ export interface Restoring {
 export function useRestore(): Restoring {
   const [state, setState] = useState<Pick<Restoring, 'checking' | 'comparison' | 'refusal'>>({});
 
+  function refuse(during: 'checking' | 'storing', error: unknown): void {
+    logFailure(`${during} a backup`, error);
+    setState({ refusal: { during, error } });
+  }
+
   async function choose(): Promise<void> {
     try {
       const file = await pickFile();
       if (!file) return;
       setState({ checking: true });
       const backup = await openBackup(file);
-      setState({ comparison: { backup, current: await readWholeDiary().catch(() => undefined) } });
+      setState({
+        comparison: { backup, current: await readWholeDiary().catch(logged('counting the diary')) },
+      });
     } catch (error) {
-      setState({ refusal: error instanceof BackupError ? error.message : UNREADABLE });
+      refuse('checking', error);
     }
   }
 
@@ -45,7 +50,7 @@ export function useRestore(): Restoring {
     show(0);
     await restore(comparison.backup, show).then(
       () => setState({}),
-      () => setState({ refusal: NOT_STORED }),
+      (error: unknown) => refuse('storing', error),
     );
   }
 

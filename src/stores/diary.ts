@@ -7,6 +7,7 @@ import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '
 import type { Edit } from '@/domain/edits';
 import { mergeRecords, type Records } from '@/domain/records';
 import { dateOf } from '@/domain/timestamps';
+import { logFailure } from '@/services/failureLog';
 import { useClock } from './clock';
 import { forgetUnsavedSettings, receiveSettings } from './settings';
 import { hideToasts } from './toast';
@@ -73,8 +74,8 @@ export function forgetOldDiary(): void {
   updateDiary(({ unsaved }) => ({ unsaved: unsaved.filter(({ failed }) => !failed) }));
 }
 
-/** Reads the recent parts and these. Others that were read stay, unless the whole diary has been replaced. */
-async function readAgain(names: readonly PartName[]): Promise<void> {
+/** Reads the recent parts and these. Others that were read stay, unless the whole diary may have been replaced. */
+async function readAgain(names: readonly PartName[], replaced = false): Promise<void> {
   const slow = setTimeout(
     () => useDiary.setState(({ status }) => ({ status: status === 'opening' ? 'slow' : status })),
     SLOW_MS,
@@ -89,11 +90,12 @@ async function readAgain(names: readonly PartName[]): Promise<void> {
     updateDiary(({ reads, revision }) => ({
       status: 'open',
       cause: undefined,
-      reads: generation === known ? { ...reads, ...parts } : parts,
+      reads: generation === known && !replaced ? { ...reads, ...parts } : parts,
       revision: revision + 1,
       generation,
     }));
   } catch (cause) {
+    logFailure('opening the diary', cause);
     updateDiary(() => ({ status: 'failed', cause }));
   } finally {
     clearTimeout(slow);
@@ -104,7 +106,7 @@ async function readAgain(names: readonly PartName[]): Promise<void> {
 export const openDiary = (): Promise<void> => readAgain(Object.keys(useDiary.getState().reads));
 
 /** Opens a diary that may have been replaced. Screens then fetch the older parts that they need. */
-export const openNewDiary = (): Promise<void> => readAgain([]);
+export const openNewDiary = (): Promise<void> => readAgain([], true);
 
 /** Reads those of the parts that have not been read yet. */
 export async function loadParts(names: readonly PartName[]): Promise<void> {
@@ -116,8 +118,10 @@ export async function loadParts(names: readonly PartName[]): Promise<void> {
     const batch = missing.slice(start, start + PARTS_PER_READ);
     const parts = await repository.read(batch).then(
       (read) => read.parts,
-      (cause: unknown): PartReads =>
-        Object.fromEntries(batch.map((name) => [name, { state: 'failed', cause }])),
+      (cause: unknown): PartReads => {
+        logFailure('reading older parts', cause);
+        return Object.fromEntries(batch.map((name) => [name, { state: 'failed', cause }]));
+      },
     );
     useReading.setState((state) => ({
       parts: new Set([...state.parts].filter((name) => !batch.includes(name))),
@@ -134,7 +138,7 @@ export const recordsIn = (view: Parts, names: readonly PartName[]): Records =>
 export const recentRecords = (): Records =>
   recordsIn(useDiary.getState().view, partsCovering(recentRange(useClock.getState().today)));
 
-/** Shows what other browser tabs write. A burst of writes leads to one more read, not one each. */
+/** Shows what other browser tabs write, and what is mended. A burst of writes leads to one more read, not one each. */
 export function followOtherTabs(): () => void {
   let waiting: Set<PartName> | undefined;
   let reading = Promise.resolve();

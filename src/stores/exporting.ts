@@ -1,16 +1,17 @@
 import { FORMAT } from '@/data/backup/format';
 import { writeBackup } from '@/data/backup/writeBackup';
 import { repository } from '@/data/deviceRepository';
-import { withEdits, type PartName } from '@/data/parts';
+import { SETTINGS, withEdits, type PartName } from '@/data/parts';
 import { readableParts } from '@/data/repository';
+import { combineRecords } from '@/domain/combining';
 import { mergeRecords, type Records } from '@/domain/records';
 import { dateOf } from '@/domain/timestamps';
 import { csvArchive } from '@/reports/csv';
 import { shareFile } from '@/services/files';
 import { now } from './clock';
-import { useDiary } from './diary';
+import { updateDiary, useDiary } from './diary';
 import { betweenSaves } from './saving';
-import { changeSettings, currentSettings } from './settings';
+import { changeSettings, currentSettings, useSettings } from './settings';
 import { countFeature } from './usage';
 
 export interface WholeDiary {
@@ -23,25 +24,31 @@ export interface WholeDiary {
 export const readWholeDiary = (): Promise<WholeDiary> =>
   betweenSaves(async () => {
     const { parts } = await repository.read('all');
-    const unsaved = useDiary.getState().unsaved.flatMap(({ edits }) => edits);
-    return {
-      records: mergeRecords(Object.values(withEdits(readableParts(parts), unsaved))),
-      incomplete: Object.keys(parts).filter((name) => parts[name]?.state !== 'whole'),
-    };
+    const lacking = Object.entries(parts).filter(([, { state }]) => state !== 'whole');
+    const incomplete = lacking.map(([name]) => name);
+    // Damage in a part that no screen has read yet gets its notice too.
+    updateDiary(({ reads }) => ({ reads: { ...Object.fromEntries(lacking), ...reads } }));
+    const { view, unsaved } = useDiary.getState();
+    const edits = unsaved.flatMap((entry) => entry.edits);
+    const records = mergeRecords(Object.values(withEdits(readableParts(parts), edits)));
+    // What storage has lost since it was read may still be on screen.
+    const held = incomplete.flatMap((name) => view[name] ?? []);
+    return { records: held.length > 0 ? combineRecords(...held, records) : records, incomplete };
   });
 
 /** Resolves to the parts that the file lacks. */
 export async function saveBackup(): Promise<PartName[]> {
   const diary = await readWholeDiary();
+  const incomplete = [...diary.incomplete, ...(useSettings.getState().damaged ? [SETTINGS] : [])];
   const exportedAt = now();
   await shareFile({
     name: `${FORMAT}-backup-${dateOf(exportedAt)}.json`,
     mimeType: 'application/json',
-    content: writeBackup({ ...diary, exportedAt, settings: currentSettings() }),
+    content: writeBackup({ ...diary, incomplete, exportedAt, settings: currentSettings() }),
   });
   countFeature('backup');
   await changeSettings({ lastBackupAt: exportedAt });
-  return diary.incomplete;
+  return incomplete;
 }
 
 /** Resolves to the parts that the file lacks. */

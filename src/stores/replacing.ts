@@ -1,12 +1,15 @@
 import { restoredSettings } from '@/data/backup/carriedSettings';
-import { checkSize, type Backup } from '@/data/backup/format';
+import { checkSize, type Backup, type ReadBackup } from '@/data/backup/format';
 import { readBackup } from '@/data/backup/readBackup';
+import { encodeBackup } from '@/data/backup/writeBackup';
 import { repository } from '@/data/deviceRepository';
 import type { Progress } from '@/data/generations';
 import { timestamp } from '@/domain/fields';
 import type { Settings } from '@/domain/settings';
 import type { Timestamp } from '@/domain/timestamps';
+import { logFailure, logged } from '@/services/failureLog';
 import { clearTemporaryFiles, type PickedFile } from '@/services/files';
+import { now } from './clock';
 import { forgetOldDiary, openNewDiary, useDiary } from './diary';
 import { checkEntitlement } from './entitlement';
 import { betweenSaves } from './saving';
@@ -17,10 +20,13 @@ import { countFeature } from './usage';
 /** A restored diary's `firstLaunchAt` waits here until this device's own first launch is over. */
 const RESTORED_START = 'restoredStart';
 
-export async function openBackup(file: PickedFile): Promise<Backup> {
+export async function openBackup(file: PickedFile): Promise<ReadBackup> {
   try {
     checkSize(file.size);
-    return readBackup(await file.bytes());
+    const backup = readBackup(await file.bytes());
+    // Throws for a diary that could not be backed up again.
+    encodeBackup({ ...backup, exportedAt: now(), settings: { ...currentSettings(), ...backup.settings } });
+    return backup;
   } finally {
     file.release();
   }
@@ -55,15 +61,18 @@ export async function restore(
     ),
   ).catch((error: unknown) => {
     if ((useDiary.getState().generation ?? 0) <= before) throw error;
+    logFailure('finishing a restore', error);
   });
   if (!currentSettings().firstLaunchAt)
-    await repository.writeDeviceValue(RESTORED_START, settings.firstLaunchAt).catch(() => undefined);
+    await repository
+      .writeDeviceValue(RESTORED_START, settings.firstLaunchAt)
+      .catch(logged('storing a restored start'));
   showToast('Diary restored');
   countFeature('restore');
 }
 
 export const restoredStart = (): Promise<Timestamp | undefined> =>
-  repository.readDeviceValue(RESTORED_START, timestamp).catch(() => undefined);
+  repository.readDeviceValue(RESTORED_START, timestamp).catch(logged('reading a restored start'));
 
 /** The receipt stays, so a purchase is not lost with the diary. */
 export async function deleteAllData(): Promise<void> {

@@ -1,5 +1,5 @@
 import { repository, secondCopy } from '@/data/deviceRepository';
-import { describeParts, partsCovering, withEdits } from '@/data/parts';
+import { partsCovering, withEdits, type PartName } from '@/data/parts';
 import { readableParts } from '@/data/repository';
 import { readCopies, type FoundCopy } from '@/data/secondCopy/foundCopy';
 import { combineRecords, combineSettings } from '@/domain/combining';
@@ -7,6 +7,14 @@ import { countRecords, mergeRecords } from '@/domain/records';
 import { useClock } from './clock';
 import { openNewDiary, recentRange, useDiary } from './diary';
 import { betweenSaves } from './saving';
+
+/** Replacing the diary would give up what cannot be read of these parts. */
+export class PartsAtRiskError extends Error {
+  override name = 'PartsAtRiskError';
+  constructor(readonly parts: PartName[]) {
+    super();
+  }
+}
 
 /** The recent parts are always copied, since the app may have died between a save and its copy. */
 export const catchUpCopy = (): Promise<void> =>
@@ -27,7 +35,7 @@ export const bringBack = (found: FoundCopy): Promise<void> =>
   betweenSaves(async () => {
     const { parts } = await repository.read('all');
     const atRisk = Object.keys(parts).filter((name) => parts[name]?.state !== 'whole');
-    if (atRisk.length > 0) throw new Error(`Could not read ${describeParts(atRisk)}.`);
+    if (atRisk.length > 0) throw new PartsAtRiskError(atRisk);
     // Replacing the diary drops the edits that failed, so they go in with it.
     const failed = useDiary.getState().unsaved.flatMap((entry) => (entry.failed ? entry.edits : []));
     const since = mergeRecords(Object.values(withEdits(readableParts(parts), failed)));
@@ -35,6 +43,8 @@ export const bringBack = (found: FoundCopy): Promise<void> =>
       await repository.replace(combineRecords(found.records, since), (current) =>
         found.settings ? combineSettings(found.settings, current) : current,
       );
+      // The old copy goes only once the new one has had its turn.
+      await secondCopy.catchUp([]);
       found.removeRead();
     } finally {
       await openNewDiary();

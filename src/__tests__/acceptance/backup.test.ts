@@ -47,9 +47,9 @@ test('check 11: a backup restores on a fresh install, and the counts match the o
 test('an invalid file is refused with its cause, and nothing changes', async () => {
   await launch({ records: generateDiary({ today: '2027-03-10', days: 5 }), path: '/settings' });
   const before = new Map(phone.storage.values);
-  phone.storage.disk.toPick = backupFile({ schemaVersion: 2, exportedAt: NOW });
+  phone.storage.disk.toPick = backupFile({ schemaVersion: 3, exportedAt: NOW });
   await tap('Restore from backup');
-  expect(screen.getByText(/newer version of the app \(format 2\)/)).toBeTruthy();
+  expect(screen.getByText(/newer version of the app \(format 3\)/)).toBeTruthy();
   expect(screen.queryByLabelText('Replace all data')).toBeNull();
   expect(phone.storage.values).toEqual(before);
   expect(phone.storage.disk.under('file:///cache')).toEqual([]);

@@ -1,11 +1,12 @@
 import { restoredSettings } from '@/data/backup/carriedSettings';
+import { DiaryTooLargeError } from '@/data/backup/format';
 import { readBackup } from '@/data/backup/readBackup';
-import { writeBackup } from '@/data/backup/writeBackup';
+import { encodeBackup, writeBackup } from '@/data/backup/writeBackup';
 import { isRunning } from '@/domain/episodes';
 import { noRecords, type Records } from '@/domain/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { backupFile, fixture } from '../support/backups';
-import { NOW, dose, medicine, spell } from '../support/samples';
+import { NOW, dose, headache, medicine, spell } from '../support/samples';
 
 const FILE = fixture('backup-v1.json');
 const TEXT = FILE.toString();
@@ -34,6 +35,7 @@ test.each([
   ['a byte-order mark', `\uFEFF${TEXT}`],
   ['CRLF', TEXT.replaceAll('\n', '\r\n')],
   ['tabs', JSON.stringify(JSON.parse(TEXT), null, '\t')],
+  ['a space between date and time', TEXT.replace(/(\d)T(\d)/g, '$1 $2')],
   ['blank lines around it', `\n\n${TEXT}\n\n`],
 ])('a file with %s restores the same', (_, text) => {
   expect(readBackup(Buffer.from(text))).toEqual(readBackup(FILE));
@@ -49,7 +51,7 @@ test.each([
   [Buffer.from('date,level\n'), 'not a backup from this app'],
   [Buffer.from('null'), 'not a backup from this app'],
   [backupFile({ format: 'another-app' }), 'not a backup from this app'],
-  [backupFile({ schemaVersion: 2, episodes: 'new' }), 'newer version of the app (format 2)'],
+  [backupFile({ schemaVersion: 3, episodes: 'new' }), 'newer version of the app (format 3)'],
   [backupFile({ schemaVersion: undefined }), '“schemaVersion” is missing'],
   [backupFile({ schemaVersion: 0 }), '“schemaVersion” must be a whole number from 1 up'],
   [backupFile({ doses: {} }), '“doses” must be a list'],
@@ -122,7 +124,7 @@ test('a file holds the derived duration and date', () => {
   });
   expect(JSON.parse(file.toString())).toMatchObject({
     format: 'vertigo-headache-diary',
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: NOW,
     episodes: [{ durationSec: 65 }],
     doses: [{ date: '2027-03-10' }],
@@ -143,4 +145,53 @@ test('a diary with a missing medicine or a record stored twice still gives a fil
 
 test('no file is given that would not restore', () => {
   expect(() => written({ episodes: [spell('yesterday')] })).toThrow('“startedAt” must be a time');
+});
+
+test('the lists and fields that a restore ignores are named once each, and derived ones are not', () => {
+  const file = backupFile({
+    meals: [{ food: 'Cheese' }],
+    episodes: [
+      { ...spell(NOW), mood: 2, durationSec: 9, aura: null, earLeft: { pain: 1 } },
+      { ...headache(NOW), mood: 1 },
+    ],
+    settings: { mode: 'headache', emergencyNumber: '999' },
+  });
+  expect(readBackup(file).ignored.sort()).toEqual([
+    'episodes.earLeft.pain',
+    'episodes.mood',
+    'meals',
+    'settings.emergencyNumber',
+  ]);
+  expect(readBackup(FILE).ignored).toEqual([]);
+});
+
+describe('what restores can be backed up again', () => {
+  test('with counts nested 11,000 deep', () => {
+    const deep = `"counts": { "deep": ${'{"a":'.repeat(11_000)}1${'}'.repeat(11_000)},`;
+    const { records, ignored } = readBackup(Buffer.from(TEXT.replace('"counts": {', deep)));
+    expect(ignored).toEqual(['lookBacks.counts.deep']);
+    expect(readBackup(written(records)).records).toEqual(readBackup(FILE).records);
+  });
+
+  const withLongNotes = (length: number) =>
+    Array.from({ length }, (_, id) => ({
+      id: `${id}`,
+      kind: 'headache',
+      startedAt: NOW,
+      notes: 'x'.repeat(9_000),
+    }));
+
+  test('with a file of over 99 MB', () => {
+    const file = backupFile({ episodes: withLongNotes(10_990) });
+    expect(file.length).toBeGreaterThan(99_500_000);
+    const again = written(readBackup(file).records);
+    expect(again.length).toBeLessThanOrEqual(100_000_000);
+    expect(readBackup(again).records.episodes).toHaveLength(10_990);
+  });
+
+  test('since a diary that no file could hold is refused', () => {
+    const episodes = withLongNotes(11_100).map(({ id, notes }) => headache(NOW, { id, notes }));
+    const backup = { records: { ...noRecords(), episodes }, settings: {}, incomplete: [] };
+    expect(() => encodeBackup(backup)).toThrow(DiaryTooLargeError);
+  });
 });

@@ -1,8 +1,9 @@
 import { NewerVersionError, SCHEMA_VERSION, upgrade, type Migration } from '@/data/migrations';
 import { put, remove } from '@/domain/edits';
 import { noRecords } from '@/domain/records';
+import { FaultyStorage } from '../support/faultyStorage';
 import { recordsIn, repositoryOver, storageWith, type MemoryStorage } from '../support/memoryStorage';
-import { NOW, headache, spell } from '../support/samples';
+import { NOW, headache, medicine, spell } from '../support/samples';
 
 const FEBRUARY = headache('2027-02-02T09:00:00+01:00');
 const MARCH = headache('2027-03-02T09:00:00+01:00');
@@ -16,6 +17,9 @@ const document = (fields: object) => JSON.stringify({ schemaVersion: 1, ...field
 describe('a damaged value', () => {
   test.each([
     ['cut short', '{"schemaVersion":1,"epis', []],
+    ['without its last character', document({ episodes: [MARCH] }).slice(0, -1), [MARCH]],
+    ['cut inside a record', document({ episodes: [MARCH, FEBRUARY] }).slice(0, -9), [MARCH]],
+    ['with a misspelt field', document({ episodes: [MARCH, { ...spell(NOW), endedAu: NOW }] }), [MARCH]],
     ['empty', '', []],
     ['without a version', JSON.stringify({ episodes: [MARCH] }), []],
     ['with a misspelt list', document({ episodez: [MARCH] }), []],
@@ -42,6 +46,7 @@ describe('a damaged value', () => {
 
   test.each([
     [{ mode: 'headache', reminderTime: 'soon' }, 'headache'],
+    [{ mode: 'headache', emergencyNumbeu: '999' }, 'headache'],
     ['text', 'vertigo'],
     [[1], 'vertigo'],
   ])('of settings %j keeps those that are sound', async (settings, mode) => {
@@ -53,13 +58,82 @@ describe('a damaged value', () => {
     expect(storage.values.get(SETTINGS_KEY)).toBe(text);
   });
 
-  test.each(['', 'x', '7'])('"%s" in the pointer hides no record', async (text) => {
+  test.each(['', 'x', '1', '7'])('"%s" in the pointer hides no record', async (text) => {
     const { storage, repository } = await twoMonths();
     storage.values.set('current', text);
     await repository.tidy();
     await repository.commit([put('episodes', TODAY)]);
     expect((await recordsIn(storage)).episodes).toEqual([FEBRUARY, MARCH, TODAY]);
   });
+});
+
+describe('a missing value', () => {
+  test.each(['2027-02', 'medications'])(
+    '%s is damaged and not empty, until that is dismissed',
+    async (name) => {
+      const { storage } = await storageWith({ episodes: [FEBRUARY], medications: [medicine('A', 'other')] });
+      storage.values.delete(`diary/2/${name}`);
+      const repository = repositoryOver(storage);
+      await repository.tidy();
+      await repository.commit([put('episodes', headache('2027-02-03T09:00:00+01:00'))]);
+      await repository.commit([put('medications', medicine('B', 'other'))]);
+      expect((await repository.health()).suspect).toEqual([name]);
+      expect((await repository.read('all')).parts[name]?.state).toBe('damaged');
+      const readable = await recordsIn(storage);
+      await repository.dismissDamage([name]);
+      expect((await repository.health()).suspect).toEqual([]);
+      expect((await repository.read('all')).parts[name]?.state).toBe('whole');
+      expect(await recordsIn(storage)).toEqual(readable);
+    },
+  );
+
+  test('is still known when the whole store is cleared under the app, and after the next save', async () => {
+    const { storage, repository } = await twoMonths();
+    await repository.read([]);
+    storage.values.clear();
+    await repository.commit([put('episodes', TODAY)]);
+    expect(await repositoryOver(storage).read('all')).toMatchObject({
+      damaged: true,
+      parts: { '2027-02': { state: 'damaged' }, '2027-03': { state: 'damaged' } },
+    });
+  });
+
+  test.each(['', undefined])('contents list (%j) is made again from what is stored', async (text) => {
+    const { storage } = await twoMonths();
+    const before = new Map(storage.values);
+    if (text === undefined) storage.values.delete('diary/2/contents');
+    else storage.values.set('diary/2/contents', text);
+    await repositoryOver(storage).tidy();
+    expect(storage.values).toEqual(before);
+  });
+});
+
+test('wherever the settings are cut, the emergency number and the first launch stand', async () => {
+  const { storage, repository } = await twoMonths();
+  const vital = { firstLaunchAt: NOW, emergencyNumber: '999', emergencyCountry: 'DE' };
+  await repository.changeSettings((settings) => ({ ...settings, ...vital, mode: 'headache' }));
+  const text = storage.values.get(SETTINGS_KEY)!;
+  for (let length = 0; length < text.length; length++) {
+    storage.values.set(SETTINGS_KEY, text.slice(0, length));
+    const mode = length > text.indexOf('"headache"') + '"headache"'.length ? 'headache' : 'vertigo';
+    expect(await repository.read([])).toMatchObject({ damaged: true, settings: { ...vital, mode } });
+  }
+});
+
+test('an empty pointer beside a half-written restore leads to the whole diary', async () => {
+  const { storage } = await twoMonths();
+  storage.values.set('current', '').set('diary/3/2027-03', document({ episodes: [TODAY] }));
+  await repositoryOver(storage).tidy();
+  expect((await recordsIn(storage)).episodes).toEqual([FEBRUARY, MARCH]);
+  expect(storage.values.get('current')).toBe('2');
+});
+
+test('a full store can be erased', async () => {
+  const storage = new FaultyStorage((await twoMonths()).storage.values);
+  storage.capacity = storage.used;
+  await repositoryOver(storage).erase();
+  expect(await recordsIn(storage)).toEqual(noRecords());
+  expect(await repositoryOver(storage).read([])).toMatchObject({ damaged: false, generation: 3 });
 });
 
 test('a month that cannot be read hides no other, takes no write, and lets a spell start', async () => {
@@ -79,7 +153,7 @@ test.each<[string, (storage: MemoryStorage) => unknown]>([
     'no value can be read',
     (storage) => storage.fail((step, key) => step === 'get' && key.startsWith('diary/2/')),
   ],
-  ['the pointer is damaged', ({ values }) => values.set('current', '?').set('diary/5/2020-01', '')],
+  ['the pointer is damaged', ({ values }) => values.set('current', '?').set('diary/5/contents', '')],
   ['the settings are of a newer version', ({ values }) => values.set(SETTINGS_KEY, NEWER)],
 ])('a restore works when %s', async (_, spoil) => {
   const { storage, repository } = await twoMonths();
@@ -87,7 +161,7 @@ test.each<[string, (storage: MemoryStorage) => unknown]>([
   await expect(repository.read([])).rejects.toThrow();
   await repository.replace({ ...noRecords(), episodes: [TODAY] }, (settings) => settings);
   expect((await recordsIn(storage)).episodes).toEqual([TODAY]);
-  expect(storage.values.size).toBe(3);
+  expect(storage.values.size).toBe(4);
 });
 
 describe('versions', () => {
@@ -101,7 +175,7 @@ describe('versions', () => {
     const before = new Map(storage.values.set(SETTINGS_KEY, NEWER));
     await expect(repository.commit([put('episodes', TODAY)])).rejects.toThrow('Update the app');
     await expect(repository.changeSettings((settings) => settings)).rejects.toThrow('Update the app');
-    await repository.tidy();
+    await expect(repository.tidy()).rejects.toThrow('Update the app');
     expect(storage.values).toEqual(before);
   });
 

@@ -1,59 +1,55 @@
-import { answerDay, besideRunningSpell, change, logEpisode, put, remove, type Edit } from '@/domain/edits';
-import { ended, isRunning, newEpisode } from '@/domain/episodes';
-import {
-  keyOf,
-  noRecords,
-  type Collection,
-  type Episode,
-  type RecordOf,
-  type Records,
-} from '@/domain/records';
-import { dose, medicine } from '../support/samples';
+import { answerDay, change, logEpisode, put, remove, type Edit } from '@/domain/edits';
+import type { Collection, Episode, RecordOf, Records } from '@/domain/records';
+import { dose, headache, medicine, spell } from '../support/samples';
+import { EMPTY, altered, answered, holding, idOf, runs, tapped, without, type Effect } from './modelOracle';
 
-/** What the model test's user does, and what a plain list of records says must come of it. */
-export type Action =
-  { name: string; edits: Edit[]; again?: boolean } | { name: 'restore' | 'erase'; records: Records };
+/** What the model test's user does, and the `effect` that it must have. */
+export type Action = { effect: Effect } & (
+  { name: string; edits: Edit[]; again?: boolean } | { name: 'restore' | 'erase'; records: Records }
+);
+export type Dice = (min: number, max: number) => number;
+
+/** An edit for the app, and the same for the oracle. */
+type Step = [Edit, Effect];
 
 const DATES = ['2026-11-30', '2026-12-31', '2027-01-01', '2027-02-28', '2027-03-10'];
 
-export function expectedAfter(records: Records, action: Action): Records {
-  if ('records' in action) return action.records;
-  return action.edits.reduce((all, edit) => {
-    const list: RecordOf<Collection>[] = all[edit.collection];
-    const isIt = (record: RecordOf<Collection>) => keyOf(record) === keyOf(edit.record);
-    let next = edit.apply(list.find(isIt), all);
-    if (next && 'kind' in next) next = besideRunningSpell(next, all.episodes);
-    return {
-      ...all,
-      [edit.collection]: [...list.filter((record) => !isIt(record)), ...(next ? [next] : [])],
-    };
-  }, records);
-}
+export const pickWith =
+  (int: Dice) =>
+  <T>(options: readonly T[]): T =>
+    options[int(0, Math.max(0, options.length - 1))]!;
+
+const tap = (episode: Episode): Step[] => [[logEpisode(episode), tapped(episode)]];
+
+const add = <C extends Collection>(collection: C, record: RecordOf<C>): Step => [
+  put(collection, record),
+  holding(collection, record),
+];
+
+const edit = (record: Episode | undefined, changes: Partial<Episode>): Step[] =>
+  record
+    ? [[change('episodes', record, (current) => ({ ...current, ...changes })), altered(record.id, changes)]]
+    : [];
 
 /** Makes up actions on the records that the user sees. */
-export function randomUser(int: (min: number, max: number) => number) {
-  const pick = <T>(options: readonly T[]): T => options[int(0, Math.max(0, options.length - 1))]!;
-  const undoable: Edit[] = [];
+export function randomUser(int: Dice) {
+  const pick = pickWith(int);
+  const undoable: Step[] = [];
   let count = 0;
   // No two times are within a minute, so that no tap counts as a repeat.
   const time = () => `${pick(DATES)}T${new Date(++count * 120_000).toISOString().slice(11, 19)}+01:00`;
-  const episode = (kind: Episode['kind']) => newEpisode(`e${++count}`, kind, time());
-  const edit = (record: Episode | undefined, changes: Partial<Episode>) =>
-    record ? [change('episodes', record, (current) => ({ ...current, ...changes }))] : [];
 
-  function deleting<C extends Collection>(collection: C, record: RecordOf<C> | undefined) {
+  function deleting<C extends Collection>(collection: C, record: RecordOf<C> | undefined): Step[] {
     if (!record) return [];
-    undoable.push(put(collection, record));
-    return [remove(collection, record)];
+    undoable.push(add(collection, record));
+    return [[remove(collection, record), without(collection, idOf(record))]];
   }
 
-  const EDITS: Record<string, (seen: Records) => Edit[]> = {
-    dizzy: () => [logEpisode(episode('vertigo'))],
-    hurts: () => [logEpisode(episode('headache'))],
-    stop: ({ episodes }) =>
-      episodes
-        .filter(isRunning)
-        .map((spell) => change('episodes', spell, (it) => ended(it, it.startedAt, it.startedAt))),
+  const STEPS: Record<string, (seen: Records) => Step[]> = {
+    dizzy: () => tap(spell(time())),
+    hurts: () => tap(headache(time())),
+    anotherSpell: () => [add('episodes', spell(time()))],
+    stop: ({ episodes }) => episodes.filter(runs).flatMap((it) => edit(it, { endedAt: it.startedAt })),
     move({ episodes }) {
       const startedAt = time();
       return edit(pick(episodes), {
@@ -65,35 +61,41 @@ export function randomUser(int: (min: number, max: number) => number) {
     lengthen: ({ episodes }) => edit(pick(episodes), { endedAt: '2027-03-20T00:00:00+01:00' }),
     note: ({ episodes }) => edit(pick(episodes), { notes: '日本語😀'.repeat(int(0, 150)) }),
     withDose() {
-      const headache = episode('headache');
+      const episode = headache(time());
       return [
-        put('episodes', headache),
-        put('medications', medicine(headache.id, 'triptan')),
-        put('doses', dose(headache.id, time(), { episodeId: headache.id })),
+        add('episodes', episode),
+        add('medications', medicine(episode.id, 'triptan')),
+        add('doses', dose(episode.id, time(), { episodeId: episode.id })),
       ];
     },
     rate() {
-      const answers = pick([{ stress: 2 }, { dizziness: 1 }, { stress: undefined }] as const);
-      return [answerDay(pick(DATES), (log) => ({ ...log, ...answers }))];
+      const [date, answers] = [
+        pick(DATES),
+        pick([{ stress: 2 }, { dizziness: 1 }, { stress: undefined }] as const),
+      ];
+      return [[answerDay(date, (log) => ({ ...log, ...answers })), answered(date, answers)]];
     },
     deleteEpisode: ({ episodes }) => deleting('episodes', pick(episodes)),
     deleteDose: ({ doses }) => deleting('doses', pick(doses)),
     undo: (seen) =>
       undoable
         .splice(-1)
-        .filter(
-          ({ collection, record }) => !seen[collection].some((other) => keyOf(other) === keyOf(record)),
-        ),
+        .filter(([{ collection, record }]) => !seen[collection].some((it) => idOf(it) === idOf(record))),
   };
-  const names = [...Object.keys(EDITS), 'dizzy', 'move'];
+  const names = [...Object.keys(STEPS), 'dizzy', 'move'];
 
   return (seen: Records): Action => {
     if (int(0, 9) > 0) {
       const name = pick(names);
-      return { name, edits: EDITS[name]!(seen) };
+      const steps = STEPS[name]!(seen);
+      return {
+        name,
+        edits: steps.map(([forApp]) => forApp),
+        effect: (diary) => steps.reduce((before, [, effect]) => effect(before), diary),
+      };
     }
-    if (int(0, 3) === 0) return { name: 'erase', records: noRecords() };
-    const episodes = Array.from({ length: int(0, 4) }, () => episode('headache'));
-    return { name: 'restore', records: { ...noRecords(), episodes } };
+    if (int(0, 3) === 0) return { name: 'erase', records: EMPTY, effect: () => EMPTY };
+    const records = { ...EMPTY, episodes: Array.from({ length: int(0, 4) }, () => headache(time())) };
+    return { name: 'restore', records, effect: () => records };
   };
 }

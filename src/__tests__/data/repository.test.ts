@@ -25,6 +25,20 @@ test('with ten years stored, launch reads only recent months and a tap writes on
   ]);
 });
 
+test('a save reads the pointer once, and no settings', async () => {
+  const { storage, repository } = await storageWith({ episodes: [MARCH] });
+  storage.log = [];
+  await repository.commit([edit(MARCH, { severity: 1 })]);
+  const keys = storage.log.map(({ key }) => key);
+  expect(keys.filter((key) => key === 'current' || key.endsWith('settings'))).toEqual(['current']);
+});
+
+test('a field that no schema has is not stored, since it would read back as damage', async () => {
+  const { repository } = await storageWith({});
+  await repository.commit([put('episodes', { ...MARCH, draft: true } as Episode)]);
+  expect((await repository.read('all')).parts['2027-03']).toMatchObject({ state: 'whole' });
+});
+
 describe('a record that moves', () => {
   test('is in its new month only', async () => {
     const { storage, repository } = await storageWith({ episodes: [MARCH] });
@@ -97,6 +111,11 @@ describe('two repositories over one store', () => {
     await one.writeDeviceValue('forecast', [1009]);
     await other.erase();
     await one.commit([put('episodes', headache(JANUARY))]);
-    expect([...storage.values.keys()].sort()).toEqual(['current', 'diary/2/2027-01', 'diary/2/settings']);
+    expect([...storage.values.keys()].sort()).toEqual([
+      'current',
+      'diary/2/2027-01',
+      'diary/2/contents',
+      'diary/2/settings',
+    ]);
   });
 });

@@ -60,11 +60,13 @@ describe('paging', () => {
     expect(new Set(found)).toEqual(new Set(['the old text', 'the newer text']));
   });
 
-  test('a value with a page missing reads as neither absent nor shorter', async () => {
+  test('a value with a page cut or missing reads as neither absent nor shorter', async () => {
     const storage = new MemoryStorage();
     await paged(storage, 4).setItem('key', 'three pages');
+    storage.values.set('key#a1', 'e');
+    expect(await paged(storage, 4).getItem('key')).toBe('#pages a 3 11');
     storage.values.delete('key#a1');
-    expect(await paged(storage, 4).getItem('key')).toBe('#pages a 3');
+    expect(await paged(storage, 4).getItem('key')).toBe('#pages a 3 11');
   });
 });
 

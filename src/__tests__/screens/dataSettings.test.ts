@@ -13,6 +13,7 @@ import {
   tap,
 } from '../support/app';
 import { backupFile } from '../support/backups';
+import { FULL } from '../support/faultyStorage';
 import { NOW, headache } from '../support/samples';
 
 const OLD = headache('2026-10-05T10:00:00+02:00');
@@ -47,6 +48,7 @@ test('a write that fails halfway through a restore leaves the old diary whole', 
   phone.storage.fail((operation, key) => operation === 'set' && key === 'diary/3/settings');
   await tap('Replace all data');
   shows(/could not be stored/);
+  expect(screen.queryByText(/space/)).toBeNull();
   phone.storage.before = undefined;
   await relaunch();
   expect((await stored()).episodes).toEqual([OLD]);
@@ -132,4 +134,41 @@ test('deleting all data leaves no record, setting or file, and keeps the purchas
   expect(await storedSettings()).toMatchObject({ entitlement: 'pro', usageOptIn: false, customSigns: [] });
   expect(phone.storage.disk.under('file:///cache')).toEqual([]);
   expect([...phone.secrets.keys()]).toEqual(['receipt']);
+});
+
+const fillUp = () =>
+  (phone.storage.before = (operation) => {
+    if (operation === 'set') throw FULL;
+  });
+
+test('a full store is named as the cause of a failed restore, and can still be emptied', async () => {
+  await launch(START);
+  fillUp();
+  await chooseOther();
+  await tap('Replace all data');
+  shows(/Storage is full/);
+  await tap('Close', 'Delete all data', 'I am sure', 'Delete everything');
+  shows('All data deleted');
+  shows('I understand');
+  expect(phone.storage.values.size).toBe(0);
+});
+
+test('a restore names what it will ignore', async () => {
+  await launch(START);
+  phone.storage.disk.toPick = backupFile({ meals: [1], episodes: [{ ...OTHER, mood: 3 }] });
+  await tap('Restore from backup');
+  shows(/will be ignored: “meals”, “episodes.mood”/);
+});
+
+test('a diary that cannot be opened can be exported as it is, and deleted', async () => {
+  await prepare(START);
+  const { values, disk } = phone.storage;
+  values.set('current', '').set('diary/3/contents', values.get('diary/2/contents')!);
+  await relaunch();
+  shows(/Two diaries are stored/);
+  await tap('Export as it is');
+  expect(JSON.parse(disk.shared[0]!.bytes.toString())).toEqual(Object.fromEntries(values));
+  await tap('Delete all data', 'I am sure', 'Delete everything');
+  shows('I understand');
+  expect([...values.values()].join()).not.toContain(OLD.id);
 });

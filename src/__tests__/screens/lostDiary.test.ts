@@ -1,6 +1,7 @@
 import { repository, secondCopy } from '@/data/deviceRepository';
+import { change } from '@/domain/edits';
 import { COLLECTIONS } from '@/domain/records';
-import { phone, relaunch, screen, settle, stored, storedSettings, tap } from '../support/app';
+import { openLink, phone, relaunch, screen, settle, stored, storedSettings, tap } from '../support/app';
 import { generateDiary } from '../support/generateDiary';
 import { NOW, spell } from '../support/samples';
 import {
@@ -83,6 +84,21 @@ test('a failed restore keeps the copy, and a headache that could not be stored m
   phone.storage.before = undefined;
   await tap('Restore my diary');
   expect((await stored()).episodes).toMatchObject([OLD, RECENT, { startedAt: LATER }]);
+});
+
+test('an edit made since a backup survives restoring that file and then the copy', async () => {
+  await launchAndCopy();
+  await openLink('/settings');
+  await tap('Save backup');
+  const edited = { ...RECENT, notes: 'Edited', updatedAt: NOW };
+  await repository.commit([change('episodes', RECENT, () => edited)]);
+  await settle();
+  await loseStore();
+  phone.storage.disk.toPick = phone.storage.disk.shared[0]?.bytes;
+  await tap('Not now', 'Restore from backup', 'Replace all data');
+  await relaunch();
+  await tap('Restore my diary');
+  expect((await stored()).episodes).toEqual([OLD, edited]);
 });
 
 test('a file that cannot be read is named, and offered when it can be', async () => {

@@ -97,7 +97,7 @@ test('a restore replaces the copy', async () => {
   expect(await copiedEpisodes()).toEqual([OTHER]);
 });
 
-test('a damaged part leaves its good copy alone, and what is logged after it is copied too', async () => {
+test('damage never reaches the copy, and what is logged after it does', async () => {
   await launchAndCopy();
   phone.storage.values.set(storedKey('2027-03'), '{"schemaVersion":1,"epis');
   phone.storage.values.set(

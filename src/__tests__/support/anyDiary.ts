@@ -27,6 +27,7 @@ const at = fc
   .tuple(fc.integer({ min: Date.UTC(2025, 0), max: Date.UTC(2028, 0) }), oneOf(ZONES))
   .map(([instant, zone]) => timestampAt(instant, zone));
 const date = at.map(dateOf);
+const updatedAt = maybe(at);
 const [level, severity, flag] = [maybe(oneOf(LEVELS)), maybe(oneOf(SEVERITIES)), maybe(fc.boolean())];
 const ear = maybe(fc.record({ ringing: level, hearing: level, fullness: level }));
 
@@ -45,7 +46,7 @@ const episode = fc
     pressureHpa: maybe(fc.double({ min: 800, max: 1200, noNaN: true })),
     notes: text,
     createdAt: maybe(at),
-    updatedAt: maybe(at),
+    updatedAt,
   })
   .map(({ length, ...rest }) => ({
     ...rest,
@@ -72,6 +73,7 @@ const dailyLog = fc.record({
   caffeine: flag,
   alcohol: flag,
   menstruation: flag,
+  updatedAt,
 });
 
 const medication = fc.record({
@@ -81,6 +83,7 @@ const medication = fc.record({
   isPreventive: fc.boolean(),
   preventiveStart: maybe(date),
   archived: fc.boolean(),
+  updatedAt,
 });
 
 const several = <T extends RecordOf<Collection>>(record: fc.Arbitrary<T>, minLength = 0) =>
@@ -99,9 +102,10 @@ export const anyDiary: fc.Arbitrary<Records> = several(medication, 1).chain((med
         medicationId: oneOf(medications.map(keyOf)),
         takenAt: at,
         effect: maybe(oneOf(EFFECTS)),
+        updatedAt,
       }),
     ),
-    warningSigns: several(fc.record({ id, at, signs: texts, note: text })),
+    warningSigns: several(fc.record({ id, at, signs: texts, note: text, updatedAt })),
     lookBacks: several(
       fc.record({
         id,
@@ -110,8 +114,9 @@ export const anyDiary: fc.Arbitrary<Records> = several(medication, 1).chain((med
         counts: fc.record({ vertigoDays: fc.nat(30) }),
         answers: texts,
         createdAt: at,
+        updatedAt,
       }),
     ),
-    appointments: several(fc.record({ id, at, place: text, questions: texts })),
+    appointments: several(fc.record({ id, at, place: text, questions: texts, updatedAt })),
   }),
 );

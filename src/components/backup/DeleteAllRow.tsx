@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
+import { logFailure } from '@/services/failureLog';
 import { deleteAllData } from '@/stores/replacing';
 import { showToast } from '@/stores/toast';
+import { failureWords } from './backupWords';
 
 export function DeleteAllRow(): ReactElement {
   const [step, setStep] = useState<'closed' | 'asking' | 'sure' | 'deleting'>('closed');
@@ -15,7 +17,10 @@ export function DeleteAllRow(): ReactElement {
     setStep('deleting');
     await deleteAllData().then(
       () => showToast('All data deleted'),
-      () => showToast('Not everything could be deleted. Try again.'),
+      (error: unknown) => {
+        logFailure('deleting all data', error);
+        showToast(`Not everything could be deleted. ${failureWords(error)}`);
+      },
     );
     setStep('closed');
   }

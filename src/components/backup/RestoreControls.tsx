@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useRestore } from '@/hooks/useRestore';
+import { DeleteAllRow } from './DeleteAllRow';
+import { ExportAsItIs } from './ExportAsItIs';
 import { RestoreDialog } from './RestoreDialog';
 
 const RESTORE = 'Restore from backup';
@@ -23,11 +25,12 @@ export function RestoreRow(): ReactElement {
   );
 }
 
-/** For where Settings is out of reach: a new phone, or a diary that cannot be read. */
-export function RestoreButton(): ReactElement {
+/** For where Settings is out of reach: a new phone, or an `unreadable` diary, which can also be exported or deleted. */
+export function RestoreButton({ unreadable = false }: { unreadable?: boolean }): ReactElement {
   const restoring = useRestore();
   return (
     <>
+      {unreadable && <ExportAsItIs />}
       <Button
         look="quiet"
         label={restoring.checking ? CHECKING : RESTORE}
@@ -36,6 +39,7 @@ export function RestoreButton(): ReactElement {
         onPress={restoring.choose}
       />
       <RestoreDialog {...restoring} />
+      {unreadable && <DeleteAllRow />}
     </>
   );
 }

@@ -8,13 +8,23 @@ import { formatMoment } from '@/domain/formats';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { Restoring } from '@/hooks/useRestore';
 import { CountsTable } from './CountsTable';
+import { failureWords, ignoredWords } from './backupWords';
+
+const UNREADABLE = 'The file could not be opened. Copy it to this device, and choose it again.';
 
 export function RestoreDialog({ comparison, refusal, confirm, close }: Restoring): ReactElement | null {
   const { today, conventions } = useCalendar();
   if (refusal) {
     return (
-      <Dialog title="Not restored" onClose={close}>
-        <Note tone="error" text={refusal} />
+      <Dialog
+        title="Not restored"
+        message={refusal.during === 'storing' ? 'The backup could not be stored.' : undefined}
+        onClose={close}
+      >
+        <Note
+          tone="error"
+          text={failureWords(refusal.error, refusal.during === 'checking' ? UNREADABLE : undefined)}
+        />
         <AppText muted>Nothing was changed.</AppText>
         <Button look="outline" label="Close" onPress={close} />
       </Dialog>
@@ -49,6 +59,7 @@ export function RestoreDialog({ comparison, refusal, confirm, close }: Restoring
       {backup.incomplete.length > 0 && (
         <Note tone="amber" text={`This backup lacks some or all of ${describeParts(backup.incomplete)}.`} />
       )}
+      {backup.ignored.length > 0 && <Note tone="amber" text={ignoredWords(backup.ignored)} />}
       {current?.incomplete.length !== 0 && (
         <Note
           tone="amber"

@@ -1,4 +1,7 @@
-import type { ReactElement } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, type ReactElement } from 'react';
+import { DamageNote } from '@/components/backup/DamageNote';
+import { DiaryHealth } from '@/components/backup/DiaryHealth';
 import { describeParts } from '@/data/parts';
 import type { ReadState } from '@/hooks/useRecords';
 import { openDiary } from '@/stores/diary';
@@ -7,6 +10,8 @@ import { Note } from './Note';
 
 /** Says which records are missing from the screen, so that a gap is never taken for an empty diary. */
 export function ReadProblems({ failed, damaged }: Omit<ReadState, 'loading'>): ReactElement {
+  // Home is the one screen that everybody sees, so it speaks for the whole diary.
+  const onHome = use(NavigationRouteContext)?.name === 'Home';
   return (
     <>
       {failed.length > 0 && (
@@ -14,12 +19,7 @@ export function ReadProblems({ failed, damaged }: Omit<ReadState, 'loading'>): R
           <Button look="outline" label="Retry" onPress={() => void openDiary()} />
         </Note>
       )}
-      {damaged.length > 0 && (
-        <Note
-          tone="amber"
-          text={`Part of ${describeParts(damaged)} is damaged and cannot be shown. It is kept as it is, and you can go on logging.`}
-        />
-      )}
+      {onHome ? <DiaryHealth /> : <DamageNote names={damaged} />}
     </>
   );
 }

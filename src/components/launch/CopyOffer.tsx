@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { failureWords } from '@/components/backup/backupWords';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
@@ -9,7 +10,8 @@ import { describeParts } from '@/data/parts';
 import type { FoundCopy } from '@/data/secondCopy/foundCopy';
 import { counted } from '@/domain/formats';
 import { COLLECTIONS } from '@/domain/records';
-import { bringBack } from '@/stores/secondCopy';
+import { logFailure } from '@/services/failureLog';
+import { PartsAtRiskError, bringBack } from '@/stores/secondCopy';
 import { showToast } from '@/stores/toast';
 
 interface Props {
@@ -31,7 +33,12 @@ export function CopyOffer({ found, onDone }: Props): ReactElement {
       showToast(done);
       onDone();
     } catch (cause) {
-      setProblem(cause instanceof Error ? `${failed} (${cause.message})` : failed);
+      logFailure('restoring or deleting a copy', cause);
+      const why =
+        cause instanceof PartsAtRiskError
+          ? `First see to ${describeParts(cause.parts)}, which could not be read in full.`
+          : failureWords(cause);
+      setProblem(`${failed} ${why}`);
       setBusy(false);
     }
   }

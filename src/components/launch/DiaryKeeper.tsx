@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import type { FoundCopy } from '@/data/secondCopy/foundCopy';
 import { useSetting } from '@/hooks/useSetting';
+import { logged } from '@/services/failureLog';
 import { useDiary } from '@/stores/diary';
 import { catchUpCopy, findLostDiary } from '@/stores/secondCopy';
 import { useSheet } from '@/stores/sheets';
@@ -28,7 +29,9 @@ function useNothingInFront(): boolean {
 function LostDiary({ onDone }: { onDone: () => void }): ReactElement | null {
   const [found, setFound] = useState<FoundCopy>();
   useEffect(() => {
-    findLostDiary().then((copy) => (copy ? setFound(copy) : onDone()), onDone);
+    void findLostDiary()
+      .catch(logged('looking for a lost diary'))
+      .then((copy) => (copy ? setFound(copy) : onDone()));
   }, [onDone]);
   return found ? <CopyOffer found={found} onDone={onDone} /> : null;
 }

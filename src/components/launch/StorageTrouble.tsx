@@ -2,15 +2,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { UnsavedBar } from '@/components/common/Notices';
 import { LOG_WORDS } from '@/constants/words';
+import { AmbiguousDiaryError } from '@/data/storedDiary';
 import { KINDS } from '@/domain/records';
 import { useLogAction } from '@/hooks/useLogAction';
 import { openDiary, useDiary } from '@/stores/diary';
 import { Trouble } from './Trouble';
 
+function causeWords(cause: unknown): string {
+  if (cause instanceof AmbiguousDiaryError)
+    return ' Two diaries are stored, and the note of which is in use is damaged.';
+  return cause instanceof Error ? ` (${cause.message})` : '';
+}
+
 /** The diary could not be opened. A tap still notes its time, and is stored when storage answers again. */
 export function StorageTrouble({ restore }: { restore: ReactNode }): ReactElement {
   const slow = useDiary(({ status }) => status === 'slow');
-  const cause = useDiary((state) => (state.cause instanceof Error ? ` (${state.cause.message})` : ''));
+  const cause = useDiary((state) => causeWords(state.cause));
   const log = useLogAction();
   return (
     <Trouble

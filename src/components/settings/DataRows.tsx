@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DeleteAllRow } from '@/components/backup/DeleteAllRow';
+import { DiaryHealth } from '@/components/backup/DiaryHealth';
 import { ExportRow } from '@/components/backup/ExportRow';
 import { RestoreRow } from '@/components/backup/RestoreControls';
 import { AppText } from '@/components/common/AppText';
@@ -22,6 +23,7 @@ export function DataRows(): ReactElement {
   const mayExport = useMay('csv');
   return (
     <>
+      <DiaryHealth />
       <ExportRow
         icon="save-outline"
         title="Save backup"

@@ -1,24 +1,25 @@
 import * as v from 'valibot';
 import { COLLECTION_WORDS } from '@/constants/collectionWords';
 import { NewerVersionError, upgrade, type Document } from '@/data/migrations';
-import { besideRunningSpell } from '@/domain/edits';
-import { byStart, isRunning } from '@/domain/episodes';
-import { answer, texts, timestamp } from '@/domain/fields';
+import { withOneRunningSpell } from '@/domain/combining';
+import { answer, droppedFields, texts, timestamp } from '@/domain/fields';
 import { capitalised } from '@/domain/formats';
 import {
+  COLLECTIONS,
   RECORD_SCHEMAS,
   keyOf,
   mapCollections,
   type Collection,
-  type Episode,
   type RecordOf,
   type Records,
 } from '@/domain/records';
 import { CARRIED_SETTINGS } from './carriedSettings';
-import { BackupError, FORMAT, checkSize, type Backup } from './format';
+import { BackupError, FORMAT, checkSize, type ReadBackup } from './format';
 
 const FOREIGN = 'The file is not a backup from this app.';
 const QUOTED_AT_MOST = 40;
+/** These are in no result, yet nothing is lost with them. */
+const NOT_DATA = ['format', 'schemaVersion', 'episodes.durationSec', 'doses.date'];
 
 const OURS = v.looseObject({ format: v.literal(FORMAT) });
 const WHOLE = 'must be a whole number from 1 up';
@@ -53,9 +54,10 @@ function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, subject
 function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  } catch (cause) {
     throw new BackupError(
       'The file is not UTF-8 text: it is not a backup from this app, or it is cut off, or an editor changed its encoding. In that case, save it again as UTF-8.',
+      { cause },
     );
   }
 }
@@ -63,12 +65,13 @@ function textOf(bytes: Uint8Array): string {
 function jsonOf(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
-    if (!/\S/.test(text)) throw new BackupError('The file is empty. Copy or download it again.');
+  } catch (cause) {
+    if (!/\S/.test(text)) throw new BackupError('The file is empty. Copy or download it again.', { cause });
     throw new BackupError(
       /^\s*\{/.test(text) || text.includes(`"${FORMAT}"`)
         ? 'The file is cut off or damaged: it is not valid JSON. Copy or download it again.'
         : FOREIGN,
+      { cause },
     );
   }
 }
@@ -78,7 +81,7 @@ function documentOf(json: unknown): Document {
   try {
     return upgrade(json, checked(VERSION, json, 'The file').schemaVersion);
   } catch (error) {
-    throw error instanceof NewerVersionError ? new BackupError(error.message) : error;
+    throw error instanceof NewerVersionError ? new BackupError(error.message, { cause: error }) : error;
   }
 }
 
@@ -104,19 +107,24 @@ function checkMedicines({ doses, medications }: Records): void {
   });
 }
 
-function withOneRunning(episodes: Episode[]): Episode[] {
-  const latest = episodes.filter(isRunning).sort(byStart).slice(-1);
-  return episodes.map((episode) => besideRunningSpell(episode, latest));
+function ignoredIn(document: Document, beside: object, records: Records): string[] {
+  const inRecords = COLLECTIONS.flatMap((collection) =>
+    records[collection].flatMap((record, index) =>
+      droppedFields((document[collection] as unknown[])[index], record).map(
+        (field) => `${collection}.${field}`,
+      ),
+    ),
+  );
+  const all = new Set([...droppedFields(document, { ...beside, ...records }), ...inRecords]);
+  return [...all].filter((field) => !NOT_DATA.includes(field));
 }
 
 /** Checks the whole file. Whatever is wrong with it is thrown as a `BackupError`. */
-export function readBackup(bytes: Uint8Array): Backup {
+export function readBackup(bytes: Uint8Array): ReadBackup {
   checkSize(bytes.length);
   const document = documentOf(jsonOf(textOf(bytes)));
   const records = mapCollections((collection) => listOf(document, collection));
   checkMedicines(records);
-  return {
-    ...checked(BESIDE_RECORDS, document, 'The file'),
-    records: { ...records, episodes: withOneRunning(records.episodes) },
-  };
+  const beside = checked(BESIDE_RECORDS, document, 'The file');
+  return { ...beside, records: withOneRunningSpell(records), ignored: ignoredIn(document, beside, records) };
 }

@@ -1,8 +1,8 @@
 import { SCHEMA_VERSION } from '@/data/migrations';
 import { durationSec } from '@/domain/episodes';
-import { doseDate, keyOf, mapCollections, medicineName, type Records } from '@/domain/records';
+import { COLLECTIONS, doseDate, keyOf, mapCollections, medicineName, type Records } from '@/domain/records';
 import { carriedOf } from './carriedSettings';
-import { FORMAT, type Backup } from './format';
+import { DiaryTooLargeError, FORMAT, MAX_BYTES, type Backup } from './format';
 import { readBackup } from './readBackup';
 
 /** Damage can leave a record in two parts, or a dose without its medicine. Neither may keep the file from restoring. */
@@ -24,24 +24,44 @@ function restorable(records: Records): Records {
   ]);
 }
 
-function textOf({ exportedAt, records, settings, incomplete }: Required<Backup>): string {
-  const whole = restorable(records);
-  const document = {
-    format: FORMAT,
-    schemaVersion: SCHEMA_VERSION,
-    exportedAt,
-    ...(incomplete.length > 0 && { incomplete }),
-    ...whole,
-    episodes: whole.episodes.map((episode) => ({ ...episode, durationSec: durationSec(episode) })),
-    doses: whole.doses.map((dose) => ({ ...dose, date: doseDate(dose) })),
-    settings: carriedOf(settings),
+function readableLists(records: Records): object {
+  return {
+    ...records,
+    episodes: records.episodes.map((episode) => ({ ...episode, durationSec: durationSec(episode) })),
+    doses: records.doses.map((dose) => ({ ...dose, date: doseDate(dose) })),
   };
-  return `${JSON.stringify(document, null, 1)}\n`;
+}
+
+const withoutEmptyLists = (record: object): object =>
+  Object.fromEntries(Object.entries(record).filter(([, value]) => !Array.isArray(value) || value.length > 0));
+
+const tightLists = (records: Records): object =>
+  Object.fromEntries(COLLECTIONS.map((name) => [name, records[name].map(withoutEmptyLists)]));
+
+/** Indented and with the derived fields where that fits, and otherwise with only what a restore needs. */
+export function encodeBackup({ exportedAt, records, settings, incomplete }: Backup): Uint8Array<ArrayBuffer> {
+  const whole = restorable(records);
+  for (const [listsOf, indent] of [
+    [readableLists, 1],
+    [tightLists, 0],
+  ] as const) {
+    const document = {
+      format: FORMAT,
+      schemaVersion: SCHEMA_VERSION,
+      exportedAt,
+      ...(incomplete.length > 0 && { incomplete }),
+      ...listsOf(whole),
+      settings: carriedOf(settings),
+    };
+    const bytes = new TextEncoder().encode(`${JSON.stringify(document, null, indent)}\n`);
+    if (bytes.length <= MAX_BYTES) return bytes;
+  }
+  throw new DiaryTooLargeError();
 }
 
 /** Gives a file only after reading it back as a restore would. */
 export function writeBackup(backup: Required<Backup>): Uint8Array<ArrayBuffer> {
-  const bytes = new TextEncoder().encode(textOf(backup));
+  const bytes = encodeBackup(backup);
   readBackup(bytes);
   return bytes;
 }

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { newId } from '@/services/ids';
+import type { Copies, CopyFolder } from './copies';
 
 const FINISHED = '.json';
 const TEMPORARY = '.tmp';
@@ -14,16 +16,7 @@ function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** The files of one copy, by name. */
-export interface CopyFolder {
-  names(): string[];
-  read(name: string): string | null;
-  write(name: string, text: string): void;
-  remove(name: string): void;
-  removeAll(): void;
-}
-
-export function copyFolder(id: string): CopyFolder {
+function copyFolder(id: string): CopyFolder {
   const folder = new Directory(root(), id);
   const versions = (name: string): File[] =>
     [FINISHED, TEMPORARY].map((ending) => new File(folder, name + ending));
@@ -50,7 +43,9 @@ export function copyFolder(id: string): CopyFolder {
   };
 }
 
-/** Oldest first. */
-export const copyIds = (): string[] => namesIn(root()).sort();
-
-export const removeEveryCopy = (): void => discard(root());
+export const copiesOnDisk: Copies = {
+  folder: copyFolder,
+  newId: () => `${Date.now()}-${newId()}`,
+  ids: () => namesIn(root()).sort(),
+  removeAll: () => discard(root()),
+};

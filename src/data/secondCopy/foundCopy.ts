@@ -1,11 +1,11 @@
 import { recordsCodec, settingsCodec } from '@/data/documents';
-import { isMonthPart, type PartName } from '@/data/parts';
-import { SETTINGS } from '@/data/repository';
+import { SETTINGS, isMonthPart, type PartName } from '@/data/parts';
 import { combineRecords, combineSettings } from '@/domain/combining';
 import { mergeRecords, type Records } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
-import type { CopyFolder } from './folders';
-import { UP_TO_DATE, partOfFile } from './mirror';
+import { logFailure } from '@/services/failureLog';
+import type { CopyFolder } from './copies';
+import { partFiles, partOfFile } from './mirror';
 
 /** What is in the copies that a discarded store left behind. */
 export interface FoundCopy {
@@ -36,13 +36,14 @@ export function readCopies(folders: readonly CopyFolder[]): FoundCopy {
   }
 
   for (const folder of folders) {
-    const names = folder.names().filter((name) => name !== UP_TO_DATE);
+    const names = partFiles(folder);
     const inMonth = (name: string): boolean => isMonthPart(partOfFile(name));
-    // Later files win, and a spell that is in both its month and the ongoing part has stopped.
+    // Of equals the later file wins, and a spell that is in both its month and the ongoing part has stopped.
     for (const name of [...names.filter((name) => !inMonth(name)), ...names.filter(inMonth)]) {
       try {
         if (!readFile(folder, name)) incomplete.add(partOfFile(name));
-      } catch {
+      } catch (error) {
+        logFailure('reading a copy of a lost diary', error);
         incomplete.add(partOfFile(name));
         unread.set(folder, [...(unread.get(folder) ?? []), name]);
       }

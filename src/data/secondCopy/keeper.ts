@@ -1,12 +1,15 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { CURRENT, nameOf } from '@/data/generations';
-import type { PartName } from '@/data/parts';
+import type { CopyReader } from '@/data/damage';
+import { getDeviceValue } from '@/data/deviceValues';
+import { recordsCodec } from '@/data/documents';
+import { STANDING_PARTS, type PartName } from '@/data/parts';
 import { createRepository, type Repository } from '@/data/repository';
 import type { KeyValueStore } from '@/data/storage/keyValueStore';
-import { newId } from '@/services/ids';
-import { copyFolder, copyIds, removeEveryCopy, type CopyFolder } from './folders';
-import { mirror } from './mirror';
+import { countRecords, noRecords } from '@/domain/records';
+import { logFailure } from '@/services/failureLog';
+import type { Copies, CopyFolder } from './copies';
+import { isSuperseded, mirror, partFiles, partOfFile } from './mirror';
 
 /**
  * The store remembers the name of its copy's folder. A store that was discarded has forgotten it, so it starts a
@@ -21,57 +24,103 @@ export interface SecondCopy {
   leftBehind(): Promise<CopyFolder[]>;
 }
 
-const useKeeper = create<{ last: Promise<unknown>; writtenKeys: string[] }>(() => ({
-  last: Promise.resolve(),
-  writtenKeys: [],
-}));
-
-/** Work on the files takes turns, so that nothing read before an erasure is written after it. */
-function inTurn<T>(task: () => Promise<T>): Promise<T> {
-  const turn = useKeeper.getState().last.then(task);
-  useKeeper.setState({ last: Promise.allSettled([turn]) });
-  return turn;
+interface KeeperState {
+  last: Promise<unknown>;
+  /** What was committed since the last update; undefined when nothing was. */
+  changed?: readonly PartName[];
+  /** Outlasts a store that is cleared while the app is open. */
+  id?: string;
 }
 
-/** A repository whose writes are repeated in files afterwards, since AsyncStorage can discard all that it holds. */
-export function withSecondCopy(store: KeyValueStore): { repository: Repository; secondCopy: SecondCopy } {
-  const repository = createRepository({
-    ...store,
-    // A write that fails may still have taken effect.
-    write: (writes) => store.write(writes).finally(() => copySoon([...writes.keys()])),
+/** Trouble with the files must not keep the diary itself from opening. */
+function orElse<T>(fallback: T, readFiles: () => T): T {
+  try {
+    return readFiles();
+  } catch (error) {
+    logFailure('reading the second copy', error);
+    return fallback;
+  }
+}
+
+const readerOf =
+  (folder: CopyFolder | undefined): CopyReader =>
+  (name, codec) =>
+    orElse(undefined, () => {
+      const text = folder?.read(name);
+      const decoded = text ? codec.decode(text) : undefined;
+      return decoded?.whole ? decoded.value : undefined;
+    });
+
+/** A standing part has a file even if it was never stored. */
+const namesHeldIn = (folder: CopyFolder): PartName[] =>
+  orElse([], () => partFiles(folder))
+    .filter(
+      (name) =>
+        !STANDING_PARTS.includes(name) ||
+        countRecords(readerOf(folder)(name, recordsCodec) ?? noRecords()) > 0,
+    )
+    .map(partOfFile);
+
+/** A repository whose commits are repeated in files, and mended from them, since AsyncStorage can lose what it holds. */
+export function withSecondCopy(
+  store: KeyValueStore,
+  copies: Copies,
+): { repository: Repository; secondCopy: SecondCopy } {
+  const useKeeper = create<KeeperState>(() => ({ last: Promise.resolve() }));
+  const repository = createRepository(store, {
+    names: (generation) => copyOf(generation).then((folder) => (folder ? namesHeldIn(folder) : [])),
+    reader: (generation) => copyOf(generation).then(readerOf),
+    changed(names) {
+      noteChanged(names);
+      setTimeout(() => void inTurn(() => update([], false)), 0);
+    },
   });
-  const storedId = (): Promise<string | undefined> => repository.readDeviceValue(COPY_ID, v.string());
+
+  /** Work on the files takes turns, so that nothing read before an erasure is written after it. */
+  function inTurn<T>(task: () => Promise<T>): Promise<T> {
+    const turn = useKeeper.getState().last.then(task);
+    useKeeper.setState({ last: Promise.allSettled([turn]) });
+    return turn;
+  }
+
+  function noteChanged(names: readonly PartName[]): void {
+    useKeeper.setState(({ changed = [] }) => ({ changed: [...new Set([...changed, ...names])] }));
+  }
+
+  const storedId = (): Promise<string | undefined> => getDeviceValue(store, COPY_ID, v.string());
+  const ownId = async (): Promise<string | undefined> => (await storedId()) ?? useKeeper.getState().id;
+
+  async function copyOf(generation: number): Promise<CopyFolder | undefined> {
+    const id = await ownId();
+    const folder = id === undefined ? undefined : copies.folder(id);
+    return folder && !orElse(false, () => isSuperseded(folder, generation)) ? folder : undefined;
+  }
 
   /** A diary has none until it has been set up. */
   async function ownFolder(): Promise<CopyFolder | undefined> {
-    let id = await storedId();
+    let id = await store.exclusive(storedId);
     if (id === undefined) {
       const { settings, damaged } = await repository.read([]);
       if (!settings.firstLaunchAt && !damaged) return undefined;
-      id = `${Date.now()}-${newId()}`;
+      id = useKeeper.getState().id ?? copies.newId();
       await repository.writeDeviceValue(COPY_ID, id);
     }
-    return copyFolder(id);
+    useKeeper.setState({ id });
+    return copies.folder(id);
   }
 
   async function update(names: readonly PartName[], catchUp: boolean): Promise<void> {
-    const keys = useKeeper.getState().writtenKeys;
-    if (keys.length === 0 && !catchUp) return;
-    useKeeper.setState({ writtenKeys: [] });
+    const { changed } = useKeeper.getState();
+    if (!changed && !catchUp) return;
+    useKeeper.setState({ changed: undefined });
     try {
       const folder = await ownFolder();
-      const changed = [...names, ...keys.flatMap((key) => nameOf(key) ?? [])];
-      if (folder) await mirror(repository, folder, changed, catchUp || keys.includes(CURRENT));
-    } catch {
+      if (folder) await mirror(repository, folder, [...names, ...(changed ?? [])], catchUp);
+    } catch (error) {
       // The diary itself is saved. The next update tries these again.
-      useKeeper.setState(({ writtenKeys }) => ({ writtenKeys: [...new Set([...keys, ...writtenKeys])] }));
+      logFailure('writing the second copy', error);
+      noteChanged(changed ?? []);
     }
-  }
-
-  function copySoon(keys: string[]): void {
-    if (!keys.some((key) => key === CURRENT || nameOf(key))) return;
-    useKeeper.setState(({ writtenKeys }) => ({ writtenKeys: [...writtenKeys, ...keys] }));
-    setTimeout(() => void inTurn(() => update([], false)), 0);
   }
 
   return {
@@ -80,7 +129,8 @@ export function withSecondCopy(store: KeyValueStore): { repository: Repository; 
       erase: () =>
         inTurn(() => {
           // The copy goes first: if it outlived the store, the erased diary would be offered back.
-          removeEveryCopy();
+          copies.removeAll();
+          useKeeper.setState({ id: undefined });
           return repository.erase();
         }),
     },
@@ -88,10 +138,11 @@ export function withSecondCopy(store: KeyValueStore): { repository: Repository; 
       catchUp: (names) => inTurn(() => update(names, true)),
       leftBehind: () =>
         inTurn(async () => {
-          const own = await storedId();
-          return copyIds()
+          const own = await store.exclusive(ownId);
+          return copies
+            .ids()
             .filter((id) => id !== own)
-            .map(copyFolder);
+            .map(copies.folder);
         }),
     },
   };

@@ -1,30 +1,46 @@
 import { recordsCodec, settingsCodec } from '@/data/documents';
-import { STANDING_PARTS, type PartName } from '@/data/parts';
-import { SETTINGS, type PartRead, type Repository } from '@/data/repository';
+import { SETTINGS, STANDING_PARTS, isMonthPart, type PartName } from '@/data/parts';
+import type { PartRead, Repository } from '@/data/repository';
+import { combineRecords } from '@/domain/combining';
 import { countRecords } from '@/domain/records';
-import type { CopyFolder } from './folders';
+import type { CopyFolder } from './copies';
 
-/** Holds the diary's generation, and is there only while no change is missing from the copy. */
-export const UP_TO_DATE = 'up-to-date';
+/** Holds the generation that the files are of, followed by `BEHIND` while a change may be missing from them. */
+const MARK = 'up-to-date';
+const BEHIND = ' behind';
 /** Ends the name of the file for what is left of a damaged part, which goes beside the part's last good copy. */
 const REMAINS = '_remains';
 /** Few, so that a tap never waits long for its turn. */
 const PARTS_PER_READ = 4;
 
+export const partFiles = (folder: CopyFolder): string[] => folder.names().filter((name) => name !== MARK);
+
 export const partOfFile = (name: string): PartName => name.replace(REMAINS, '');
 
+const markedGeneration = (mark: string | null): number => parseInt(mark ?? '', 10);
+
+/** True when the files are of a diary that the user has since replaced. */
+export const isSuperseded = (folder: CopyFolder, generation: number): boolean =>
+  markedGeneration(folder.read(MARK)) < generation;
+
+/** Only a part that is whole can take anything out of the copy. */
 function copyPart(folder: CopyFolder, name: PartName, read: PartRead): void {
   if (read.state === 'failed') return;
-  const file = read.state === 'whole' ? name : name + REMAINS;
-  if (countRecords(read.records) > 0) folder.write(file, recordsCodec.encode(read.records));
-  else folder.remove(file);
-  if (read.state === 'whole') folder.remove(name + REMAINS);
+  const isEmpty = countRecords(read.records) === 0;
+  if (read.state === 'whole') {
+    if (isEmpty && isMonthPart(name)) folder.remove(name);
+    else folder.write(name, recordsCodec.encode(read.records));
+    folder.remove(name + REMAINS);
+  } else if (!isEmpty) {
+    const earlier = recordsCodec.decode(folder.read(name + REMAINS)).value;
+    folder.write(name + REMAINS, recordsCodec.encode(combineRecords(earlier, read.records)));
+  }
 }
 
 /** Gives whether every part could be read. */
 async function copyParts(repository: Repository, folder: CopyFolder, names: PartName[]): Promise<boolean> {
   // In this order a spell that has stopped reaches its month's file before it leaves the ongoing one.
-  const waiting = [...new Set(names)].filter((name) => name !== SETTINGS && name !== UP_TO_DATE).sort();
+  const waiting = [...new Set(names)].filter((name) => name !== SETTINGS).sort();
   let allRead = true;
   while (waiting.length > 0) {
     const { parts } = await repository.read(waiting.splice(0, PARTS_PER_READ));
@@ -38,7 +54,7 @@ async function copyParts(repository: Repository, folder: CopyFolder, names: Part
 
 /**
  * Brings the files of the changed parts in line with the store. With `catchUp` it also writes those that the system
- * has purged, or all of them if the copy has fallen behind.
+ * has purged, or all of them if the copy has fallen behind. A copy of another diary is made anew.
  */
 export async function mirror(
   repository: Repository,
@@ -46,18 +62,22 @@ export async function mirror(
   changed: readonly PartName[],
   catchUp: boolean,
 ): Promise<void> {
-  const mark = folder.read(UP_TO_DATE);
-  folder.remove(UP_TO_DATE);
   const { settings, damaged, generation } = await repository.read([]);
+  if (isSuperseded(folder, generation)) folder.removeAll();
+  const mark = folder.read(MARK);
+  // On a full disk the write fails, and the old mark must not stay.
+  folder.remove(MARK);
+  folder.write(MARK, generation + BEHIND);
   const wasUpToDate = mark === String(generation);
+  const thorough = catchUp || markedGeneration(mark) !== generation;
   const names = [...changed];
-  if (catchUp) {
-    const files = folder.names().map(partOfFile);
+  if (thorough) {
+    const files = partFiles(folder).map(partOfFile);
     const stored = [...STANDING_PARTS, ...(await repository.months())];
     names.push(...(wasUpToDate ? stored.filter((name) => !files.includes(name)) : [...stored, ...files]));
   }
-  if (!damaged && (catchUp || !wasUpToDate || changed.includes(SETTINGS)))
+  if (!damaged && (thorough || !wasUpToDate || changed.includes(SETTINGS)))
     folder.write(SETTINGS, settingsCodec.encode(settings));
   const allRead = await copyParts(repository, folder, names);
-  if (allRead && (wasUpToDate || catchUp)) folder.write(UP_TO_DATE, String(generation));
+  if (allRead && (wasUpToDate || thorough)) folder.write(MARK, String(generation));
 }

@@ -1,4 +1,5 @@
-import { createStore, get, keys, promisifyRequest } from 'idb-keyval';
+import { clear, createStore, get, keys, promisifyRequest } from 'idb-keyval';
+import { logged } from '@/services/failureLog';
 import type { KeyValueStore, Writes } from './keyValueStore';
 
 const NAME = 'vertigo-headache-diary';
@@ -7,7 +8,7 @@ const NAME = 'vertigo-headache-diary';
 export function openDeviceStore(): KeyValueStore {
   const database = createStore(NAME, 'values');
   // Opening the database is the slowest step, so it starts now. A failure shows at the first real read.
-  database('readonly', () => undefined).catch(() => undefined);
+  database('readonly', () => undefined).catch(logged('opening the database'));
   const otherTabs = new BroadcastChannel(NAME);
 
   async function write(writes: Writes): Promise<void> {
@@ -31,6 +32,11 @@ export function openDeviceStore(): KeyValueStore {
     keys: () => keys<string>(database),
     write,
     writeEach: write,
+    async clear() {
+      const removed = await keys<string>(database);
+      await clear(database);
+      otherTabs.postMessage(removed);
+    },
     exclusive: async (task) => await navigator.locks.request(NAME, task),
     watch(listener) {
       const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { logged } from '@/services/failureLog';
 import type { KeyValueStore, SingleKeyStore, Writes } from './keyValueStore';
 
 const JOURNAL = 'journal';
@@ -71,15 +72,19 @@ export function journaled(store: SingleKeyStore): KeyValueStore {
       if (writes.size <= 1) return writeEach(writes);
       await finishEarlier();
       await store.setItem(JOURNAL, JSON.stringify([...writes]));
-      await finish(writes).catch(() => undefined);
+      await finish(writes).catch(logged('finishing a write'));
     },
     writeEach,
+    async clear() {
+      journal = undefined;
+      await apply((await store.getAllKeys()).map((key) => [key, null]));
+    },
     exclusive(task) {
       const result = queue.then(() => {
         journal = undefined;
         return task();
       });
-      queue = result.catch(() => undefined);
+      queue = Promise.allSettled([result]);
       return result;
     },
     watch: () => () => undefined,

@@ -7,8 +7,10 @@ export interface KeyValueStore {
   keys(): Promise<string[]>;
   /** All or nothing. */
   write(writes: Writes): Promise<void>;
-  /** May stop halfway. In return it needs no spare room, so it can empty a full store. */
+  /** May stop halfway. In return it needs no room for a journal. */
   writeEach(writes: Writes): Promise<void>;
+  /** Removes every value. It may stop halfway, and works however full the store is. */
+  clear(): Promise<void>;
   /** Runs a task while no other task, in any tab, uses the store. */
   exclusive<T>(task: () => Promise<T>): Promise<T>;
   /** Calls back with the keys that another tab has written. */

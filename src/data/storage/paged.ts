@@ -1,14 +1,17 @@
+import { logged } from '@/services/failureLog';
 import type { SingleKeyStore } from './keyValueStore';
 
 /** In characters, of up to three bytes each. Android cannot read back a value over about 2 MB. */
 export const PAGE_SIZE = 200_000;
 
 const PAGE_MARK = '#';
-const POINTER = /^#pages ([ab]) ([1-9]\d{0,3})$/;
+/** The side, the number of pages and, from version 2 on, the whole length. */
+const POINTER = /^#pages ([ab]) ([1-9]\d{0,3})(?: (\d+))?$/;
 
 interface Pages {
   side: string;
   keys: string[];
+  length?: number;
 }
 
 const pagesFor = (key: string, side: string, count: number): Pages => ({
@@ -16,9 +19,11 @@ const pagesFor = (key: string, side: string, count: number): Pages => ({
   keys: Array.from({ length: count }, (_, index) => `${key}${PAGE_MARK}${side}${index}`),
 });
 
-function pagesOf(key: string, head: string | null): Pages | undefined {
-  const [, side, count] = POINTER.exec(head ?? '') ?? [];
-  return side ? pagesFor(key, side, Number(count)) : undefined;
+function pagesOf(key: string, head: string | null | undefined): Pages | undefined {
+  const [, side, count, length] = POINTER.exec(head ?? '') ?? [];
+  return side
+    ? { ...pagesFor(key, side, Number(count)), length: length ? Number(length) : undefined }
+    : undefined;
 }
 
 /** Never cuts between the two halves of an emoji, which would not survive being stored as UTF-8. */
@@ -35,12 +40,12 @@ function cut(value: string, size: number): string[] {
 /** Stores a long value as pages. They are written beside the old ones, and one small write switches to them. */
 export function paged(store: SingleKeyStore, pageSize = PAGE_SIZE): SingleKeyStore {
   const drop = async (pages: Pages | undefined): Promise<void> => {
-    await Promise.allSettled(pages?.keys.map((key) => store.removeItem(key)) ?? []);
+    await Promise.all(pages?.keys.map((key) => store.removeItem(key).catch(logged('removing a page'))) ?? []);
   };
 
   /** A value that cannot be read can still be replaced or removed, or no restore could get past it. */
   async function withoutPages(key: string, change: () => Promise<void>): Promise<void> {
-    const old = pagesOf(key, await store.getItem(key).catch(() => null));
+    const old = pagesOf(key, await store.getItem(key).catch(logged('looking for pages')));
     await change();
     await drop(old);
   }
@@ -51,8 +56,9 @@ export function paged(store: SingleKeyStore, pageSize = PAGE_SIZE): SingleKeySto
       const pages = pagesOf(key, head);
       if (!pages) return head;
       const texts = await Promise.all(pages.keys.map((page) => store.getItem(page)));
-      // With a page gone, the caller gets text that it cannot parse, and treats the value as damaged.
-      return texts.includes(null) ? head : texts.join('');
+      const text = texts.join('');
+      // With a page gone or cut, the rest could join into a wrong record. The caller takes the head for damage.
+      return texts.includes(null) || text.length !== (pages.length ?? text.length) ? head : text;
     },
     async setItem(key, value) {
       if (value.length <= pageSize) return withoutPages(key, () => store.setItem(key, value));
@@ -65,7 +71,7 @@ export function paged(store: SingleKeyStore, pageSize = PAGE_SIZE): SingleKeySto
         await drop(next);
         throw error;
       }
-      await store.setItem(key, `#pages ${next.side} ${texts.length}`);
+      await store.setItem(key, `#pages ${next.side} ${texts.length} ${value.length}`);
       await drop(old);
     },
     removeItem: (key) => withoutPages(key, () => store.removeItem(key)),
