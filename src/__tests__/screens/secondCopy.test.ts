@@ -58,7 +58,7 @@ test('with ten years stored, launch and a tap touch only recent keys and files',
 
 test('a stopped spell is in the copy once, and a deleted record not at all', async () => {
   await launchAndCopy();
-  await tap('Hurts now', 'Undo', 'Vertigo', 'Dizzy now');
+  await tap('Hurts now', /^Undo/, 'Vertigo', 'Dizzy now');
   await stopSpell();
   expect(await copiedEpisodes()).toMatchObject([
     OLD,
