@@ -58,7 +58,7 @@ test('with ten years stored, launch and a tap touch only recent keys and files',
 
 test('a stopped spell is in the copy once, and a deleted record not at all', async () => {
   await launchAndCopy();
-  await tap('Hurts now', 'Undo', 'Vertigo', 'Dizzy now');
+  await tap('Hurts now', /^Undo/, 'Vertigo', 'Dizzy now');
   await stopSpell();
   expect(await copiedEpisodes()).toMatchObject([
     OLD,
@@ -97,7 +97,7 @@ test('a restore replaces the copy', async () => {
   expect(await copiedEpisodes()).toEqual([OTHER]);
 });
 
-test('a damaged part leaves its good copy alone, and what is logged after it is copied too', async () => {
+test('damage never reaches the copy, and what is logged after it does', async () => {
   await launchAndCopy();
   phone.storage.values.set(storedKey('2027-03'), '{"schemaVersion":1,"epis');
   phone.storage.values.set(
