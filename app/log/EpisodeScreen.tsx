@@ -24,7 +24,7 @@ const MISSING = 'This entry was deleted or moved to another date. Look for it in
 /** A dose is stored under its own date, which can be any. */
 function ReadEveryDose(): ReactElement {
   const { failed } = useAllRecords();
-  return <ReadProblems failed={failed} damaged={[]} />;
+  return <ReadProblems failed={failed} />;
 }
 
 interface DetailsProps {

@@ -8,7 +8,6 @@ import { ModeSwitch } from '@/components/home/ModeSwitch';
 import { OpenHeadache } from '@/components/home/OpenHeadache';
 import { QuickActions } from '@/components/home/QuickActions';
 import { TodayCard } from '@/components/home/TodayCard';
-import { TodayEntries } from '@/components/home/TodayEntries';
 import { size } from '@/constants/layout';
 import { useSetting } from '@/hooks/useSetting';
 import { changeSettings } from '@/stores/settings';
@@ -34,7 +33,6 @@ export function HomeScreen(): ReactElement {
           <QuickActions />
           {/* What a tap adds comes after the controls, so that none of them moves. */}
           <OpenHeadache />
-          <TodayEntries />
           <HomeExtras />
         </Contained>
       </AfterPaint>

@@ -1,4 +1,4 @@
-import { overlaid } from '@/domain/combining';
+import { overlaid } from '@/domain/answers';
 import { countRecords, type Records } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import { contentsCodec, recordsCodec, settingsCodec, type Codec, type Contents } from './documents';

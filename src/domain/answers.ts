@@ -1,16 +1,13 @@
-type Answers = Record<string, unknown>;
+import { isObject } from './fields';
 
-const isGroup = (value: unknown): value is Answers =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
-
-const namesIn = (...groups: Answers[]): string[] => Object.keys(Object.assign({}, ...groups));
+const namesIn = (...groups: object[]): string[] => Object.keys(Object.assign({}, ...groups));
 
 /** Whether two values say the same. An answer that is undefined is left out, and so is a group with no answer. */
 export function sameAnswers(a: unknown, b: unknown): boolean {
   if (Array.isArray(a) && Array.isArray(b))
     return a.length === b.length && a.every((item, index) => sameAnswers(item, b[index]));
   const [one, other] = [a ?? {}, b ?? {}];
-  if (a === b || !isGroup(one) || !isGroup(other)) return a === b;
+  if (a === b || !isObject(one) || !isObject(other)) return a === b;
   return namesIn(one, other).every((name) => name === 'updatedAt' || sameAnswers(one[name], other[name]));
 }
 
@@ -19,8 +16,19 @@ export function reverted<T>(before: T, after: T, current: T): T {
   if (sameAnswers(before, after)) return current;
   if (sameAnswers(current, after)) return before;
   const [was, became] = [before ?? {}, after ?? {}];
-  if (!isGroup(current) || !isGroup(was) || !isGroup(became)) return current;
+  if (!isObject(current) || !isObject(was) || !isObject(became)) return current;
   return Object.fromEntries(
     namesIn(was, current).map((name) => [name, reverted(was[name], became[name], current[name])]),
   ) as T;
+}
+
+/** Lays `newer` over `older` answer by answer, down to those of one ear. */
+export function overlaid<T extends object>(older: T, newer: Partial<T>): T {
+  const result = { ...older } as Record<string, unknown>;
+  for (const [name, value] of Object.entries(newer)) {
+    const under = result[name];
+    if (value !== undefined)
+      result[name] = isObject(under) && isObject(value) ? overlaid(under, value) : value;
+  }
+  return result as T;
 }

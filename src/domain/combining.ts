@@ -1,20 +1,9 @@
+import { overlaid, sameAnswers } from './answers';
 import { besideRunningSpell } from './edits';
 import { byStart, isRunning } from './episodes';
-import { isObject } from './fields';
 import { keyOf, mapCollections, mergeRecords, type Collection, type RecordOf, type Records } from './records';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { instantOf } from './timestamps';
-
-/** Answer by answer, down to those of one ear. */
-export function overlaid<T extends object>(older: T, newer: Partial<T>): T {
-  const result = { ...older } as Record<string, unknown>;
-  for (const [name, value] of Object.entries(newer)) {
-    const under = result[name];
-    if (value !== undefined)
-      result[name] = isObject(under) && isObject(value) ? overlaid(under, value) : value;
-  }
-  return result as T;
-}
 
 const changedAt = ({ updatedAt }: RecordOf<Collection>): number =>
   updatedAt ? instantOf(updatedAt) : -Infinity;
@@ -59,7 +48,7 @@ export function combineSettings(older: Settings, newer: Settings): Settings {
 /** A setting that damage has taken reads as its default, so the copy supplies those. */
 export function mendedSettings(copy: Settings, damaged: Settings): Settings {
   const left = Object.entries(damaged).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULT_SETTINGS[name as keyof Settings]),
+    ([name, value]) => !sameAnswers(value, DEFAULT_SETTINGS[name as keyof Settings]),
   );
   return { ...copy, ...Object.fromEntries(left) };
 }

@@ -22,17 +22,3 @@ export function stepSleep(hours: number | undefined, direction: 1 | -1): number 
   const steps = (direction > 0 ? Math.floor : Math.ceil)(hours / SLEEP_STEP_HOURS) + direction;
   return Math.min(MOST_SLEEP_HOURS, Math.max(0, steps * SLEEP_STEP_HOURS));
 }
-
-function overlay(under: object | undefined, over: object): object {
-  const merged: Record<string, unknown> = { ...under };
-  for (const [name, answer] of Object.entries(over)) {
-    if (answer !== undefined)
-      merged[name] =
-        typeof answer === 'object' ? overlay(merged[name] as object | undefined, answer) : answer;
-  }
-  return merged;
-}
-
-/** For a locked date: `log`, but with every earlier answer as it was, down to a single ear symptom or period. */
-export const keepingEarlier = (log: DailyLog, earlier: DailyLog): DailyLog =>
-  overlay(log, earlier) as DailyLog;

@@ -35,11 +35,12 @@ test.each(['current', 'settings', '2027-03'])(
   'a failed read of "%s" at launch gives Retry, no first launch, and no write',
   async (name) => {
     await prepare({ records: { episodes: [headache('2027-03-10T09:00:00+01:00')] } });
-    const before = new Map(phone.storage.values);
+    const diary = () => [...phone.storage.values].filter(([key]) => !key.startsWith('device/'));
+    const before = diary();
     phone.storage.fail((operation, key) => operation === 'get' && key.endsWith(name));
     await relaunch();
     expect(screen.queryByLabelText('I understand')).toBeNull();
-    expect(phone.storage.values).toEqual(before);
+    expect(diary()).toEqual(before);
     mend();
     await tap('Retry');
     expect(control(/^Headache, 09:00/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Note } from '@/components/common/Note';
 import { LockedDateNote } from '@/components/logging/LockedDateNote';
-import { keepingEarlier } from '@/domain/dailyLog';
+import { overlaid } from '@/domain/answers';
 import type { DateKey } from '@/domain/dates';
 import { answerDay } from '@/domain/edits';
 import type { DailyLog } from '@/domain/records';
@@ -19,7 +19,7 @@ export function LockedDailyLog({ date, stored }: { date: DateKey; stored?: Daily
 
   async function answer(update: (log: DailyLog) => DailyLog): Promise<void> {
     setTapped(update);
-    const saved = await save(answerDay(date, (log) => keepingEarlier(update(log), earlier ?? { date })));
+    const saved = await save(answerDay(date, (log) => overlaid(update(log), earlier ?? { date })));
     if (saved && earlier) showToast('Earlier answers were kept');
   }
 
