@@ -22,7 +22,9 @@ for (const { start, views } of Object.values(TOURS)) {
     }) => {
       test.setTimeout(300_000);
       await context.route('**/forecast?*', (route) => route.fulfill({ json: series(fall()) }));
-      await page.addInitScript('window.open = window.print = () => null');
+      // Nothing leaves the page: the browser's own question about a call would take every later touch.
+      await page.addInitScript(`window.open = window.print = () => null;
+        navigation.addEventListener('navigate', (event) => event.destination.url.startsWith('tel:') && event.preventDefault())`);
       page.on('filechooser', () => undefined);
       await fixDate(page, start.now);
       const finger = await fingerOn(page);

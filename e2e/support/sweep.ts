@@ -82,7 +82,7 @@ export async function outcome(page: Page, quietMs: number) {
 /** Opens the last of these views of a tour, and gives its controls and the ways back to it. */
 export async function visit(page: Page, start: Start, tour: View[]) {
   const view = tour.at(-1)!;
-  // What lies before the last link is walked once, for what it stores.
+  // What lies before the last link is skipped. Only a first launch is walked, once, for what it stores.
   const lastLink = Math.max(
     0,
     tour.findLastIndex(({ path }) => path),
@@ -95,7 +95,10 @@ export async function visit(page: Page, start: Start, tour: View[]) {
     }
   }
   await prepare(page, start);
-  if (start.fresh && lastLink > 0) await walk(tour.slice(0, lastLink));
+  if (start.fresh && lastLink > 0) {
+    await walk(tour.slice(0, lastLink));
+    await look(page, 500);
+  }
   const values = await exchangeValues(page);
   const secrets = await page.evaluate(() => ({ ...localStorage }));
 
