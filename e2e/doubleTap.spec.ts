@@ -20,11 +20,16 @@ for (const { start, views } of Object.values(TOURS)) {
       page,
       context,
     }) => {
-      test.setTimeout(300_000);
+      test.setTimeout(180_000);
       await context.route('**/forecast?*', (route) => route.fulfill({ json: series(fall()) }));
       // Nothing leaves the page: the browser's own question about a call would take every later touch.
       await page.addInitScript(`window.open = window.print = () => null;
         navigation.addEventListener('navigate', (event) => event.destination.url.startsWith('tel:') && event.preventDefault())`);
+      // A real answer would outlast a new launch, and take "Allow notifications" away.
+      await page.addInitScript(`window.Notification = class {
+        static permission = 'default';
+        static requestPermission = async () => (this.permission = 'granted');
+      }`);
       page.on('filechooser', () => undefined);
       await fixDate(page, start.now);
       const finger = await fingerOn(page);

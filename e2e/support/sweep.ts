@@ -51,6 +51,7 @@ async function survey({
     middle,
     route: location.pathname,
     dialog: front.id === 'root' ? undefined : (front.ariaLabel ?? ''),
+    tab: elements.find((element) => element.role === 'tab' && element.ariaSelected === 'true')?.ariaLabel,
     names: elements.map(nameOf),
     // A toast leaves by itself.
     states: elements
@@ -67,6 +68,13 @@ async function survey({
     typingIn: document.activeElement?.closest('input, textarea, select')?.ariaLabel,
     text: front.textContent,
   };
+}
+
+/** Runs in the page. It presses Back, or else this tab. */
+function goBack(tab?: string | null) {
+  const shown = (selector: string) =>
+    [...document.querySelectorAll<HTMLElement>(selector)].findLast((element) => element.checkVisibility());
+  (shown('[aria-label=Back]') ?? shown(`[role=tab][aria-label="${tab}"]`))?.click();
 }
 
 export const look = (page: Page, quietMs: number, wanted?: Control) =>
@@ -96,8 +104,13 @@ export async function visit(page: Page, start: Start, tour: View[]) {
   }
   await prepare(page, start);
   if (start.fresh && lastLink > 0) {
-    await walk(tour.slice(0, lastLink));
-    await look(page, 500);
+    await walk(
+      tour.slice(
+        0,
+        tour.findIndex(({ path }) => path),
+      ),
+    );
+    await expect.poll(async () => (await exchangeValues(page)).join()).toContain('firstLaunchAt');
   }
   const values = await exchangeValues(page);
   const secrets = await page.evaluate(() => ({ ...localStorage }));
@@ -113,8 +126,9 @@ export async function visit(page: Page, start: Start, tour: View[]) {
     await walk(tour.slice(lastLink));
   }
 
-  await reopen();
-  const first = await look(page, 500);
+  await walk(tour.slice(lastLink));
+  // Taken again at each launch, since a route can hold a new record's id.
+  let first = await look(page, 300);
   const controls = first.names.map((name, index) => ({
     name,
     nth: first.names.slice(0, index).filter((earlier) => earlier === name).length,
@@ -122,25 +136,22 @@ export async function visit(page: Page, start: Start, tour: View[]) {
 
   /** The middle of a control. After a tap has led elsewhere, the quick ways back are tried before a new launch. */
   async function reach(control: Control, { afresh = false } = {}) {
-    for (let step = 0; step < 3 && !afresh; step++) {
-      const { middle, route, dialog } = await look(page, 0, control);
+    for (let step = 0, quietMs = 0; step < 3 && !afresh; step++, quietMs = 20) {
+      const { middle, route, dialog, names } = await look(page, quietMs, control);
       if (route === first.route && dialog === first.dialog) {
-        if (middle && (await proofOf(page, view).isVisible())) return middle;
+        if (middle && (names.join() === first.names.join() || (await proofOf(page, view).isVisible())))
+          return middle;
         break;
       }
       if (first.dialog !== undefined) break;
       if (dialog !== undefined) await page.keyboard.press('Escape');
-      else
-        await page.evaluate(() =>
-          [...document.querySelectorAll<HTMLElement>('[aria-label=Back]')].at(-1)?.click(),
-        );
-      await look(page, 20);
+      else await page.evaluate(goBack, first.tab);
     }
     await reopen();
     await expect
-      .poll(async () => (await look(page, 50, control)).middle, `${control.name} is in reach`)
+      .poll(async () => (first = await look(page, 50, control)).middle, `${control.name} is in reach`)
       .toBeDefined();
-    return (await look(page, 0, control)).middle!;
+    return first.middle!;
   }
 
   return { controls, reach };

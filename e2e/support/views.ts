@@ -53,8 +53,11 @@ export async function show(page: Page, view: View) {
 }
 
 export async function closeOverlay(page: Page) {
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  // A dialog takes the keyboard a moment after it is drawn.
+  await expect(async () => {
+    await page.keyboard.press('Escape');
+    await expect(page.locator('[aria-modal=true]')).toHaveCount(0, { timeout: 1_000 });
+  }).toPass({ timeout: 15_000 });
 }
 
 /** Every screen, sheet and dialog, in tours that each begin with one launch. */

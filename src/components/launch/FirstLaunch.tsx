@@ -47,7 +47,7 @@ function Step({ number, icon, title, text, footer, onBack, children }: StepProps
   useAndroidBack(onBack);
   return (
     <Screen footer={footer}>
-      <Row gap="xs" style={styles.top}>
+      <Row gap="xs" style={onBack ? styles.back : styles.count}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <AppText variant="section" role={undefined}>
           Step {number} of 4
@@ -154,7 +154,9 @@ export function FirstLaunch(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: size.target },
+  count: { marginTop: space.sm },
+  // Where every other screen has its arrow.
+  back: { marginLeft: -space.md, marginTop: -space.sm },
   above: { flexGrow: 1 },
   below: { flexGrow: 2 },
   mode: { minHeight: size.button + space.md },
