@@ -5,7 +5,7 @@ import expo from 'eslint-config-expo/flat.js';
 const LAYERS = [['components'], ['hooks'], ['stores'], ['data', 'services', 'reports'], ['domain']];
 
 const STORAGE_LIBRARIES = {
-  group: ['@react-native-async-storage/*', 'idb-keyval', '@/data/storage/*'],
+  group: ['@react-native-async-storage/*', 'idb-keyval', '@/data/diary/storage/*'],
   message: 'The repository is the only door to storage.',
 };
 const REACT = {

@@ -5,15 +5,15 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { TouchGuard } from '@/components/common/TouchGuard';
-import { SwitcherCover } from '@/components/launch/SwitcherCover';
+import { SwitcherCover } from '@/components/common/SwitcherCover';
 import { colors } from '@/constants/colors';
-import { followOtherTabs, useDiary } from '@/stores/diary';
-import { keepFailureLog } from '@/stores/failures';
-import { watchSpell } from '@/stores/spellWatch';
-import { guardUnstored } from '@/stores/typing';
-import { crashScreen } from './crashScreen';
+import { followOtherTabs, useDiary } from '@/stores/diary/diary';
+import { keepFailureLog } from '@/stores/recovery/failures';
+import { watchSpell } from '@/stores/logging/spellWatch';
+import { guardUnstored } from '@/stores/diary/typing';
+import { crashScreen } from './navigation/crashScreen';
 import { useFontsReady } from './launch';
-import { Navigation } from './Navigation';
+import { Navigation } from './navigation/Navigation';
 
 export function App(): ReactElement {
   const fontsReady = useFontsReady();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Contained, Task } from '@/components/common/Contained';
-import { DiaryKeeper } from '@/components/launch/DiaryKeeper';
-import { UsageReporter } from '@/components/launch/UsageReporter';
-import { WeatherWatcher } from '@/components/pressure/WeatherWatcher';
-import { repository } from '@/data/deviceRepository';
+import { DiaryKeeper } from '@/components/recovery/DiaryKeeper';
+import { UsageReporter } from '@/components/usage/UsageReporter';
+import { WeatherWatcher } from '@/components/weather/WeatherWatcher';
+import { repository } from '@/data/diary/deviceRepository';
 import { logged } from '@/services/failureLog';
-import { clearTemporaryFiles } from '@/services/files';
-import { onForeground } from '@/services/foreground';
-import { installShortcuts } from '@/services/shortcuts';
-import { checkEntitlement } from '@/stores/entitlement';
-import { watchFirstLaunch } from '@/stores/trial';
+import { clearTemporaryFiles } from '@/services/device/files';
+import { onForeground } from '@/services/device/foreground';
+import { installShortcuts } from '@/services/logging/shortcuts';
+import { checkEntitlement } from '@/stores/access/entitlement';
+import { watchFirstLaunch } from '@/stores/access/trial';
 
 // Whatever these two leave over is tried again at the next launch.
 const tidyStorage = (): void => void repository.tidy().catch(logged('tidying storage'));

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { loadFonts } from '@/services/fonts';
-import { logUncaught } from '@/services/uncaught';
-import { openDiary } from '@/stores/diary';
+import { loadFonts } from '@/services/device/fonts';
+import { logUncaught } from '@/services/recovery/uncaught';
+import { openDiary } from '@/stores/diary/diary';
 
 export const useFontsReady = create<boolean>(() => false);
 

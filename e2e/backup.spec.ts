@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import { inOrder } from '@/__tests__/support/backups';
 import { generateDiary } from '@/__tests__/support/generateDiary';
 import { readBackup } from '@/data/backup/readBackup';
-import { countRecords } from '@/domain/records';
+import { countRecords } from '@/domain/records/records';
 import { expectAccessible } from './support/access';
 import { button, launch, stored, tap } from './support/app';
 

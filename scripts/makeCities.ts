@@ -3,7 +3,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'papaparse';
-import { searchKey } from '../src/domain/cities';
+import { searchKey } from '../src/domain/weather/cities';
 
 const LEAST_POPULATION = 15_000;
 /** From this size a city keeps its names in every language that is written in Latin letters. */

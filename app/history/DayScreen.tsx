@@ -2,9 +2,9 @@ import { useCallback, type ReactElement } from 'react';
 import { NotFound } from '@/components/common/NotFound';
 import { Screen } from '@/components/common/Screen';
 import { DayView } from '@/components/history/DayView';
-import { isDateKey, type DateKey } from '@/domain/dates';
-import { formatMonth } from '@/domain/formats';
-import { useParams, useStack } from '../useScreen';
+import { isDateKey, type DateKey } from '@/domain/time/dates';
+import { formatMonth } from '@/wording/formats';
+import { useParams, useStack } from '@/hooks/useScreen';
 
 export function DayScreen(): ReactElement {
   const navigation = useStack();

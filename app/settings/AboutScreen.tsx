@@ -4,10 +4,10 @@ import { Column } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { WebLink } from '@/components/common/WebLink';
-import { FailureLogCard } from '@/components/settings/FailureLogCard';
-import { DISCLAIMER, NO_ACCOUNT } from '@/constants/words';
-import { TIP_SOURCES } from '@/data/tips';
-import { APP_VERSION } from '@/services/appVersion';
+import { FailureLogCard } from '@/components/recovery/FailureLogCard';
+import { DISCLAIMER, NO_ACCOUNT } from '@/wording/labels';
+import { TIP_SOURCES } from '@/data/bundled/dailyTip';
+import { APP_VERSION } from '@/services/device/appVersion';
 
 const CREDITS = {
   Tips: `Restated from pages by ${TIP_SOURCES.join(', ')}. They have not reviewed this app.`,

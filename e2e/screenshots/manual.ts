@@ -2,7 +2,7 @@
 import { expect, test } from '@playwright/test';
 import { BERLIN } from '@/__tests__/support/forecasts';
 import { generateDiary } from '@/__tests__/support/generateDiary';
-import { timestampAt } from '@/domain/timestamps';
+import { timestampAt } from '@/domain/time/timestamps';
 import { ZONE } from '@/__tests__/support/samples';
 import { sampleForecaster } from '../../server/forecast/sample';
 import { button, launch, setTime, tab, tap, touch } from '../support/app';

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { MemoryStorage, recordsIn } from '@/__tests__/support/memoryStorage';
 import { NOW } from '@/__tests__/support/samples';
 import { PRO_RECEIPT, storedValues, type Start } from '@/__tests__/support/startingDiary';
-import { DOUBLE_TAP_MS, isNear, type Contact } from '@/domain/taps';
+import { DOUBLE_TAP_MS, isNear, type Contact } from '@/domain/logging/taps';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 

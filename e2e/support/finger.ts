@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { NOW } from '@/__tests__/support/samples';
-import type { Point } from '@/domain/taps';
+import type { Point } from '@/domain/logging/taps';
 
 /** Stops the date alone. Playwright's clock would also replace each event's own time by the time it is handled. */
 export const fixDate = (page: Page, now = NOW) =>

@@ -1,4 +1,4 @@
-import type { Kind } from '@/domain/records';
+import type { Kind } from '@/domain/records/records';
 
 export const colors = {
   page: '#0D0F1A',

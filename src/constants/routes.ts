@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DateKey } from '@/domain/dates';
-import type { Kind } from '@/domain/records';
+import type { DateKey } from '@/domain/time/dates';
+import type { Kind } from '@/domain/records/records';
 
 export type TabRoutes = {
   Home: undefined;

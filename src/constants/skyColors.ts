@@ -1,4 +1,4 @@
-import type { Daylight } from '@/domain/daylight';
+import type { Daylight } from '@/domain/weather/daylight';
 
 interface SkyColors {
   /** From overhead down to the horizon. */

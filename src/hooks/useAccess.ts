@@ -1,7 +1,7 @@
-import { firstOpenDate, may, type Feature } from '@/domain/access';
-import type { DateKey } from '@/domain/dates';
+import { firstOpenDate, may, type Feature } from '@/domain/access/access';
+import type { DateKey } from '@/domain/time/dates';
 import { useClock } from '@/stores/clock';
-import { useSettings } from '@/stores/settings';
+import { useSettings } from '@/stores/diary/settings';
 
 export function useMay(feature: Feature): boolean {
   const settings = useSettings((state) => state.settings);

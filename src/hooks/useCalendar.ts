@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { DateKey } from '@/domain/dates';
-import type { Conventions } from '@/domain/formats';
+import type { DateKey } from '@/domain/time/dates';
+import type { Conventions } from '@/wording/formats';
 import { useClock } from '@/stores/clock';
 
 /** Today's date, and what is needed to write dates and times as the device does. */

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
-import { withEdits } from '@/data/parts';
-import { put, type Edit } from '@/domain/edits';
-import { COLLECTIONS, RECORD_SCHEMAS, mergeRecords, noRecords, type Records } from '@/domain/records';
-import { keepDraft, readDraft, useDrafts } from '@/stores/drafts';
-import { storeTyping } from '@/stores/typing';
-import { saveWithUndo } from '@/stores/undo';
+import { withEdits } from '@/data/diary/parts';
+import { put, type Edit } from '@/domain/records/edits';
+import { COLLECTIONS, RECORD_SCHEMAS, mergeRecords, noRecords, type Records } from '@/domain/records/records';
+import { keepDraft, readDraft, useDrafts } from '@/stores/diary/drafts';
+import { storeTyping } from '@/stores/diary/typing';
+import { saveWithUndo } from '@/stores/diary/undo';
 
 export interface Draft<T> {
   value: T;

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
-import type { Edit } from '@/domain/edits';
-import { joined, type Change } from '@/domain/undo';
-import { save } from '@/stores/saving';
-import { storeTyping } from '@/stores/typing';
-import { changesOf, offerUndo, saveWithUndo } from '@/stores/undo';
+import type { Edit } from '@/domain/records/edits';
+import { joined, type Change } from '@/domain/records/undo';
+import { save } from '@/stores/diary/saving';
+import { storeTyping } from '@/stores/diary/typing';
+import { changesOf, offerUndo, saveWithUndo } from '@/stores/diary/undo';
 
 export interface EditSession {
   /** Stores at once, and resolves to whether that worked. */

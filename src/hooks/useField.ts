@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { sameAnswers } from '@/domain/answers';
-import { waitingText } from '@/stores/typing';
+import { sameAnswers } from '@/domain/records/answers';
+import { waitingText } from '@/stores/diary/typing';
 
 /** Storing each keystroke would write a month, and draw every screen, several times a second. */
 const TYPING_MS = 400;

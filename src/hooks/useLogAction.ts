@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Kind } from '@/domain/records';
-import { dizzyNow, hurtsNow } from '@/stores/logging';
-import { closeSheet } from '@/stores/sheets';
+import type { Kind } from '@/domain/records/records';
+import { dizzyNow, hurtsNow } from '@/stores/logging/episodes';
+import { closeSheet } from '@/stores/logging/sheets';
 
 /** What a tap on a log button does. */
 export function useLogAction(): (kind: Kind) => void {

@@ -1,5 +1,5 @@
-import type { Medication } from '@/domain/records';
-import { useDiary } from '@/stores/diary';
+import type { Medication } from '@/domain/records/records';
+import { useDiary } from '@/stores/diary/diary';
 
 const NONE: readonly Medication[] = [];
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Entry } from '@/domain/entries';
-import { isRunning, startDate } from '@/domain/episodes';
-import { openSheet } from '@/stores/sheets';
+import type { Entry } from '@/domain/history/entries';
+import { isRunning, startDate } from '@/domain/logging/episodes';
+import { openSheet } from '@/stores/logging/sheets';
 
 /** Opens an entry to edit or delete it. */
 export function useOpenEntry(): (entry: Entry) => void {

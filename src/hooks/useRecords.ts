@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { STANDING_PARTS, partsCovering, type PartName } from '@/data/parts';
-import type { DateRange, MonthKey } from '@/domain/dates';
-import { mergeRecords, type Records } from '@/domain/records';
+import { STANDING_PARTS, partsCovering, type PartName } from '@/data/diary/parts';
+import type { DateRange, MonthKey } from '@/domain/time/dates';
+import { mergeRecords, type Records } from '@/domain/records/records';
 import { logFailure } from '@/services/failureLog';
 import { useClock } from '@/stores/clock';
-import { loadParts, recentRange, storedMonths, useDiary } from '@/stores/diary';
+import { loadParts, recentRange, storedMonths, useDiary } from '@/stores/diary/diary';
 
 export interface ReadState {
   loading: boolean;

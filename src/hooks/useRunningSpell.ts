@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { isRunning } from '@/domain/episodes';
-import type { Episode } from '@/domain/records';
-import { instantOf, type Timestamp } from '@/domain/timestamps';
-import { onForeground } from '@/services/foreground';
+import { isRunning } from '@/domain/logging/episodes';
+import type { Episode } from '@/domain/records/records';
+import { instantOf, type Timestamp } from '@/domain/time/timestamps';
+import { onForeground } from '@/services/device/foreground';
 import { now } from '@/stores/clock';
 import { useStandingRecords } from './useRecords';
 

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import { keyOf, type Collection, type Dose, type RecordOf } from '@/domain/records';
-import { instantOf } from '@/domain/timestamps';
-import { useDiary } from '@/stores/diary';
+import { keyOf, type Collection, type Dose, type RecordOf } from '@/domain/records/records';
+import { instantOf } from '@/domain/time/timestamps';
+import { useDiary } from '@/stores/diary/diary';
 
 /** Follows a record to whichever month an edit moves it. Undefined once it is deleted. */
 export const useStoredRecord = <C extends Collection>(collection: C, key: string): RecordOf<C> | undefined =>

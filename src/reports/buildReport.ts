@@ -1,10 +1,10 @@
-import { describeRange } from '@/constants/summaryWords';
-import { KIND_WORDS } from '@/constants/words';
-import { nextAppointment } from '@/domain/appointments';
-import { episodesStartedOn } from '@/domain/days';
-import { counted, formatDate, formatTime } from '@/domain/formats';
-import type { Appointment, Kind } from '@/domain/records';
-import { dateOf, msBetween } from '@/domain/timestamps';
+import { describeRange } from '@/wording/summaries';
+import { KIND_WORDS } from '@/wording/labels';
+import { nextAppointment } from '@/domain/reports/appointments';
+import { episodesStartedOn } from '@/domain/counts/days';
+import { counted, formatDate, formatTime } from '@/wording/formats';
+import type { Appointment, Kind } from '@/domain/records/records';
+import { dateOf, msBetween } from '@/domain/time/timestamps';
 import { headacheReport } from './headacheReport';
 import { column, factsTable, type Fact, type Report, type ReportSource, type ReportTable } from './report';
 import { reportMoment } from './reportDates';

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { unparse } from 'papaparse';
-import { COLLECTION_WORDS } from '@/constants/collectionWords';
-import { COLLECTIONS, type Records } from '@/domain/records';
+import { COLLECTION_WORDS } from '@/wording/collections';
+import { COLLECTIONS, type Records } from '@/domain/records/records';
 import { tableOf } from './csvTables';
 
 /** Without it, Excel reads UTF-8 as the system's own encoding. */

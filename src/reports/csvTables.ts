@@ -1,5 +1,5 @@
-import { DAY_FLAG_WORDS } from '@/constants/dailyLogWords';
-import { COUNT_WORDS } from '@/constants/summaryWords';
+import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
+import { COUNT_WORDS } from '@/wording/summaries';
 import {
   ACTIVITY_WORDS,
   EAR_SYMPTOM_WORDS,
@@ -11,10 +11,10 @@ import {
   MEDICATION_TYPE_WORDS,
   PERIOD_WORDS,
   SEVERITY_WORDS,
-} from '@/constants/words';
-import { HABITS, IMPACTS, type DayFlag } from '@/domain/dailyLog';
-import { durationSec } from '@/domain/episodes';
-import { capitalised } from '@/domain/formats';
+} from '@/wording/labels';
+import { HABITS, IMPACTS, type DayFlag } from '@/domain/logging/dailyLog';
+import { durationSec } from '@/domain/logging/episodes';
+import { capitalised } from '@/wording/formats';
 import {
   EARS,
   EAR_SYMPTOMS,
@@ -26,8 +26,8 @@ import {
   type LookBack,
   type RecordOf,
   type Records,
-} from '@/domain/records';
-import { dateOf, wallTimeOf, type Timestamp } from '@/domain/timestamps';
+} from '@/domain/records/records';
+import { dateOf, wallTimeOf, type Timestamp } from '@/domain/time/timestamps';
 
 /** Undefined is a blank cell. */
 type Cell = string | number | undefined;

@@ -1,11 +1,11 @@
-import { describeRange } from '@/constants/summaryWords';
-import { EFFECT_WORDS, HEADACHE_LEVEL_MEANINGS, HEADACHE_LEVEL_WORDS, PERIOD_WORDS } from '@/constants/words';
-import type { Day } from '@/domain/days';
-import { formatDate } from '@/domain/formats';
-import { PERIOD_HOURS, periodMark, type PeriodMark } from '@/domain/periodMarks';
-import { HEADACHE_LEVELS, PERIODS, medicineName, type Medication } from '@/domain/records';
-import { tally } from '@/domain/shares';
-import { msBetween } from '@/domain/timestamps';
+import { describeRange } from '@/wording/summaries';
+import { EFFECT_WORDS, HEADACHE_LEVEL_MEANINGS, HEADACHE_LEVEL_WORDS, PERIOD_WORDS } from '@/wording/labels';
+import type { Day } from '@/domain/counts/days';
+import { formatDate } from '@/wording/formats';
+import { PERIOD_HOURS, periodMark, type PeriodMark } from '@/domain/counts/periodMarks';
+import { HEADACHE_LEVELS, PERIODS, medicineName, type Medication } from '@/domain/records/records';
+import { tally } from '@/domain/counts/shares';
+import { msBetween } from '@/domain/time/timestamps';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 
 const DAYS_A_PAGE = 28;

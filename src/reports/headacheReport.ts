@@ -1,8 +1,8 @@
-import { COUNT_WORDS } from '@/constants/summaryWords';
-import { HEADACHE_LEVEL_WORDS } from '@/constants/words';
-import { countDays, episodesStartedOn } from '@/domain/days';
-import { counted } from '@/domain/formats';
-import { HEADACHE_LEVELS } from '@/domain/records';
+import { COUNT_WORDS } from '@/wording/summaries';
+import { HEADACHE_LEVEL_WORDS } from '@/wording/labels';
+import { countDays, episodesStartedOn } from '@/domain/counts/days';
+import { counted } from '@/wording/formats';
+import { HEADACHE_LEVELS } from '@/domain/records/records';
 import { headacheDiary } from './headacheDiary';
 import { factsTable, figuresTable, type ReportParts, type ReportSource } from './report';
 import { dayFigures, episodeFacts, listCounts, medicineFacts, mostNoted } from './summaryFacts';

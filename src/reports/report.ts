@@ -1,7 +1,7 @@
-import type { DateKey } from '@/domain/dates';
-import type { Day } from '@/domain/days';
-import type { Conventions } from '@/domain/formats';
-import type { Records } from '@/domain/records';
+import type { DateKey } from '@/domain/time/dates';
+import type { Day } from '@/domain/counts/days';
+import type { Conventions } from '@/wording/formats';
+import type { Records } from '@/domain/records/records';
 
 export interface ReportColumn {
   title: string;

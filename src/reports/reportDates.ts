@@ -1,6 +1,6 @@
-import type { DateKey } from '@/domain/dates';
-import { formatDate, formatTime } from '@/domain/formats';
-import { dateOf, type Timestamp } from '@/domain/timestamps';
+import type { DateKey } from '@/domain/time/dates';
+import { formatDate, formatTime } from '@/wording/formats';
+import { dateOf, type Timestamp } from '@/domain/time/timestamps';
 import type { ReportSource } from './report';
 
 /** A row's date has its year when the report spans more than one, and otherwise its weekday. */

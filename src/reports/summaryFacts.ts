@@ -1,11 +1,11 @@
-import { COUNT_WORDS, describeResult } from '@/constants/summaryWords';
-import type { DayCounts } from '@/domain/days';
-import { durationFigures } from '@/domain/durations';
-import { SEVERITY_WORDS } from '@/constants/words';
-import { formatDate, formatDurationInUnits } from '@/domain/formats';
-import { medicineResults } from '@/domain/ranking';
-import { SEVERITIES, type Episode, type Kind } from '@/domain/records';
-import { tally } from '@/domain/shares';
+import { COUNT_WORDS, describeResult } from '@/wording/summaries';
+import type { DayCounts } from '@/domain/counts/days';
+import { durationFigures } from '@/domain/counts/durations';
+import { SEVERITY_WORDS } from '@/wording/labels';
+import { formatDate, formatDurationInUnits } from '@/wording/formats';
+import { medicineResults } from '@/domain/medicines/ranking';
+import { SEVERITIES, type Episode, type Kind } from '@/domain/records/records';
+import { tally } from '@/domain/counts/shares';
 import type { Fact, ReportSource } from './report';
 
 const MOST_NOTED = 6;

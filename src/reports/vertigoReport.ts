@@ -1,12 +1,12 @@
-import { describeEar } from '@/constants/earWords';
-import { COUNT_WORDS } from '@/constants/summaryWords';
-import { ACTIVITY_WORDS, EAR_SYMPTOM_WORDS, EAR_WORDS, LEVEL_WORDS, SEVERITY_WORDS } from '@/constants/words';
-import { DAY_FLAG_WORDS } from '@/constants/dailyLogWords';
-import { IMPACTS } from '@/domain/dailyLog';
-import { countDays, episodesStartedOn } from '@/domain/days';
-import { NOT_TIMED, durationBands } from '@/domain/durations';
-import { durationSec, isRunning } from '@/domain/episodes';
-import { formatDurationInUnits } from '@/domain/formats';
+import { describeEar } from '@/wording/ears';
+import { COUNT_WORDS } from '@/wording/summaries';
+import { ACTIVITY_WORDS, EAR_SYMPTOM_WORDS, EAR_WORDS, LEVEL_WORDS, SEVERITY_WORDS } from '@/wording/labels';
+import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
+import { IMPACTS } from '@/domain/logging/dailyLog';
+import { countDays, episodesStartedOn } from '@/domain/counts/days';
+import { NOT_TIMED, durationBands } from '@/domain/counts/durations';
+import { durationSec, isRunning } from '@/domain/logging/episodes';
+import { formatDurationInUnits } from '@/wording/formats';
 import {
   EARS,
   EAR_SYMPTOMS,
@@ -15,8 +15,8 @@ import {
   type EarSide,
   type Episode,
   type Level,
-} from '@/domain/records';
-import { shareOf } from '@/domain/shares';
+} from '@/domain/records/records';
+import { shareOf } from '@/domain/counts/shares';
 import { reportDate, reportMoment } from './reportDates';
 import {
   centered,

@@ -1,14 +1,14 @@
-import { COUNT_WORDS, describeRange } from '@/constants/summaryWords';
-import { MEDICATION_DAYS_WORDS } from '@/constants/words';
-import type { DateRange } from '@/domain/dates';
-import { countDays, type Day } from '@/domain/days';
-import { counted } from '@/domain/formats';
+import { COUNT_WORDS, describeRange } from '@/wording/summaries';
+import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
+import type { DateRange } from '@/domain/time/dates';
+import { countDays, type Day } from '@/domain/counts/days';
+import { counted } from '@/wording/formats';
 import {
   MEDICATION_WINDOW_DAYS,
   medicationDays,
   reachesThreshold,
   type MedicationDays,
-} from '@/domain/medicationDays';
+} from '@/domain/medicines/medicationDays';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 
 interface Window extends DateRange {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { HOUR_MS } from '@/domain/timestamps';
+import { HOUR_MS } from '@/domain/time/timestamps';
 
 export const FAILURE = v.object({
   /** When it last happened, in milliseconds since 1970. */

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
-import type { DateKey } from '@/domain/dates';
-import { MINUTE_MS, dateOf, timestampAt, type Timestamp } from '@/domain/timestamps';
-import { readDeviceLocale, type DeviceLocale } from '@/services/deviceLocale';
-import { onForeground } from '@/services/foreground';
+import type { DateKey } from '@/domain/time/dates';
+import { MINUTE_MS, dateOf, timestampAt, type Timestamp } from '@/domain/time/timestamps';
+import { readDeviceLocale, type DeviceLocale } from '@/services/device/deviceLocale';
+import { onForeground } from '@/services/device/foreground';
 
 interface ClockState extends DeviceLocale {
   /** Up to a minute old. For a tap's own time, call `now()`. */

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Change } from '@/domain/undo';
+import type { Change } from '@/domain/records/undo';
 
 const TOAST_MS = 4_000;
 const UNDO_MS = 10_000;

@@ -1,13 +1,13 @@
 import { create } from 'zustand';
-import { keyOf, type Collection } from '@/domain/records';
+import { keyOf, type Collection } from '@/domain/records/records';
 import type { USAGE_FEATURES, USAGE_SCREENS, UsageEvent } from '@/domain/wire';
-import { APP_VERSION } from '@/services/appVersion';
+import { APP_VERSION } from '@/services/device/appVersion';
 import { backend, hasBackend } from '@/services/backend';
 import { logged } from '@/services/failureLog';
-import { newId } from '@/services/ids';
-import { readSecret, writeSecret } from '@/services/secrets';
-import { useDiary } from './diary';
-import { currentSettings } from './settings';
+import { newId } from '@/services/device/ids';
+import { readSecret, writeSecret } from '@/services/device/secrets';
+import { useDiary } from './diary/diary';
+import { currentSettings } from './diary/settings';
 
 export type UsageScreen = (typeof USAGE_SCREENS)[number];
 export type UsageFeature = (typeof USAGE_FEATURES)[number];

@@ -1,4 +1,4 @@
-import { COLLECTIONS } from '@/domain/records';
+import { COLLECTIONS } from '@/domain/records/records';
 import { launch, phone, relaunch, screen, stored, storedSettings, tap } from '../support/app';
 import { backupFile, inOrder } from '../support/backups';
 import { generateDiary } from '../support/generateDiary';

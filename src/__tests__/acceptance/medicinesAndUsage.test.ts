@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { repository } from '@/data/deviceRepository';
+import { repository } from '@/data/diary/deviceRepository';
 import { USAGE_FEATURES, USAGE_SCREENS } from '@/domain/wire';
-import { openDiary } from '@/stores/diary';
+import { openDiary } from '@/stores/diary/diary';
 import { launch, settle, openLink, phone, relaunch, screen, tap, type, wait } from '../support/app';
 import { network } from '../support/native/network';
 import { TEN_TRIPTAN_DAYS } from '../support/tenTriptanDays';

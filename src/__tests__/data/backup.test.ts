@@ -2,9 +2,9 @@ import { restoredSettings } from '@/data/backup/carriedSettings';
 import { DiaryTooLargeError } from '@/data/backup/format';
 import { readBackup } from '@/data/backup/readBackup';
 import { encodeBackup, writeBackup } from '@/data/backup/writeBackup';
-import { isRunning } from '@/domain/episodes';
-import { noRecords, type Records } from '@/domain/records';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { isRunning } from '@/domain/logging/episodes';
+import { noRecords, type Records } from '@/domain/records/records';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
 import { backupFile, fixture } from '../support/backups';
 import { NOW, dose, headache, medicine, spell } from '../support/samples';
 

@@ -1,27 +1,27 @@
 import fc from 'fast-check';
 import { BackupError } from '@/data/backup/format';
-import { repository } from '@/data/deviceRepository';
-import { countRecords, type Records } from '@/domain/records';
+import { repository } from '@/data/diary/deviceRepository';
+import { countRecords, type Records } from '@/domain/records/records';
 import { csvArchive } from '@/reports/csv';
-import { shareFile } from '@/services/files';
-import { saveBackup } from '@/stores/exporting';
-import { openBackup, restore } from '@/stores/replacing';
+import { shareFile } from '@/services/device/files';
+import { saveBackup } from '@/stores/backup/exporting';
+import { openBackup, restore } from '@/stores/backup/replacing';
 import { anyDiary } from '../support/anyDiary';
 import { fixture, inOrder } from '../support/backups';
 import { recordsIn, type MemoryStorage } from '../support/memoryStorage';
 
-jest.mock('@/data/deviceRepository', () => {
+jest.mock('@/data/diary/deviceRepository', () => {
   const { MemoryStorage, repositoryOver } = require('../support/memoryStorage');
   const storage = new MemoryStorage();
   return { storage, repository: repositoryOver(storage) };
 });
-jest.mock('@/services/files', () => ({ shareFile: jest.fn() }));
-jest.mock('@/services/deviceLocale', () => ({ readDeviceLocale: () => ({ zone: 'Europe/Berlin' }) }));
-jest.mock('@/services/foreground', () => ({}));
-jest.mock('@/stores/entitlement', () => ({}));
+jest.mock('@/services/device/files', () => ({ shareFile: jest.fn() }));
+jest.mock('@/services/device/deviceLocale', () => ({ readDeviceLocale: () => ({ zone: 'Europe/Berlin' }) }));
+jest.mock('@/services/device/foreground', () => ({}));
+jest.mock('@/stores/access/entitlement', () => ({}));
 jest.mock('@/stores/usage', () => ({ countFeature() {} }));
 
-const { storage } = jest.requireMock<{ storage: MemoryStorage }>('@/data/deviceRepository');
+const { storage } = jest.requireMock<{ storage: MemoryStorage }>('@/data/diary/deviceRepository');
 const FILE = fixture('backup-v1.json');
 
 async function restoreFrom(bytes: Uint8Array): Promise<Records> {

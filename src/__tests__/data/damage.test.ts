@@ -1,6 +1,6 @@
-import { NewerVersionError, SCHEMA_VERSION, upgrade, type Migration } from '@/data/migrations';
-import { put, remove } from '@/domain/edits';
-import { noRecords } from '@/domain/records';
+import { NewerVersionError, SCHEMA_VERSION, upgrade, type Migration } from '@/data/diary/migrations';
+import { put, remove } from '@/domain/records/edits';
+import { noRecords } from '@/domain/records/records';
 import { FaultyStorage } from '../support/faultyStorage';
 import { recordsIn, repositoryOver, storageWith, type MemoryStorage } from '../support/memoryStorage';
 import { NOW, headache, medicine, spell } from '../support/samples';

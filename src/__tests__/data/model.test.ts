@@ -1,9 +1,9 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
-import type { Repository } from '@/data/repository';
-import { withSecondCopy } from '@/data/secondCopy/keeper';
-import { journaled } from '@/data/storage/journaled';
-import { paged } from '@/data/storage/paged';
-import type { Settings } from '@/domain/settings';
+import type { Repository } from '@/data/diary/repository';
+import { withSecondCopy } from '@/data/diary/secondCopy/keeper';
+import { journaled } from '@/data/diary/storage/journaled';
+import { paged } from '@/data/diary/storage/paged';
+import type { Settings } from '@/domain/records/settings';
 import { FAULTS, FULL, FaultyStorage } from '../support/faultyStorage';
 import { MemoryCopies } from '../support/memoryCopies';
 import { recordsIn } from '../support/memoryStorage';

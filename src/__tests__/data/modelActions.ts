@@ -1,5 +1,5 @@
-import { answerDay, change, logEpisode, put, remove, type Edit } from '@/domain/edits';
-import type { Collection, Episode, RecordOf, Records } from '@/domain/records';
+import { answerDay, change, logEpisode, put, remove, type Edit } from '@/domain/records/edits';
+import type { Collection, Episode, RecordOf, Records } from '@/domain/records/records';
 import { dose, headache, medicine, spell } from '../support/samples';
 import { EMPTY, altered, answered, holding, idOf, runs, tapped, without, type Effect } from './modelOracle';
 

@@ -1,4 +1,4 @@
-import type { Collection, DailyLog, Episode, RecordOf, Records } from '@/domain/records';
+import type { Collection, DailyLog, Episode, RecordOf, Records } from '@/domain/records/records';
 
 /** What each action must do to a plain list of records. It imports only types, so it shares no fault with the app. */
 export type Effect = (diary: Records) => Records;

@@ -1,9 +1,9 @@
-import { partsCovering } from '@/data/parts';
-import { createRepository } from '@/data/repository';
-import { journaled } from '@/data/storage/journaled';
-import { windowEndingToday } from '@/domain/dates';
-import { answerDay, change, logEpisode, put, remove } from '@/domain/edits';
-import type { Episode } from '@/domain/records';
+import { partsCovering } from '@/data/diary/parts';
+import { createRepository } from '@/data/diary/repository';
+import { journaled } from '@/data/diary/storage/journaled';
+import { windowEndingToday } from '@/domain/time/dates';
+import { answerDay, change, logEpisode, put, remove } from '@/domain/records/edits';
+import type { Episode } from '@/domain/records/records';
 import { generateDiary } from '../support/generateDiary';
 import { MemoryStorage, recordsIn, storageWith } from '../support/memoryStorage';
 import { NOW, headache, spell } from '../support/samples';

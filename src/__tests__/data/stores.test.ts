@@ -1,6 +1,6 @@
-import { journaled } from '@/data/storage/journaled';
-import type { KeyValueStore } from '@/data/storage/keyValueStore';
-import { PAGE_SIZE, paged } from '@/data/storage/paged';
+import { journaled } from '@/data/diary/storage/journaled';
+import type { KeyValueStore } from '@/data/diary/storage/keyValueStore';
+import { PAGE_SIZE, paged } from '@/data/diary/storage/paged';
 import { FaultyStorage } from '../support/faultyStorage';
 import { MemoryStorage } from '../support/memoryStorage';
 

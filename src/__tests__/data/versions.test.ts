@@ -1,9 +1,9 @@
 import { readBackup } from '@/data/backup/readBackup';
-import { readableParts } from '@/data/repository';
-import { withSecondCopy } from '@/data/secondCopy/keeper';
-import { journaled } from '@/data/storage/journaled';
-import { paged } from '@/data/storage/paged';
-import { countRecords, mergeRecords, type Records } from '@/domain/records';
+import { readableParts } from '@/data/diary/repository';
+import { withSecondCopy } from '@/data/diary/secondCopy/keeper';
+import { journaled } from '@/data/diary/storage/journaled';
+import { paged } from '@/data/diary/storage/paged';
+import { countRecords, mergeRecords, type Records } from '@/domain/records/records';
 import { fixture, inOrder } from '../support/backups';
 import { MemoryCopies } from '../support/memoryCopies';
 import { MemoryStorage, recordsIn, repositoryOver } from '../support/memoryStorage';

@@ -1,9 +1,9 @@
-import { findDrops } from '@/domain/drops';
-import { findEvenings } from '@/domain/evenings';
-import type { Forecast } from '@/domain/forecast';
-import { planNotices, type AlertLog, type Situation } from '@/domain/notices';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { timestampAt } from '@/domain/timestamps';
+import { findDrops } from '@/domain/weather/drops';
+import { findEvenings } from '@/domain/weather/evenings';
+import type { Forecast } from '@/domain/weather/forecast';
+import { planNotices, type AlertLog, type Situation } from '@/domain/weather/notifications';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
+import { timestampAt } from '@/domain/time/timestamps';
 import {
   START,
   fall,

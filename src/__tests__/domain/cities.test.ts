@@ -1,6 +1,6 @@
-import { loadCities } from '@/data/cities';
-import { searchCities } from '@/domain/cities';
-import { daylightAt } from '@/domain/daylight';
+import { loadCities } from '@/data/bundled/cityList';
+import { searchCities } from '@/domain/weather/cities';
+import { daylightAt } from '@/domain/weather/daylight';
 
 const loading = loadCities();
 const find = async (query: string) =>

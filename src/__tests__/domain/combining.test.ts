@@ -1,5 +1,5 @@
-import { combineRecords } from '@/domain/combining';
-import { noRecords, type Records } from '@/domain/records';
+import { combineRecords } from '@/domain/records/combining';
+import { noRecords, type Records } from '@/domain/records/records';
 import { NOW, headache, spell } from '../support/samples';
 
 const combined = (...diaries: Partial<Records>[]) =>

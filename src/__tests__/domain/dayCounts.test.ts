@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { countDays, daysOf, entryCount, recordedDays } from '@/domain/days';
+import { countDays, daysOf, entryCount, recordedDays } from '@/domain/counts/days';
 import {
   HEADACHE_LEVELS,
   KINDS,
@@ -8,8 +8,8 @@ import {
   noRecords,
   type Kind,
   type Records,
-} from '@/domain/records';
-import { timestampAt } from '@/domain/timestamps';
+} from '@/domain/records/records';
+import { timestampAt } from '@/domain/time/timestamps';
 import { dose, spell } from '../support/samples';
 
 const DAY = 86_400_000;

@@ -1,5 +1,5 @@
-import { AMBULANCE_NUMBERS, countryAt } from '@/data/emergencyNumbers';
-import { emergencyNumberFor } from '@/domain/emergency';
+import { AMBULANCE_NUMBERS, countryAt } from '@/data/bundled/emergencyNumbers';
+import { emergencyNumberFor } from '@/domain/emergency/emergencyNumber';
 
 test.each([
   ['Europe/London', 'US', 'GB'],

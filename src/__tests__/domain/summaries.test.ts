@@ -1,15 +1,15 @@
-import { datesIn } from '@/domain/dates';
-import { daysOf } from '@/domain/days';
-import { daysSince, wholeDiary } from '@/domain/diarySpan';
-import { durationBands, durationFigures } from '@/domain/durations';
-import { factorSummaries } from '@/domain/factors';
-import { lookBackOver } from '@/domain/lookBack';
-import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/patterns';
-import { periodMark } from '@/domain/periodMarks';
-import { beforeAndAfter } from '@/domain/preventives';
-import { rankMedicines } from '@/domain/ranking';
-import { PERIODS, noRecords, type DailyLog, type Effect, type Records } from '@/domain/records';
-import { timestampAt } from '@/domain/timestamps';
+import { datesIn } from '@/domain/time/dates';
+import { daysOf } from '@/domain/counts/days';
+import { daysSince, wholeDiary } from '@/domain/counts/diarySpan';
+import { durationBands, durationFigures } from '@/domain/counts/durations';
+import { factorSummaries } from '@/domain/counts/factors';
+import { lookBackOver } from '@/domain/counts/lookBack';
+import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/counts/patterns';
+import { periodMark } from '@/domain/counts/periodMarks';
+import { beforeAndAfter } from '@/domain/medicines/preventives';
+import { rankMedicines } from '@/domain/medicines/ranking';
+import { PERIODS, noRecords, type DailyLog, type Effect, type Records } from '@/domain/records/records';
+import { timestampAt } from '@/domain/time/timestamps';
 import { dose, headache, medicine, spell } from '../support/samples';
 
 const TODAY = '2027-03-10';

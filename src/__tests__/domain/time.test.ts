@@ -1,13 +1,19 @@
-import { isDateKey, monthsIn, shiftDate } from '@/domain/dates';
-import { coveredDates, durationSec } from '@/domain/episodes';
+import { isDateKey, monthsIn, shiftDate } from '@/domain/time/dates';
+import { coveredDates, durationSec } from '@/domain/logging/episodes';
 import {
   formatClock,
   formatDate,
   formatDuration,
   formatDurationInUnits,
   formatTimer,
-} from '@/domain/formats';
-import { fromWallTime, isTimestamp, shiftTimestamp, timestampAt, withWallTime } from '@/domain/timestamps';
+} from '@/wording/formats';
+import {
+  fromWallTime,
+  isTimestamp,
+  shiftTimestamp,
+  timestampAt,
+  withWallTime,
+} from '@/domain/time/timestamps';
 import { headache } from '../support/samples';
 
 const british = { hour12: false, dateOrder: 'dmy', firstWeekday: 1 } as const;

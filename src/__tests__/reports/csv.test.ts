@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { parse } from 'papaparse';
 import { readBackup } from '@/data/backup/readBackup';
-import { noRecords, type Records } from '@/domain/records';
+import { noRecords, type Records } from '@/domain/records/records';
 import { csvArchive } from '@/reports/csv';
 import { fixture } from '../support/backups';
 import { NOW, spell } from '../support/samples';

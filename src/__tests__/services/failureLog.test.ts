@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { readBackup } from '@/data/backup/readBackup';
-import { HOUR_MS } from '@/domain/timestamps';
+import { HOUR_MS } from '@/domain/time/timestamps';
 import { logFailure, useFailureLog } from '@/services/failureLog';
 import { backupFile } from '../support/backups';
 import { NOW, dose } from '../support/samples';

@@ -10,8 +10,8 @@ import {
   type Collection,
   type RecordOf,
   type Records,
-} from '@/domain/records';
-import { dateOf, shiftTimestamp, timestampAt } from '@/domain/timestamps';
+} from '@/domain/records/records';
+import { dateOf, shiftTimestamp, timestampAt } from '@/domain/time/timestamps';
 
 const ZONES = ['Europe/Berlin', 'Pacific/Auckland', 'America/St_Johns', 'Asia/Kathmandu', 'UTC'];
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { keyOf, mapCollections, type Records } from '@/domain/records';
+import { keyOf, mapCollections, type Records } from '@/domain/records/records';
 
 /** A version 1 file that holds these fields and no others. */
 export const backupFile = (fields: object = {}) =>

@@ -1,4 +1,4 @@
-import type { SingleKeyStore } from '@/data/storage/keyValueStore';
+import type { SingleKeyStore } from '@/data/diary/storage/keyValueStore';
 
 export const FAULTS = ['failsBefore', 'failsAfter', 'diesBefore', 'diesAfter', 'stalls'] as const;
 export type Fault = (typeof FAULTS)[number];

@@ -1,9 +1,16 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
-import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS, WARNING_SIGN_CHIPS } from '@/constants/chips';
-import { datesIn, shiftDate } from '@/domain/dates';
-import { newEpisode } from '@/domain/episodes';
-import { EFFECTS, noRecords, type Kind, type Level, type Records, type Severity } from '@/domain/records';
-import { HOUR_MS, MINUTE_MS, fromWallTime, instantOf, timestampAt } from '@/domain/timestamps';
+import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS, WARNING_SIGN_CHIPS } from '@/wording/chips';
+import { datesIn, shiftDate } from '@/domain/time/dates';
+import { newEpisode } from '@/domain/logging/episodes';
+import {
+  EFFECTS,
+  noRecords,
+  type Kind,
+  type Level,
+  type Records,
+  type Severity,
+} from '@/domain/records/records';
+import { HOUR_MS, MINUTE_MS, fromWallTime, instantOf, timestampAt } from '@/domain/time/timestamps';
 import { ZONE, medicine } from './samples';
 
 const NOTES = [

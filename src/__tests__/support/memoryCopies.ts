@@ -1,4 +1,4 @@
-import type { Copies } from '@/data/secondCopy/copies';
+import type { Copies } from '@/data/diary/secondCopy/copies';
 
 /** The second copy's files, in memory. `beforeChange` can throw, as a full disk or a dead app would. */
 export class MemoryCopies implements Copies {

@@ -1,8 +1,8 @@
-import { createRepository, readableParts } from '@/data/repository';
-import { journaled } from '@/data/storage/journaled';
-import type { SingleKeyStore } from '@/data/storage/keyValueStore';
-import { paged } from '@/data/storage/paged';
-import { mergeRecords, noRecords, type Records } from '@/domain/records';
+import { createRepository, readableParts } from '@/data/diary/repository';
+import { journaled } from '@/data/diary/storage/journaled';
+import type { SingleKeyStore } from '@/data/diary/storage/keyValueStore';
+import { paged } from '@/data/diary/storage/paged';
+import { mergeRecords, noRecords, type Records } from '@/domain/records/records';
 import { MemoryDisk } from './memoryDisk';
 
 export type Operation = 'get' | 'set' | 'remove' | 'keys';

@@ -1,5 +1,5 @@
-import { newEpisode } from '@/domain/episodes';
-import type { Dose, Episode, Medication } from '@/domain/records';
+import { newEpisode } from '@/domain/logging/episodes';
+import type { Dose, Episode, Medication } from '@/domain/records/records';
 
 /** Wednesday, in Berlin. */
 export const NOW = '2027-03-10T14:32:00+01:00';

@@ -1,5 +1,5 @@
-import { noRecords, type Records } from '@/domain/records';
-import type { Settings } from '@/domain/settings';
+import { noRecords, type Records } from '@/domain/records/records';
+import type { Settings } from '@/domain/records/settings';
 import { MemoryStorage, repositoryOver } from './memoryStorage';
 import { NOW } from './samples';
 

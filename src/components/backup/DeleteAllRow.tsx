@@ -3,9 +3,9 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
 import { logFailure } from '@/services/failureLog';
-import { deleteAllData } from '@/stores/replacing';
+import { deleteAllData } from '@/stores/backup/replacing';
 import { showToast } from '@/stores/toast';
-import { failureWords } from './backupWords';
+import { failureWords } from '@/wording/backup';
 
 export function DeleteAllRow(): ReactElement {
   const [step, setStep] = useState<'closed' | 'asking' | 'sure' | 'deleting'>('closed');

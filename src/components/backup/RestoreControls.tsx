@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { useRestore } from '@/hooks/useRestore';
+import { useRestore } from './useRestore';
 import { DeleteAllRow } from './DeleteAllRow';
-import { ExportAsItIs } from './ExportAsItIs';
+import { ExportAsItIs } from '@/components/recovery/ExportAsItIs';
 import { RestoreDialog } from './RestoreDialog';
 
 const RESTORE = 'Restore from backup';

@@ -3,12 +3,12 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Note } from '@/components/common/Note';
-import { describeParts } from '@/data/parts';
-import { formatMoment } from '@/domain/formats';
+import { describeParts } from '@/data/diary/parts';
+import { formatMoment } from '@/wording/formats';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { Restoring } from '@/hooks/useRestore';
+import type { Restoring } from './useRestore';
 import { CountsTable } from './CountsTable';
-import { failureWords, ignoredWords } from './backupWords';
+import { failureWords, ignoredWords } from '@/wording/backup';
 
 const UNREADABLE = 'The file could not be opened. Copy it to this device, and choose it again.';
 

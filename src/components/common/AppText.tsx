@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { MAX_TEXT_SCALE, SECTION_LETTER_SPACING, typeStyles, type TypeVariant } from '@/constants/typography';
-import { fontStyle } from '@/services/fonts';
-import { scaledLength } from '@/services/textScale';
+import { fontStyle } from '@/services/device/fonts';
+import { scaledLength } from '@/services/device/textScale';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeVariant;

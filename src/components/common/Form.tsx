@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { storeTyping } from '@/stores/typing';
+import { storeTyping } from '@/stores/diary/typing';
 import { Button } from './Button';
 import { FieldError } from './Note';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { accents } from '@/constants/colors';
-import type { Kind } from '@/domain/records';
+import type { Kind } from '@/domain/records/records';
 
 const DIAMOND_SHARE = 0.8;
 

@@ -4,11 +4,11 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
-import { useSheetShowing } from '@/stores/sheets';
+import { useSheetShowing } from '@/stores/logging/sheets';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
-import { ToastBar, UnsavedBar } from './Notices';
+import { ToastBar, UnsavedBar } from './StatusBars';
 
 interface Props {
   title?: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, gold, type Accent } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { hapticTick } from '@/services/haptics';
+import { hapticTick } from '@/services/device/haptics';
 import { AppText } from './AppText';
 import { Row } from './Box';
 import { Tap } from './Tap';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { noteActivity } from '@/services/touches';
+import { noteActivity } from '@/services/device/touches';
 import { AppText, textStyle } from './AppText';
 import { Column } from './Box';
 

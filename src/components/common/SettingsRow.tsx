@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { hapticTick } from '@/services/haptics';
+import { hapticTick } from '@/services/device/haptics';
 import { AppText } from './AppText';
 import { Column } from './Box';
 import { Icon, type IconName } from './Icon';

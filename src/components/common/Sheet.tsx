@@ -6,11 +6,11 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { useSheetShowing } from '@/stores/sheets';
+import { useSheetShowing } from '@/stores/logging/sheets';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
-import { ToastBar, UnsavedBar } from './Notices';
+import { ToastBar, UnsavedBar } from './StatusBars';
 import { Overlay } from './Overlay';
 
 interface Props {

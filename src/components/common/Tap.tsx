@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/constants/layout';
-import { allowRepeat, noteActivity } from '@/services/touches';
+import { allowRepeat, noteActivity } from '@/services/device/touches';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { daysInMonth, type DateKey } from '@/domain/dates';
-import { MONTH_NAMES, formatClock } from '@/domain/formats';
-import { twoDigits } from '@/domain/timestamps';
+import { daysInMonth, type DateKey } from '@/domain/time/dates';
+import { MONTH_NAMES, formatClock } from '@/wording/formats';
+import { twoDigits } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { Row } from './Box';
 import { Select, type Option } from './Select';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { DOUBLE_TAP_MS, DOUBLE_TAP_PX, isNear, type Contact } from '@/domain/taps';
-import { beginTouch, endTouch, forgetTouch, useLastTouch } from '@/services/touches';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_PX, isNear, type Contact } from '@/domain/logging/taps';
+import { beginTouch, endTouch, forgetTouch, useLastTouch } from '@/services/device/touches';
 
 const contactOf = ({ nativeEvent }: GestureResponderEvent): Contact => ({
   x: nativeEvent.pageX,

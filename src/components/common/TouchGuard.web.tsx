@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import type { Contact } from '@/domain/taps';
-import { beginTouch, endTouch, forgetTouch, noteActivity } from '@/services/touches';
+import type { Contact } from '@/domain/logging/taps';
+import { beginTouch, endTouch, forgetTouch, noteActivity } from '@/services/device/touches';
 
 const contactOf = ({ clientX, clientY, timeStamp }: PointerEvent): Contact => ({
   x: clientX,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { logFailure } from '@/services/failureLog';
-import { openWebPage } from '@/services/webPage';
+import { openWebPage } from '@/services/device/webPage';
 import { showToast } from '@/stores/toast';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { TextField } from '@/components/common/TextField';
-import type { EmergencyNumberForm } from '@/hooks/useEmergencyNumberForm';
+import type { EmergencyNumberForm } from './useEmergencyNumberForm';
 
 export function EmergencyNumberField({
   form: { text, setText, error, isGuess, countryName, digits },

@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { EMERGENCY_TITLE, FIRST_EMERGENCY_SIGNS, FURTHER_EMERGENCY_SIGNS } from '@/constants/words';
+import { EMERGENCY_TITLE, FIRST_EMERGENCY_SIGNS, FURTHER_EMERGENCY_SIGNS } from '@/wording/labels';
 import { CallButton } from './CallButton';
 
 export function EmergencySigns(): ReactElement {

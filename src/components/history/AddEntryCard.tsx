@@ -4,10 +4,10 @@ import { Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { accents } from '@/constants/colors';
-import { EPISODE_WORDS } from '@/constants/words';
-import type { DateKey } from '@/domain/dates';
-import { KINDS } from '@/domain/records';
-import { openSheet } from '@/stores/sheets';
+import { EPISODE_WORDS } from '@/wording/labels';
+import type { DateKey } from '@/domain/time/dates';
+import { KINDS } from '@/domain/records/records';
+import { openSheet } from '@/stores/logging/sheets';
 
 /** `hasLog` is for a log that is on screen, and is opened from there. */
 export function AddEntryCard({ date, hasLog }: { date: DateKey; hasLog: boolean }): ReactElement {

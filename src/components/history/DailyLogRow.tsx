@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
-import { describeDailyLog } from '@/constants/dailyLogWords';
-import type { DailyLog } from '@/domain/records';
+import { describeDailyLog } from '@/wording/dailyLog';
+import type { DailyLog } from '@/domain/records/records';
 import { RowFrame } from './RowFrame';
 
 interface Props {

@@ -8,13 +8,13 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { entryCount } from '@/domain/days';
-import { entriesOf } from '@/domain/entries';
-import { formatDay } from '@/domain/formats';
-import type { ShownDay } from '@/domain/shownDays';
+import { entryCount } from '@/domain/counts/days';
+import { entriesOf } from '@/domain/history/entries';
+import { formatDay } from '@/wording/formats';
+import type { ShownDay } from '@/domain/access/shownDays';
 import { useCalendar } from '@/hooks/useCalendar';
 import { DailyLogRow } from './DailyLogRow';
-import { lockedWords, spokenDate } from './dayWords';
+import { lockedWords, spokenDate } from '@/wording/days';
 import { EntryRow } from './EntryRow';
 
 /** A day in a list, with its newest entry first. Its heading opens the day. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import type { DateKey } from '@/domain/dates';
-import { WEEKDAY_NAMES } from '@/domain/formats';
-import type { ShownDay } from '@/domain/shownDays';
-import { WEEK_DAYS, inWeeks } from '@/domain/weeks';
+import type { DateKey } from '@/domain/time/dates';
+import { WEEKDAY_NAMES } from '@/wording/formats';
+import type { ShownDay } from '@/domain/access/shownDays';
+import { WEEK_DAYS, inWeeks } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { GridKeys } from '@/hooks/useGridKeys';
+import type { GridKeys } from './useGridKeys';
 import { DayCell } from './DayCell';
 
 interface Props {

@@ -6,7 +6,7 @@ import { Chip } from '@/components/common/Chip';
 import { TextField } from '@/components/common/TextField';
 import { accents, colors } from '@/constants/colors';
 import { size } from '@/constants/layout';
-import { ENTRY_FILTERS, type EntryFilter, type EntrySearch } from '@/domain/entrySearch';
+import { ENTRY_FILTERS, type EntryFilter, type EntrySearch } from '@/domain/history/entrySearch';
 
 const FILTER_WORDS: Record<EntryFilter, string> = {
   all: 'All',

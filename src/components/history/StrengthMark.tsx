@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { accents } from '@/constants/colors';
-import type { Strength } from '@/domain/dayMarks';
-import type { Kind } from '@/domain/records';
+import type { Strength } from '@/domain/history/dayMarks';
+import type { Kind } from '@/domain/records/records';
 import { STRENGTH_LOOKS, markSize } from './markScale';
 
 const DIAMOND_SIDE = 0.8;

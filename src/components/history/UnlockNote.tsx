@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
-import { LOCKED_HINT } from '@/constants/words';
+import { LOCKED_HINT } from '@/wording/labels';
 
 /** `lead` is a sentence that goes before the usual explanation. */
 export function UnlockNote({ lead }: { lead?: string }): ReactElement {

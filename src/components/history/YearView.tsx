@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/common/Box';
-import { ReadProblems } from '@/components/common/ReadProblems';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { monthsIn, shiftMonth, type MonthKey } from '@/domain/dates';
-import { holdsEntries } from '@/domain/shownDays';
+import { monthsIn, shiftMonth, type MonthKey } from '@/domain/time/dates';
+import { holdsEntries } from '@/domain/access/shownDays';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useShownDays } from '@/hooks/useShownDays';
+import { useShownDays } from './useShownDays';
 import { CountsCard } from './CountsCard';
 import { HistoryScroll } from './HistoryScroll';
 import { Key, Legend } from './Legend';

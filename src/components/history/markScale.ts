@@ -1,4 +1,4 @@
-import type { Strength } from '@/domain/dayMarks';
+import type { Strength } from '@/domain/history/dayMarks';
 
 /** A worse day is both larger and brighter. An unrated one is hollow. */
 export const STRENGTH_LOOKS: Record<Strength, { share: number; opacity: number }> = {

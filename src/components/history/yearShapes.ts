@@ -1,8 +1,8 @@
 import { accents, colors } from '@/constants/colors';
-import { isSymptomFree, strengthOf, type Strength } from '@/domain/dayMarks';
-import type { Kind } from '@/domain/records';
-import type { ShownDay } from '@/domain/shownDays';
-import { inWeeks } from '@/domain/weeks';
+import { isSymptomFree, strengthOf, type Strength } from '@/domain/history/dayMarks';
+import type { Kind } from '@/domain/records/records';
+import type { ShownDay } from '@/domain/access/shownDays';
+import { inWeeks } from '@/domain/time/weeks';
 import { STRENGTH_LOOKS } from './markScale';
 
 /** The side of one day, in the drawing's own units. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { DiaryHealth } from '@/components/backup/DiaryHealth';
+import { DiaryHealth } from '@/components/recovery/DiaryHealth';
 import { Contained } from '@/components/common/Contained';
-import { ReadProblems } from '@/components/common/ReadProblems';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { useRecentRecords } from '@/hooks/useRecords';
-import { LookBackBanner } from './LookBackBanner';
-import { MedicationDaysCard } from './MedicationDaysCard';
+import { LookBackBanner } from '@/components/insights/LookBackBanner';
+import { MedicationDaysCard } from '@/components/medicines/MedicationDaysCard';
 import { TipCard } from './TipCard';
 import { TodayEntries } from './TodayEntries';
 

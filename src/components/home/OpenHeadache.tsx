@@ -6,14 +6,14 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { openHeadaches, stopOutcome } from '@/domain/episodes';
-import { formatMoment } from '@/domain/formats';
-import type { Episode } from '@/domain/records';
+import { openHeadaches, stopOutcome } from '@/domain/logging/episodes';
+import { formatMoment } from '@/wording/formats';
+import type { Episode } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { now, useClock } from '@/stores/clock';
-import { endHeadache } from '@/stores/logging';
+import { endHeadache } from '@/stores/logging/episodes';
 
 /** Offers "It's over" for the latest headache without an end, in either mode. */
 export function OpenHeadache(): ReactElement | null {

@@ -5,7 +5,7 @@ import { Chip } from '@/components/common/Chip';
 import { accents, colors } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
 import { useSetting } from '@/hooks/useSetting';
-import { openSheet } from '@/stores/sheets';
+import { openSheet } from '@/stores/logging/sheets';
 
 const ACTIONS = [
   { name: 'dose', icon: 'medkit-outline', label: 'Took medicine' },

@@ -5,8 +5,8 @@ import { Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { WebLink } from '@/components/common/WebLink';
 import { space } from '@/constants/layout';
-import { tipFor } from '@/data/tips';
-import { dateOf } from '@/domain/timestamps';
+import { tipFor } from '@/data/bundled/dailyTip';
+import { dateOf } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useSetting } from '@/hooks/useSetting';
 

@@ -8,18 +8,18 @@ import { Chip } from '@/components/common/Chip';
 import { Scale } from '@/components/common/Choice';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
-import { HeadacheRating } from '@/components/daily/HeadacheRating';
+import { HeadacheRating } from '@/components/logging/daily/HeadacheRating';
 import { accents } from '@/constants/colors';
-import { describeDailyLog } from '@/constants/dailyLogWords';
+import { describeDailyLog } from '@/wording/dailyLog';
 import { space } from '@/constants/layout';
-import { formatDate } from '@/domain/formats';
-import type { Kind } from '@/domain/records';
-import { dateOf } from '@/domain/timestamps';
+import { formatDate } from '@/wording/formats';
+import type { Kind } from '@/domain/records/records';
+import { dateOf } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useToday } from '@/hooks/useToday';
-import { hapticTick } from '@/services/haptics';
+import { useToday } from './useToday';
+import { hapticTick } from '@/services/device/haptics';
 import { now } from '@/stores/clock';
-import { answerToday } from '@/stores/dailyLog';
+import { answerToday } from '@/stores/logging/dailyLog';
 
 /** The current mode's one-tap rating, a summary of today's other answers, and the way to the whole daily log. */
 export function TodayCard({ mode }: { mode: Kind }): ReactElement {

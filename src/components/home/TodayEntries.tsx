@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { EntryRow } from '@/components/history/EntryRow';
 import { space } from '@/constants/layout';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from './useToday';
 
 export function TodayEntries(): ReactElement | null {
   const { today } = useCalendar();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
-import { COUNT_WORDS } from '@/constants/summaryWords';
-import { KIND_WORDS } from '@/constants/words';
-import type { LookBackCount } from '@/domain/lookBack';
-import type { LookBack } from '@/domain/records';
+import { COUNT_WORDS } from '@/wording/summaries';
+import { KIND_WORDS } from '@/wording/labels';
+import type { LookBackCount } from '@/domain/counts/lookBack';
+import type { LookBack } from '@/domain/records/records';
 import { useSetting } from '@/hooks/useSetting';
 import { Topic } from './Topic';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
-import { KIND_WORDS, PERIOD_WORDS } from '@/constants/words';
-import type { Day } from '@/domain/days';
-import { WEEKDAY_NAMES, formatDate } from '@/domain/formats';
-import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/patterns';
-import { PERIOD_HOURS } from '@/domain/periodMarks';
-import type { Kind } from '@/domain/records';
+import { KIND_WORDS, PERIOD_WORDS } from '@/wording/labels';
+import type { Day } from '@/domain/counts/days';
+import { WEEKDAY_NAMES, formatDate } from '@/wording/formats';
+import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/counts/patterns';
+import { PERIOD_HOURS } from '@/domain/counts/periodMarks';
+import type { Kind } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';

@@ -4,9 +4,9 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
-import { describeRange } from '@/constants/summaryWords';
-import type { Day } from '@/domain/days';
-import { counted, formatDate } from '@/domain/formats';
+import { describeRange } from '@/wording/summaries';
+import type { Day } from '@/domain/counts/days';
+import { counted, formatDate } from '@/wording/formats';
 import {
   FEW_RECORDED_DAYS,
   PREVENTIVE_WINDOW_DAYS,
@@ -14,8 +14,8 @@ import {
   type LeftOut,
   type PreventiveSide,
   type PreventiveWindow,
-} from '@/domain/preventives';
-import type { Kind, Medication } from '@/domain/records';
+} from '@/domain/medicines/preventives';
+import type { Kind, Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { colors } from '@/constants/colors';
-import { RANKED_FROM_DOSES, rankMedicines } from '@/domain/ranking';
-import type { Records } from '@/domain/records';
+import { RANKED_FROM_DOSES, rankMedicines } from '@/domain/medicines/ranking';
+import type { Records } from '@/domain/records/records';
 import { ShareBar } from './ShareBar';
 import { Hint } from './Topic';
 

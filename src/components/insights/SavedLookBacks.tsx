@@ -4,14 +4,14 @@ import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { FoldCard } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
-import { describeRange } from '@/constants/summaryWords';
-import { capitalised } from '@/domain/formats';
-import { newestFirst } from '@/domain/lookBack';
-import type { LookBack } from '@/domain/records';
+import { describeRange } from '@/wording/summaries';
+import { capitalised } from '@/wording/formats';
+import { newestFirst } from '@/domain/counts/lookBack';
+import type { LookBack } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
-import { deleteWithUndo } from '@/stores/undo';
+import { deleteWithUndo } from '@/stores/diary/undo';
 import { LookBackCounts } from './LookBackCounts';
-import { LOOK_BACK_QUESTIONS } from './lookBackWords';
+import { LOOK_BACK_QUESTIONS } from '@/wording/lookBack';
 import { Hint } from './Topic';
 
 export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }): ReactElement | null {

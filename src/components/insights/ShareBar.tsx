@@ -4,8 +4,8 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { describeShare } from '@/constants/summaryWords';
-import type { Share } from '@/domain/shares';
+import { describeShare } from '@/wording/summaries';
+import type { Share } from '@/domain/counts/shares';
 
 interface Props {
   label: string;

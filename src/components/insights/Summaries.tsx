@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ReadProblems } from '@/components/common/ReadProblems';
-import { wholeDiary } from '@/domain/diarySpan';
-import type { Kind, Records } from '@/domain/records';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
+import { wholeDiary } from '@/domain/counts/diarySpan';
+import type { Kind, Records } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useAllRecords } from '@/hooks/useRecords';
 import { FactorCard } from './FactorCard';
-import { ModeSwitch } from '@/components/home/ModeSwitch';
+import { ModeSwitch } from '@/components/common/ModeSwitch';
 import { PatternsCard } from './PatternsCard';
 import { PreventiveCard } from './PreventiveCard';
 import { RankingCard } from './RankingCard';

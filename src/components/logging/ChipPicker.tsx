@@ -5,13 +5,13 @@ import { Chip } from '@/components/common/Chip';
 import { useRefusal } from '@/components/common/Form';
 import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
-import { CHIP_CAUTIONS } from '@/constants/chips';
+import { CHIP_CAUTIONS } from '@/wording/chips';
 import type { Accent } from '@/constants/colors';
-import { sameText } from '@/domain/matching';
-import type { CustomChipList } from '@/domain/settings';
+import { sameText } from '@/domain/records/matching';
+import type { CustomChipList } from '@/domain/records/settings';
 import { useField } from '@/hooks/useField';
-import { changeSettings, currentSettings } from '@/stores/settings';
-import { storeTyping } from '@/stores/typing';
+import { changeSettings, currentSettings } from '@/stores/diary/settings';
+import { storeTyping } from '@/stores/diary/typing';
 
 const REMEMBERED = 20;
 

@@ -2,8 +2,15 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Scale } from '@/components/common/Choice';
-import { EAR_SYMPTOM_WORDS, EAR_WORDS } from '@/constants/words';
-import { EARS, EAR_SYMPTOMS, type Ear, type EarSide, type EarSymptom, type Level } from '@/domain/records';
+import { EAR_SYMPTOM_WORDS, EAR_WORDS } from '@/wording/labels';
+import {
+  EARS,
+  EAR_SYMPTOMS,
+  type Ear,
+  type EarSide,
+  type EarSymptom,
+  type Level,
+} from '@/domain/records/records';
 
 interface Props {
   ears: Partial<Record<EarSide, Ear>>;

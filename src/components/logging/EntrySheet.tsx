@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/Button';
 import { Form, SaveButton } from '@/components/common/Form';
 import { Sheet } from '@/components/common/Sheet';
 import { colors } from '@/constants/colors';
-import { closeSheet } from '@/stores/sheets';
+import { closeSheet } from '@/stores/logging/sheets';
 
 interface Props {
   title: string;

@@ -5,14 +5,14 @@ import { Form, SaveButton } from '@/components/common/Form';
 import { Screen } from '@/components/common/Screen';
 import { StoredText } from '@/components/common/StoredText';
 import { colors } from '@/constants/colors';
-import { EPISODE_WORDS } from '@/constants/words';
-import { patch } from '@/domain/edits';
-import { coveredDates } from '@/domain/episodes';
-import { EpisodeDoses } from './EpisodeDoses';
+import { EPISODE_WORDS } from '@/wording/labels';
+import { patch } from '@/domain/records/edits';
+import { coveredDates } from '@/domain/logging/episodes';
+import { EpisodeDoses } from '@/components/medicines/EpisodeDoses';
 import type { EpisodeForm } from './episodeForm';
 import { EpisodeTimes } from './EpisodeTimes';
 import { EpisodeTopics } from './EpisodeTopics';
-import { LockedDateNote } from './LockedDateNote';
+import { LockedDateNote } from '@/components/access/LockedDateNote';
 import { SeverityChoice } from './SeverityChoice';
 
 interface Props {

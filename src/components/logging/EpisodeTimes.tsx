@@ -5,8 +5,8 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { MomentField } from '@/components/common/MomentField';
 import { Note } from '@/components/common/Note';
-import { TIME_PROBLEM_WORDS } from '@/constants/problemWords';
-import { coveredDates, durationSec } from '@/domain/episodes';
+import { TIME_PROBLEM_WORDS } from '@/wording/problems';
+import { coveredDates, durationSec } from '@/domain/logging/episodes';
 import {
   overlappingSpell,
   retiming,
@@ -14,10 +14,10 @@ import {
   withEnd,
   withStart,
   type Times,
-} from '@/domain/episodeTimes';
-import { isEpisodeOpen } from '@/domain/access';
-import { formatDurationInUnits, formatMoment } from '@/domain/formats';
-import type { Episode } from '@/domain/records';
+} from '@/domain/logging/episodeTimes';
+import { isEpisodeOpen } from '@/domain/access/access';
+import { formatDurationInUnits, formatMoment } from '@/wording/formats';
+import type { Episode } from '@/domain/records/records';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useField } from '@/hooks/useField';

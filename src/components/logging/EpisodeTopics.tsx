@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { FoldCard } from '@/components/common/Card';
-import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS } from '@/constants/chips';
+import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS } from '@/wording/chips';
 import { accents } from '@/constants/colors';
-import { describeEars } from '@/constants/earWords';
-import { patch } from '@/domain/edits';
-import type { Episode, Kind } from '@/domain/records';
+import { describeEars } from '@/wording/ears';
+import { patch } from '@/domain/records/edits';
+import type { Episode, Kind } from '@/domain/records/records';
 import { ChipPicker } from './ChipPicker';
 import { EarScales } from './EarScales';
 import type { EpisodeForm } from './episodeForm';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { MomentField } from '@/components/common/MomentField';
-import { FUTURE_TIME } from '@/constants/problemWords';
-import { dateOf, isFuture, type Timestamp } from '@/domain/timestamps';
+import { FUTURE_TIME } from '@/wording/problems';
+import { dateOf, isFuture, type Timestamp } from '@/domain/time/timestamps';
 import { useField } from '@/hooks/useField';
 import { now } from '@/stores/clock';
-import { LockedDateNote } from './LockedDateNote';
+import { LockedDateNote } from '@/components/access/LockedDateNote';
 
 interface Props {
   label: string;

@@ -1,5 +1,5 @@
-import type { Edit } from '@/domain/edits';
-import type { Dose, Episode } from '@/domain/records';
+import type { Edit } from '@/domain/records/edits';
+import type { Dose, Episode } from '@/domain/records/records';
 
 /** An episode with its doses, as stored or as drafted, and the way to change them. */
 export interface EpisodeForm {

@@ -6,7 +6,7 @@ import { useRefusal } from '@/components/common/Form';
 import { TextField, lengthError } from '@/components/common/TextField';
 import { Hint } from '@/components/insights/Topic';
 import { colors } from '@/constants/colors';
-import { newestFirst } from '@/domain/lookBack';
+import { newestFirst } from '@/domain/counts/lookBack';
 import { useField } from '@/hooks/useField';
 import { useRecentRecords } from '@/hooks/useRecords';
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { FieldError } from '@/components/common/Note';
 import { DatePicker } from '@/components/common/TimePickers';
-import { shiftDate, type DateKey, type DateRange } from '@/domain/dates';
+import { shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 
 /** Whole weeks, since the headache diary has four to a page. */

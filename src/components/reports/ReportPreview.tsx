@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
 import { Stepper } from '@/components/common/Stepper';
 import { Hint } from '@/components/insights/Topic';
-import type { PagedReport } from '@/hooks/useReport';
+import type { PagedReport } from './useReport';
 import { PreviewTable } from './PreviewTable';
 
 /** The PDF's pages with the same words, set dark and narrow: a white page would glare, and be too small to read. */

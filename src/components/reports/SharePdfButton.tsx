@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/Note';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { PagedReport } from '@/hooks/useReport';
+import type { PagedReport } from './useReport';
 import { reportHtml } from '@/reports/reportHtml';
 import { logFailure } from '@/services/failureLog';
-import { PDF_ACTION, sharePdf } from '@/services/print';
+import { PDF_ACTION, sharePdf } from '@/services/reports/print';
 import { countFeature } from '@/stores/usage';
 
 const FAILED = 'The PDF could not be made or shared. Check that there is free space, and try again.';

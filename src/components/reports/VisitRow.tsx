@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { nextAppointment } from '@/domain/appointments';
-import { counted, formatMoment } from '@/domain/formats';
+import { nextAppointment } from '@/domain/reports/appointments';
+import { counted, formatMoment } from '@/wording/formats';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useStandingRecords } from '@/hooks/useRecords';

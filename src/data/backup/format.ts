@@ -1,6 +1,6 @@
-import type { PartName } from '@/data/parts';
-import type { Records } from '@/domain/records';
-import type { Timestamp } from '@/domain/timestamps';
+import type { PartName } from '@/data/diary/parts';
+import type { Records } from '@/domain/records/records';
+import type { Timestamp } from '@/domain/time/timestamps';
 import type { CarriedSettings } from './carriedSettings';
 
 export const FORMAT = 'vertigo-headache-diary';

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { COLLECTION_WORDS } from '@/constants/collectionWords';
-import { NewerVersionError, upgrade, type Document } from '@/data/migrations';
-import { withOneRunningSpell } from '@/domain/combining';
-import { answer, droppedFields, texts, timestamp } from '@/domain/fields';
-import { capitalised } from '@/domain/formats';
+import { COLLECTION_WORDS } from '@/wording/collections';
+import { NewerVersionError, upgrade, type Document } from '@/data/diary/migrations';
+import { withOneRunningSpell } from '@/domain/records/combining';
+import { answer, droppedFields, texts, timestamp } from '@/domain/records/fields';
+import { capitalised } from '@/wording/formats';
 import {
   COLLECTIONS,
   RECORD_SCHEMAS,
@@ -12,7 +12,7 @@ import {
   type Collection,
   type RecordOf,
   type Records,
-} from '@/domain/records';
+} from '@/domain/records/records';
 import { CARRIED_SETTINGS } from './carriedSettings';
 import { BackupError, FORMAT, checkSize, type ReadBackup } from './format';
 

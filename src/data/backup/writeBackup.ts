@@ -1,6 +1,13 @@
-import { SCHEMA_VERSION } from '@/data/migrations';
-import { durationSec } from '@/domain/episodes';
-import { COLLECTIONS, doseDate, keyOf, mapCollections, medicineName, type Records } from '@/domain/records';
+import { SCHEMA_VERSION } from '@/data/diary/migrations';
+import { durationSec } from '@/domain/logging/episodes';
+import {
+  COLLECTIONS,
+  doseDate,
+  keyOf,
+  mapCollections,
+  medicineName,
+  type Records,
+} from '@/domain/records/records';
 import { carriedOf } from './carriedSettings';
 import { DiaryTooLargeError, FORMAT, MAX_BYTES, type Backup } from './format';
 import { readBackup } from './readBackup';

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AfterPaint } from '@/components/common/AfterPaint';
+import { Contained } from '@/components/common/Contained';
+import { Screen } from '@/components/common/Screen';
+import { LogButton } from '@/components/home/LogButton';
+import { ModeSwitch } from '@/components/common/ModeSwitch';
+import { OpenHeadache } from '@/components/home/OpenHeadache';
+import { QuickActions } from '@/components/home/QuickActions';
+import { TodayCard } from '@/components/home/TodayCard';
+import { size } from '@/constants/layout';
+import { useSetting } from '@/hooks/useSetting';
+import { changeSettings } from '@/stores/diary/settings';
+import { laterPart } from '../navigation/later';
+
+const PressureStrip = laterPart('PressureStrip');
+const HomeExtras = laterPart('HomeExtras');
+
+export function HomeScreen(): ReactElement {
+  const mode = useSetting('mode');
+  return (
+    <Screen tab>
+      <View style={{ height: size.pressureStrip }}>
+        <Contained quiet during="showing the pressure on Home">
+          <PressureStrip />
+        </Contained>
+      </View>
+      <ModeSwitch value={mode} onChange={(next) => void changeSettings({ mode: next })} />
+      <LogButton kind={mode} />
+      <AfterPaint>
+        <Contained during="showing Home">
+          <TodayCard mode={mode} />
+          <QuickActions />
+          {/* What a tap adds comes after the controls, so that none of them moves. */}
+          <OpenHeadache />
+          <HomeExtras />
+        </Contained>
+      </AfterPaint>
+    </Screen>
+  );
+}

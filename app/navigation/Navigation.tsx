@@ -1,0 +1,136 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AfterPaint } from '@/components/common/AfterPaint';
+import { Contained, Task } from '@/components/common/Contained';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { colors } from '@/constants/colors';
+import type { StackRoutes } from '@/constants/routes';
+import { STANDING_PARTS } from '@/data/diary/parts';
+import { isRunning } from '@/domain/logging/episodes';
+import { useEmergencyNumber } from '@/components/emergency/useEmergencyNumber';
+import { runClock } from '@/stores/clock';
+import { recordsIn, useDiary } from '@/stores/diary/diary';
+import { loadIcons } from '@/stores/icons';
+import { closeSheet, useSheet } from '@/stores/logging/sheets';
+import { showToast } from '@/stores/toast';
+import { crashScreen } from './crashScreen';
+import { laterPart, laterScreen, loadLaterCode } from './later';
+import { linking } from './links';
+import { LogLinkScreen } from '../logging/LogLinkScreen';
+import { SpellScreen } from '../logging/SpellScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.gold,
+    background: colors.page,
+    card: colors.page,
+    text: colors.text,
+    border: colors.divider,
+  },
+};
+
+const LATER_SCREENS = (
+  [
+    'Episode',
+    'NewEpisode',
+    'Day',
+    'DailyLog',
+    'Medications',
+    'LookBack',
+    'Reports',
+    'Visit',
+    'Paywall',
+    'Place',
+    'About',
+  ] as const
+).map((name) => ({ name, component: laterScreen(name) }));
+const SheetHost = laterPart('SheetHost');
+const Upkeep = laterPart('Upkeep');
+
+/** Closing it lets the next sheet start afresh. */
+function dropSheet(): void {
+  closeSheet();
+  showToast('That could not be shown. Your records are not affected.');
+}
+
+function Sheets(): ReactElement | null {
+  const sheet = useSheet((state) => state.sheet);
+  if (!sheet) return null;
+  return (
+    <ErrorBoundary during="showing a sheet" fallback={() => <Task run={dropSheet} />}>
+      <SheetHost sheet={sheet} />
+    </ErrorBoundary>
+  );
+}
+
+/** Looks it up ahead of time, so that the timer does not wait for the table of time zones. */
+function EmergencyNumberLookup(): null {
+  useEmergencyNumber();
+  return null;
+}
+
+export function Navigation(): ReactElement {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
+  const open = useDiary(({ status }) => status === 'open');
+  const launched = useRef(false);
+
+  useEffect(() => {
+    if (!ready || !open || launched.current) return;
+    launched.current = true;
+    // A relaunch goes straight back to a running timer, unless a link asked for something else.
+    if (
+      !navigation.canGoBack() &&
+      recordsIn(useDiary.getState().view, STANDING_PARTS).episodes.some(isRunning)
+    )
+      navigation.navigate('Spell');
+  }, [navigation, open, ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}
+        screenLayout={({ children }) => (
+          <ErrorBoundary during="showing a screen" fallback={crashScreen}>
+            {children}
+          </ErrorBoundary>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="LogDizzy" component={LogLinkScreen} />
+        <Stack.Screen name="LogHeadache" component={LogLinkScreen} />
+        <Stack.Screen name="Spell" component={SpellScreen} />
+        {LATER_SCREENS.map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+      <Sheets />
+      <AfterPaint>
+        <Contained quiet during="finishing the launch">
+          <Task run={loadLaterCode} />
+          <Task run={loadIcons} />
+          <Task run={runClock} />
+          <EmergencyNumberLookup />
+          {ready && open && <Upkeep />}
+        </Contained>
+      </AfterPaint>
+    </NavigationContainer>
+  );
+}

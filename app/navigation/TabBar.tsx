@@ -1,0 +1,69 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Contained } from '@/components/common/Contained';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
+import { SpellBar } from '@/components/logging/spell/SpellBar';
+import { colors } from '@/constants/colors';
+import { space } from '@/constants/layout';
+import type { TabRoutes } from '@/constants/routes';
+
+const ICONS = {
+  Home: 'home',
+  History: 'calendar',
+  Pressure: 'speedometer',
+  Insights: 'bar-chart',
+  Settings: 'settings',
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View role="navigation">
+      <Contained quiet during="showing the spell bar">
+        <SpellBar />
+      </Contained>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const icon = ICONS[name as keyof TabRoutes];
+          const focused = index === state.index;
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              label={name}
+              aria-selected={focused}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                color={focused ? colors.gold : colors.secondary}
+                size="large"
+              />
+              <AppText
+                variant={focused ? 'captionStrong' : 'caption'}
+                color={focused ? colors.goldText : colors.secondary}
+                maxScale={1.2}
+                numberOfLines={1}
+              >
+                {name}
+              </AppText>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+});

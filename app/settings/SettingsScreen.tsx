@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Screen } from '@/components/common/Screen';
+import { Section, SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
+import { ModeSwitch } from '@/components/common/ModeSwitch';
+import { DataRows } from '@/components/backup/DataRows';
+import { EmergencyNumberRow } from '@/components/emergency/EmergencyNumberRow';
+import { ReminderRows } from '@/components/logging/daily/ReminderRows';
+import { WeatherRows } from '@/components/weather/WeatherRows';
+import { DISCLAIMER, USAGE_EXPLANATION } from '@/wording/labels';
+import { usePlan } from '@/components/access/usePlan';
+import { useSetting } from '@/hooks/useSetting';
+import { changeSettings } from '@/stores/diary/settings';
+import { useStack } from '@/hooks/useScreen';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useStack();
+  const plan = usePlan();
+  return (
+    <Screen tab title="Settings">
+      <Section title="Logging">
+        <AppText variant="label">Default mode</AppText>
+        <ModeSwitch
+          subject="Default mode"
+          value={useSetting('mode')}
+          onChange={(mode) => void changeSettings({ mode })}
+        />
+
+        <ReminderRows />
+        <SettingsRow
+          icon="medkit-outline"
+          title="Medicines"
+          subtitle="Add, edit or delete"
+          onPress={() => navigation.navigate('Medications')}
+        />
+        <EmergencyNumberRow />
+      </Section>
+      <Section title="Weather and alerts">
+        <WeatherRows />
+      </Section>
+      <Section title="Data">
+        <DataRows />
+      </Section>
+      <Section title="Privacy and about">
+        <SwitchRow
+          icon="analytics-outline"
+          title="Send usage data"
+          value={useSetting('usageOptIn')}
+          onChange={(usageOptIn) => void changeSettings({ usageOptIn })}
+        />
+        <AppText variant="small" muted>
+          {USAGE_EXPLANATION}
+        </AppText>
+        <SettingsRow
+          icon={plan.isPro ? 'star' : 'star-outline'}
+          title="Pro"
+          subtitle={plan.summary}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        <SettingsRow
+          icon="information-circle-outline"
+          title="About"
+          subtitle="Privacy, credits and version"
+          onPress={() => navigation.navigate('About')}
+        />
+        <AppText variant="small" muted>
+          {DISCLAIMER}
+        </AppText>
+      </Section>
+    </Screen>
+  );
+}

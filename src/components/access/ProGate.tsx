@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import type { Feature } from '@/domain/access/access';
+import { useMay } from '@/hooks/useAccess';
+import { EmptyState } from '@/components/common/EmptyState';
+
+interface Props {
+  title: string;
+  hint: string;
+}
+
+export function UnlockPrompt({ title, hint }: Props): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={title}
+      hint={hint}
+      action={{ label: 'Unlock', onPress: () => navigation.navigate('Paywall') }}
+    />
+  );
+}
+
+/** Shows a paid feature, or what it is and the way to unlock it. */
+export function ProGate({
+  feature,
+  children,
+  ...prompt
+}: Props & { feature: Feature; children: ReactNode }): ReactNode {
+  return useMay(feature) ? children : <UnlockPrompt {...prompt} />;
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import type { ReadBackup } from '@/data/backup/format';
+import { logFailure, logged } from '@/services/failureLog';
+import { pickFile } from '@/services/device/files';
+import { readWholeDiary, type WholeDiary } from '@/stores/backup/exporting';
+import { openBackup, restore } from '@/stores/backup/replacing';
+
+export interface Comparison {
+  backup: ReadBackup;
+  /** Missing when the diary cannot be read at all. */
+  current?: WholeDiary;
+  /** From 0 to 1, once the user has confirmed. */
+  progress?: number;
+}
+
+export interface Restoring {
+  checking?: boolean;
+  comparison?: Comparison;
+  refusal?: { during: 'checking' | 'storing'; error: unknown };
+  choose: () => void;
+  confirm: () => void;
+  close: () => void;
+}
+
+/** Choosing a file, checking it, and replacing the diary once the user has seen what both hold. */
+export function useRestore(): Restoring {
+  const [state, setState] = useState<Pick<Restoring, 'checking' | 'comparison' | 'refusal'>>({});
+
+  function refuse(during: 'checking' | 'storing', error: unknown): void {
+    logFailure(`${during} a backup`, error);
+    setState({ refusal: { during, error } });
+  }
+
+  async function choose(): Promise<void> {
+    try {
+      const file = await pickFile();
+      if (!file) return;
+      setState({ checking: true });
+      const backup = await openBackup(file);
+      setState({
+        comparison: { backup, current: await readWholeDiary().catch(logged('counting the diary')) },
+      });
+    } catch (error) {
+      refuse('checking', error);
+    }
+  }
+
+  async function confirm(comparison: Comparison): Promise<void> {
+    const show = (progress: number): void => setState({ comparison: { ...comparison, progress } });
+    show(0);
+    await restore(comparison.backup, show).then(
+      () => setState({}),
+      (error: unknown) => refuse('storing', error),
+    );
+  }
+
+  return {
+    ...state,
+    choose: () => void choose(),
+    confirm: () => void (state.comparison && confirm(state.comparison)),
+    close: () => void (state.comparison?.progress === undefined && setState({})),
+  };
+}

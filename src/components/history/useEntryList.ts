@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+import { recordedDays } from '@/domain/counts/days';
+import { narrows, searchRecords, type EntrySearch } from '@/domain/history/entrySearch';
+import { listedDays, shownDay, type ShownDay } from '@/domain/access/shownDays';
+import { useFirstOpenDate } from '@/hooks/useAccess';
+import { useAllRecords, useStoredMonths, type ReadState } from '@/hooks/useRecords';
+
+const MONTHS_PER_PAGE = 3;
+const ALL_DATES = { from: '1900-01-01', to: '2999-12-31' };
+
+export interface EntryList extends ReadState {
+  /** Newest first. */
+  days: ShownDay[];
+  /** Whether to offer Unlock. It never depends on what a locked entry holds. */
+  showsLock: boolean;
+  /** Undefined once the whole diary is listed. */
+  readOlder?: () => void;
+}
+
+/** Lists the latest months, and more on request. A search or a filter reads the whole diary. */
+export function useEntryList(search: EntrySearch): EntryList {
+  const [pageEnd, setPageEnd] = useState(MONTHS_PER_PAGE);
+  const narrowed = narrows(search);
+  const { records, hasOlder, ...state } = useAllRecords(narrowed ? Infinity : pageEnd);
+  const { months } = useStoredMonths();
+  const firstOpen = useFirstOpenDate();
+  // Very long episodes are always at hand, and must wait until the list has reached their month.
+  const from = hasOlder && months ? `${months.at(-pageEnd)}-01` : ALL_DATES.from;
+
+  // The diary arrives in batches, and searching it again after each would take longer than reading it.
+  const waiting = narrowed && state.loading;
+
+  const days = useMemo(() => {
+    if (waiting) return [];
+    const found = recordedDays(searchRecords(records, search), { ...ALL_DATES, from });
+    const shown = found.map((day) => shownDay(day, firstOpen));
+    // Even the number of locked matches would tell what a locked day holds.
+    return listedDays(narrowed ? shown.map((day) => ({ ...day, locked: 0 })) : shown);
+  }, [records, search, narrowed, waiting, from, firstOpen]);
+
+  return {
+    ...state,
+    days,
+    showsLock: narrowed ? firstOpen !== '' : days.some(({ locked }) => locked > 0),
+    readOlder: hasOlder ? () => setPageEnd(pageEnd + MONTHS_PER_PAGE) : undefined,
+  };
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SettingsRow } from '@/components/common/SettingsRow';
+import { useLookBackDue } from './useLookBackDue';
+
+export function LookBackBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  return useLookBackDue().due ? (
+    <SettingsRow
+      icon="refresh-outline"
+      title="Your look-back is ready"
+      subtitle="Counts for the last 30 days, and three short questions"
+      onPress={() => navigation.navigate('LookBack')}
+    />
+  ) : null;
+}

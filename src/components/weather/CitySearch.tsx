@@ -1,0 +1,70 @@
+import { useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
+import { Button } from '@/components/common/Button';
+import { Note } from '@/components/common/Note';
+import { SettingsRow } from '@/components/common/SettingsRow';
+import { TextField } from '@/components/common/TextField';
+import { CITIES_CREDIT, loadCities } from '@/data/bundled/cityList';
+import { searchCities, type City } from '@/domain/weather/cities';
+import { formatCoordinates } from '@/domain/weather/place';
+import { logged } from '@/services/failureLog';
+
+export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactElement {
+  const [cities, setCities] = useState<City[] | 'failed'>();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const load = useCallback(
+    () =>
+      void loadCities()
+        .catch(logged('loading the cities'))
+        .then((list) => setCities(list ?? 'failed')),
+    [],
+  );
+  useEffect(load, [load]);
+  const found = useMemo(() => (Array.isArray(cities) ? searchCities(cities, query) : []), [cities, query]);
+
+  /** Towns of one name in one country differ only by where they are. */
+  const whereIs = (city: City): string =>
+    found.some((other) => other !== city && other.name === city.name && other.area === city.area)
+      ? `${city.area}, ${formatCoordinates(city)}`
+      : city.area;
+
+  return (
+    <Column gap="sm">
+      <TextField
+        label="City"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => found[0] && onPick(found[0])}
+        autoFocus
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {cities === 'failed' && (
+        <Note tone="error" text="The list of cities could not be loaded. Check the connection.">
+          <Button look="outline" label="Retry" onPress={load} />
+        </Note>
+      )}
+      {query !== '' && found.length === 0 && cities !== 'failed' && (
+        <AppText variant="small" muted role="status">
+          {cities ? 'No city of that name. Try the nearest larger town.' : 'Loading the list of cities…'}
+        </AppText>
+      )}
+      {found.map((city, index) => (
+        <SettingsRow
+          key={index}
+          icon="location-outline"
+          title={city.name}
+          subtitle={whereIs(city)}
+          aria-label={`${city.name}, ${whereIs(city)}`}
+          accessibilityHint={undefined}
+          onPress={() => onPick(city)}
+        />
+      ))}
+      <AppText variant="caption" muted>
+        {CITIES_CREDIT}
+      </AppText>
+    </Column>
+  );
+}

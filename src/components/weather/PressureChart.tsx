@@ -1,0 +1,142 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import { AppText } from '@/components/common/AppText';
+import { colors } from '@/constants/colors';
+import { space } from '@/constants/layout';
+import { typeStyles } from '@/constants/typography';
+import type { Drop } from '@/domain/weather/drops';
+import type { Hour } from '@/domain/weather/forecast';
+import { HOUR_MS, clockOf, timestampAt } from '@/domain/time/timestamps';
+import { clockAt, describeHours, weekdayAt, type Local } from '@/wording/weather';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useWidth } from '@/hooks/useWidth';
+import { useTextScale } from '@/services/device/textScale';
+import { pressureScale } from './pressureScale';
+
+const HEIGHT = 168;
+const LABEL_SCALE = 1.3;
+/** The room that a label needs, at the usual text size. */
+const LABEL_WIDTH = { level: 38, clock: 48, weekday: 30 };
+
+interface Tick {
+  at: number;
+  label: string;
+}
+
+/** Every sixth hour of a single day; for longer, each noon with its weekday. */
+function ticksOf(hours: readonly Hour[], oneDay: boolean, local: Local): Tick[] {
+  return hours
+    .filter(
+      ({ at }) =>
+        Number(clockOf(timestampAt(at, local.zone)).slice(0, 2)) % (oneDay ? 6 : 24) === (oneDay ? 0 : 12),
+    )
+    .map(({ at }) => ({
+      at,
+      label: oneDay ? clockAt(at, local).replace(':00 ', ' ') : weekdayAt(at, local).slice(0, 3),
+    }));
+}
+
+interface Props {
+  hours: readonly Hour[];
+  drops: readonly Drop[];
+  /** The hour that the sky view shows. */
+  chosen: Hour;
+}
+
+export function PressureChart({ hours, drops, chosen }: Props): ReactElement {
+  const local = useCalendar();
+  const [width, onLayout] = useWidth();
+  const textScale = Math.min(useTextScale(), LABEL_SCALE);
+  const lineHeight = typeStyles.caption.line * textScale;
+  const oneDay = hours.length <= 25;
+  const ticks = useMemo(() => ticksOf(hours, oneDay, local), [hours, oneDay, local]);
+  const frame = {
+    left: LABEL_WIDTH.level * textScale,
+    right: width - space.sm,
+    top: lineHeight / 2,
+    bottom: HEIGHT - lineHeight - space.sm,
+  };
+  const { x, y, levels, line, area } = pressureScale(hours, frame);
+  const tickWidth = LABEL_WIDTH[oneDay ? 'clock' : 'weekday'] * textScale;
+  const tickGap = x((oneDay ? 6 : 24) * HOUR_MS) - x(0);
+  const everyNth = Math.ceil(tickWidth / Math.max(1, tickGap));
+  const falls = drops.map(({ start, end }) => hours.filter(({ at }) => at >= start && at <= end));
+  const label = {
+    variant: 'caption',
+    muted: true,
+    digits: true,
+    maxScale: LABEL_SCALE,
+    numberOfLines: 1,
+  } as const;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Pressure chart. ${describeHours(hours, local)}`}
+      onLayout={onLayout}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <>
+          <Svg width={width} height={HEIGHT} style={styles.placed}>
+            <G stroke={colors.divider}>
+              {levels.map((level) => (
+                <Line key={level} x1={frame.left} x2={frame.right} y1={y(level)} y2={y(level)} />
+              ))}
+            </G>
+            <G stroke={colors.outline}>
+              {ticks.map(({ at }) => (
+                <Line key={at} x1={x(at)} x2={x(at)} y1={frame.bottom} y2={frame.bottom + space.xs} />
+              ))}
+            </G>
+            <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+              <Path d={line(hours)} stroke={colors.gold} strokeWidth={2} />
+              {falls.map((fall, index) => (
+                <G key={index}>
+                  <Path d={area(fall)} fill={colors.amber} fillOpacity={0.16} />
+                  <Path d={line(fall)} stroke={colors.amber} strokeWidth={4} />
+                </G>
+              ))}
+            </G>
+            <Line
+              x1={x(chosen.at)}
+              x2={x(chosen.at)}
+              y1={frame.top}
+              y2={frame.bottom}
+              stroke={colors.outline}
+            />
+            <Circle
+              cx={x(chosen.at)}
+              cy={y(chosen.pressureHpa)}
+              r={5}
+              fill={colors.text}
+              stroke={colors.card}
+              strokeWidth={2}
+            />
+          </Svg>
+          {levels.map((level) => (
+            <AppText key={level} {...label} style={[styles.placed, { top: y(level) - lineHeight / 2 }]}>
+              {level}
+            </AppText>
+          ))}
+          {ticks
+            .filter((_, index) => index % everyNth === 0)
+            .map(({ at, label: text }) => (
+              <AppText
+                key={at}
+                {...label}
+                center
+                style={[styles.placed, { bottom: 0, width: tickWidth, left: x(at) - tickWidth / 2 }]}
+              >
+                {text}
+              </AppText>
+            ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: HEIGHT }, placed: { position: 'absolute' } });

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { IconName } from '@/components/common/Icon';
+import { Note } from '@/components/common/Note';
+import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
+import { PermissionNote } from './PermissionNote';
+import { DROP_HOURS, DROP_HPA } from '@/domain/weather/drops';
+import { EVENING_CLOCK } from '@/domain/weather/evenings';
+import { formatClock } from '@/wording/formats';
+import { LEAD_HOURS } from '@/domain/weather/notifications';
+import { SAMPLE_FORECAST } from '@/wording/weather';
+import { useMay } from '@/hooks/useAccess';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useForecast } from './useForecast';
+import { useSetting } from '@/hooks/useSetting';
+import { askToNotify } from '@/stores/weather/notifications';
+import { changeSettings, useSettings } from '@/stores/diary/settings';
+
+interface AlertRowProps {
+  setting: 'alertsOn' | 'eveningAlertsOn';
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
+
+function AlertRow({ setting, ...row }: AlertRowProps): ReactElement {
+  const navigation = useNavigation();
+  const on = useSetting(setting);
+  if (!useMay('alerts'))
+    return (
+      <SettingsRow
+        {...row}
+        subtitle={`Pro · ${row.subtitle}`}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  const change = (value: boolean): void => {
+    void changeSettings({ [setting]: value });
+    if (value) void askToNotify();
+  };
+  return <SwitchRow {...row} value={on} onChange={change} />;
+}
+
+export function WeatherRows(): ReactElement {
+  const navigation = useNavigation();
+  const { conventions } = useCalendar();
+  const { place, forecast } = useForecast();
+  const wanted = useSettings(({ settings }) => settings.alertsOn || settings.eveningAlertsOn);
+  const inUse = useMay('alerts') && wanted;
+  return (
+    <>
+      <SettingsRow
+        icon="location-outline"
+        title="Place"
+        subtitle={place ?? 'Choose one for the forecast and alerts'}
+        onPress={() => navigation.navigate('Place')}
+      />
+      <AlertRow
+        setting="alertsOn"
+        icon="trending-down-outline"
+        title="Pressure drop alerts"
+        subtitle={`${LEAD_HOURS} h before a fall of ${DROP_HPA} hPa or more in ${DROP_HOURS} h`}
+      />
+      <AlertRow
+        setting="eveningAlertsOn"
+        icon="moon-outline"
+        title="Evening weather alerts"
+        subtitle={`At ${formatClock(EVENING_CLOCK, conventions)} before a deep low or a large temperature swing`}
+      />
+      {inUse && forecast?.sample && (
+        <Note icon="flask-outline" text={`${SAMPLE_FORECAST}: alerts are not about real weather.`} />
+      )}
+      {inUse && <PermissionNote subject="Alerts" />}
+    </>
+  );
+}

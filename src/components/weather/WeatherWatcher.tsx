@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { accessEnd } from '@/domain/access/access';
+import { isDateKey } from '@/domain/time/dates';
+import { placeOf } from '@/domain/weather/place';
+import { HOUR_MS, instantOf } from '@/domain/time/timestamps';
+import { useRecentRecords } from '@/hooks/useRecords';
+import { wantBackgroundTask } from '@/services/weather/backgroundTask';
+import { onReconnect } from '@/services/weather/connection';
+import { onForeground } from '@/services/device/foreground';
+import { notifier } from '@/services/weather/notifier';
+import { useClock } from '@/stores/clock';
+import { forecastAt, useForecastCache } from '@/stores/weather/forecast';
+import { rebuildNotices, useNotices } from '@/stores/weather/notifications';
+import { useSettings } from '@/stores/diary/settings';
+import { refreshForecast, refreshStaleForecast } from '@/stores/weather/updates';
+
+function useFreshForecast(place: string | undefined, hour: number): void {
+  useEffect(() => void refreshForecast(), [place]);
+  useEffect(() => onForeground(() => void refreshStaleForecast()), []);
+  useEffect(() => onReconnect(() => void refreshForecast()), []);
+  useEffect(() => {
+    // Each new sample would move its drop ten hours on, and its alert would never come.
+    if (!forecastAt(Date.now())?.sample) void refreshStaleForecast();
+  }, [hour]);
+}
+
+/** Planning is too much work for every tap, so it follows only what can change the plan. */
+function useCurrentNotices(place: string | undefined, hour: number): void {
+  const cache = useForecastCache((state) => state.cache);
+  const choices = useSettings(({ settings }) =>
+    [
+      settings.alertsOn,
+      settings.eveningAlertsOn,
+      settings.reminderTime,
+      accessEnd('alerts', settings),
+    ].join(),
+  );
+  const today = useClock((clock) => clock.today);
+  const logged = useRecentRecords()
+    .records.dailyLogs.map(({ date }) => date)
+    .filter((date) => date >= today)
+    .join();
+  const next = useNotices(({ plan }) => plan?.find(({ kind }) => kind !== 'reminder')?.time ?? Infinity);
+  const alertIsDue = useClock((clock) => instantOf(clock.now) >= next);
+  useEffect(() => void rebuildNotices(), [place, hour, cache, choices, logged, alertIsDue]);
+  useEffect(() => onForeground(() => void rebuildNotices()), []);
+}
+
+function useNoticePresses(): void {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      notifier.onPress((date) => {
+        if (typeof date === 'string' && isDateKey(date)) navigation.navigate('DailyLog', { date });
+        else navigation.navigate('Tabs', { screen: 'Pressure' }, { pop: true });
+      }),
+    [navigation],
+  );
+}
+
+/** Keeps the forecast and the notifications in step with the settings, which a restore or an erase can change. */
+export function WeatherWatcher(): null {
+  const place = useSettings(({ settings }) => JSON.stringify(placeOf(settings)) as string | undefined);
+  const hour = useClock((clock) => Math.floor(instantOf(clock.now) / HOUR_MS));
+  const hasWork = useSettings(({ settings }) => Boolean(placeOf(settings) ?? settings.reminderTime));
+  useFreshForecast(place, hour);
+  useCurrentNotices(place, hour);
+  useNoticePresses();
+  useEffect(() => wantBackgroundTask(hasWork), [hasWork]);
+  return null;
+}

@@ -1,0 +1,40 @@
+import { isStale, usableForecast, type Forecast } from '@/domain/weather/forecast';
+import { placeLabel } from '@/domain/weather/place';
+import { instantOf } from '@/domain/time/timestamps';
+import { formatAge } from '@/wording/weather';
+import { useClock } from '@/stores/clock';
+import { useForecastCache } from '@/stores/weather/forecast';
+import { useSettings } from '@/stores/diary/settings';
+import { useForecastFetch } from '@/stores/weather/updates';
+
+export const usePlaceLabel = (): string | undefined => useSettings(({ settings }) => placeLabel(settings));
+
+export interface ShownForecast {
+  now: number;
+  place?: string;
+  forecast?: Forecast;
+  /** "updated 3 h ago". */
+  age?: string;
+  /** The age is worth pointing out. */
+  old: boolean;
+  loading: boolean;
+  failed: boolean;
+}
+
+export function useForecast(): ShownForecast {
+  const now = useClock((clock) => instantOf(clock.now));
+  const place = usePlaceLabel();
+  const { cache, read } = useForecastCache();
+  const forecast = useSettings(({ settings }) => usableForecast(cache, settings, now));
+  const { request, failed } = useForecastFetch();
+  return {
+    now,
+    place,
+    forecast,
+    age: forecast && formatAge(forecast.fetchedAt, now),
+    // The clock's time can be a minute behind the fetch's.
+    old: failed || (forecast !== undefined && isStale(forecast, Math.max(now, forecast.fetchedAt))),
+    loading: place !== undefined && (!read || request !== undefined),
+    failed,
+  };
+}

@@ -1,8 +1,0 @@
-import { getTimezone } from 'countries-and-timezones';
-import { countryOf } from '@/domain/emergency';
-import numbers from './bundled/ambulance-numbers.json';
-
-export const AMBULANCE_NUMBERS: Readonly<Record<string, { country: string; ambulance: string }>> = numbers;
-
-export const countryAt = (zone: string, region: string | undefined): string | undefined =>
-  countryOf(getTimezone(zone)?.countries ?? [], region);

@@ -1,0 +1,172 @@
+import * as v from 'valibot';
+import { answer, between, date, flag, id, note, oneOf, text, texts, timestamp } from './fields';
+import { dateOf, msBetween } from '@/domain/time/timestamps';
+
+export const KINDS = ['vertigo', 'headache'] as const;
+export const LEVELS = [0, 1, 2, 3, 4] as const;
+export const SEVERITIES = [0, 1, 2, 3] as const;
+export const EFFECTS = ['none', 'partial', 'good'] as const;
+export const HEADACHE_LEVELS = ['none', 'mild', 'half', 'lyingDown'] as const;
+export const MEDICATION_TYPES = [
+  'simpleAnalgesic',
+  'triptan',
+  'combination',
+  'ergot',
+  'opioid',
+  'other',
+] as const;
+export const EARS = ['earLeft', 'earRight'] as const;
+export const EAR_SYMPTOMS = ['ringing', 'hearing', 'fullness'] as const;
+export const PERIODS = ['morning', 'afternoon', 'night'] as const;
+
+export type Kind = (typeof KINDS)[number];
+export type Level = (typeof LEVELS)[number];
+export type Severity = (typeof SEVERITIES)[number];
+export type Effect = (typeof EFFECTS)[number];
+export type HeadacheLevel = (typeof HEADACHE_LEVELS)[number];
+export type MedicationType = (typeof MEDICATION_TYPES)[number];
+export type EarSide = (typeof EARS)[number];
+export type EarSymptom = (typeof EAR_SYMPTOMS)[number];
+export type Period = (typeof PERIODS)[number];
+
+const level = answer(oneOf(LEVELS));
+const severity = answer(oneOf(SEVERITIES));
+const yesOrNo = answer(flag);
+/** When the user last changed the record. Of two copies, the later one wins. */
+const updatedAt = answer(timestamp);
+const ear = v.object({ ringing: level, hearing: level, fullness: level });
+
+const episode = v.pipe(
+  v.object({
+    id,
+    kind: oneOf(KINDS),
+    startedAt: timestamp,
+    endedAt: answer(timestamp),
+    endUnknown: yesOrNo,
+    severity,
+    symptoms: texts,
+    painSites: texts,
+    triggers: texts,
+    earLeft: answer(ear),
+    earRight: answer(ear),
+    pressureHpa: answer(between(800, 1200)),
+    notes: note,
+    createdAt: answer(timestamp),
+    updatedAt,
+  }),
+  v.forward(
+    v.check(
+      ({ startedAt, endedAt }) => !(endedAt && msBetween(startedAt, endedAt) < 0),
+      'is before the start',
+    ),
+    ['endedAt'],
+  ),
+);
+
+const dose = v.object({
+  id,
+  episodeId: answer(id),
+  medicationId: id,
+  takenAt: timestamp,
+  effect: answer(oneOf(EFFECTS)),
+  updatedAt,
+});
+
+const medication = v.object({
+  id,
+  name: text,
+  type: oneOf(MEDICATION_TYPES),
+  isPreventive: v.nullish(flag, false),
+  preventiveStart: answer(date),
+  archived: v.nullish(flag, false),
+  updatedAt,
+});
+
+const dailyLog = v.object({
+  date,
+  dizziness: level,
+  distress: level,
+  activity: level,
+  earLeft: answer(ear),
+  earRight: answer(ear),
+  inBed: yesOrNo,
+  offWork: yesOrNo,
+  noDriving: yesOrNo,
+  headacheLevel: answer(oneOf(HEADACHE_LEVELS)),
+  headachePeriods: answer(v.object({ morning: severity, afternoon: severity, night: severity })),
+  sleepHours: answer(between(0, 24)),
+  stress: level,
+  skippedMeal: yesOrNo,
+  caffeine: yesOrNo,
+  alcohol: yesOrNo,
+  menstruation: yesOrNo,
+  updatedAt,
+});
+
+const warningSign = v.object({ id, at: timestamp, signs: texts, note, updatedAt });
+
+/** Only numbers are kept, since anything else could be nested too deeply to be written again. */
+const counts = v.pipe(
+  v.record(text, v.unknown()),
+  v.transform((all) => Object.fromEntries(Object.entries(all).filter(([, count]) => Number.isFinite(count)))),
+);
+
+const lookBack = v.object({
+  id,
+  periodStart: date,
+  periodEnd: date,
+  counts: v.nullish(counts, () => ({})),
+  answers: v.nullish(v.pipe(v.array(note), v.maxLength(3, 'must hold at most three answers')), () => []),
+  createdAt: timestamp,
+  updatedAt,
+});
+
+const appointment = v.object({ id, at: timestamp, place: note, questions: texts, updatedAt });
+
+/** What a record must be, on the device and in a backup alike. */
+export const RECORD_SCHEMAS = {
+  episodes: episode,
+  doses: dose,
+  medications: medication,
+  dailyLogs: dailyLog,
+  warningSigns: warningSign,
+  lookBacks: lookBack,
+  appointments: appointment,
+};
+
+export type Collection = keyof typeof RECORD_SCHEMAS;
+type RecordTypes = { [C in Collection]: v.InferOutput<(typeof RECORD_SCHEMAS)[C]> };
+export type RecordOf<C extends Collection> = RecordTypes[C];
+export type Records = { [C in Collection]: RecordOf<C>[] };
+
+export type Ear = v.InferOutput<typeof ear>;
+export type Episode = RecordOf<'episodes'>;
+export type Dose = RecordOf<'doses'>;
+export type Medication = RecordOf<'medications'>;
+export type DailyLog = RecordOf<'dailyLogs'>;
+export type WarningSign = RecordOf<'warningSigns'>;
+export type LookBack = RecordOf<'lookBacks'>;
+export type Appointment = RecordOf<'appointments'>;
+
+export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
+
+/** What tells a record from the others of its collection. */
+export const keyOf = (record: RecordOf<Collection>): string => ('id' in record ? record.id : record.date);
+
+export const doseDate = ({ takenAt }: Dose): string => dateOf(takenAt);
+
+export const medicineName = (medications: readonly Medication[], { medicationId }: Dose): string =>
+  medications.find(({ id }) => id === medicationId)?.name ?? 'Unknown medicine';
+
+/** Builds a value for every collection. */
+export function mapCollections(build: <C extends Collection>(collection: C) => RecordOf<C>[]): Records {
+  return Object.fromEntries(COLLECTIONS.map((collection) => [collection, build(collection)])) as Records;
+}
+
+export const noRecords = (): Records => mapCollections(() => []);
+
+export const mergeRecords = (parts: readonly Records[]): Records =>
+  mapCollections((collection) => parts.flatMap((part) => part[collection]));
+
+export const countRecords = (records: Records): number =>
+  COLLECTIONS.reduce((sum, collection) => sum + records[collection].length, 0);

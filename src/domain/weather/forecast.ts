@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+import { placeOf, samePlace, type PlaceSettings } from './place';
+import { HOUR_MS, instantOf } from '@/domain/time/timestamps';
+import { FORECAST_POINT } from '@/domain/wire';
+
+/** Far more than the eight days that the backend sends. */
+const MOST_HOURS = 1_000;
+
+/** Hourly points in order, with none missing. Each gains `at`, its instant. */
+export const SERIES = v.pipe(
+  v.array(v.unknown()),
+  v.minLength(2),
+  v.maxLength(MOST_HOURS),
+  v.array(
+    v.pipe(
+      FORECAST_POINT,
+      v.transform((point) => ({ ...point, at: instantOf(point.time) })),
+    ),
+  ),
+  v.checkItems(({ at }, index, [first]) => at - (first?.at ?? at) === index * HOUR_MS),
+);
+export type Hour = v.InferOutput<typeof SERIES>[number];
+
+const FINDING = v.optional(v.object({ at: v.number(), amount: v.number() }));
+
+/** What the day after `date` holds: a `low` in hPa, or a `swing` of the day's high in °C. */
+const EVENING = v.object({ date: v.string(), low: FINDING, swing: FINDING });
+export type Evening = v.InferOutput<typeof EVENING>;
+
+export const FORECAST = v.object({
+  lat: v.number(),
+  lon: v.number(),
+  fetchedAt: v.number(),
+  sample: v.boolean(),
+  credit: v.optional(v.string()),
+  points: SERIES,
+  /** What earlier series found, for the evenings that this one cannot judge. */
+  earlierEvenings: v.array(EVENING),
+});
+export type Forecast = v.InferOutput<typeof FORECAST>;
+
+/** Weather is compared in whole tenths, where 1024.1 − 1018.1 is exactly 6. */
+export const tenths = (value: number): number => Math.round(value * 10);
+
+export const difference = (a: number, b: number): number => (tenths(a) - tenths(b)) / 10;
+
+/** The point nearest to `now` and up to `hours` more. Empty when no point is within an hour of `now`. */
+export function hoursFrom(points: readonly Hour[], now: number, hours = 0): Hour[] {
+  const nearest = Math.round((now - (points[0]?.at ?? 0)) / HOUR_MS);
+  const first = Math.min(Math.max(nearest, 0), points.length - 1);
+  return Math.abs((points[first]?.at ?? Infinity) - now) <= HOUR_MS
+    ? points.slice(first, first + hours + 1)
+    : [];
+}
+
+/** A cache belongs to its place, and one with no point near now counts as none. */
+export const usableForecast = (
+  cache: Forecast | undefined,
+  settings: PlaceSettings,
+  now: number,
+): Forecast | undefined =>
+  cache && samePlace(cache, placeOf(settings)) && hoursFrom(cache.points, now).length > 0 ? cache : undefined;
+
+/** A clock that was set back makes the age unknown, so that is stale too. */
+export const isStale = ({ fetchedAt }: Forecast, now: number): boolean =>
+  now < fetchedAt || now - fetchedAt >= HOUR_MS;

@@ -1,0 +1,128 @@
+import * as v from 'valibot';
+import { accessEnd } from '@/domain/access/access';
+import { DAY_MS, datesIn, shiftDate, type DateKey } from '@/domain/time/dates';
+import { findDrops } from './drops';
+import { EVENING_CLOCK, findEvenings, instantOn } from './evenings';
+import type { Forecast } from './forecast';
+import { formatDate } from '@/wording/formats';
+import type { Settings } from '@/domain/records/settings';
+import { HOUR_MS, dateOf, timestampAt } from '@/domain/time/timestamps';
+import { SAMPLE_FORECAST, describeDrop, describeEvening, type Local } from '@/wording/weather';
+
+export const LEAD_HOURS = 3;
+const SAME_DROP_MS = 6 * HOUR_MS;
+/** With the alerts, this stays under the 64 that iOS keeps, and within the longest timer of a browser. */
+const REMINDER_DAYS = 21;
+
+export const ALERT_LOG = v.array(
+  v.object({
+    id: v.string(),
+    kind: v.picklist(['preDrop', 'eveningChange']),
+    targetTime: v.number(),
+    /** In the future while the phone's scheduler holds the alert. */
+    firedAt: v.number(),
+  }),
+);
+export type AlertLog = v.InferOutput<typeof ALERT_LOG>;
+export type NoticeKind = AlertLog[number]['kind'] | 'reminder';
+
+/** An alert or a reminder. */
+export interface Notice {
+  id: string;
+  kind: NoticeKind;
+  /** When to show it. */
+  time: number;
+  /** When the weather that it announces comes. */
+  targetTime: number;
+  title: string;
+  body: string;
+  /** The date that a reminder is for. */
+  date?: DateKey;
+}
+
+export interface Situation extends Local {
+  now: number;
+  settings: Settings;
+  forecast?: Forecast;
+  log: AlertLog;
+  /** The dates that have a daily log. */
+  loggedDates: readonly DateKey[];
+}
+
+/** Was shown in the last week. An entry that is still to come can be moved or cancelled. */
+export const wasAnnounced = ({ firedAt }: AlertLog[number], now: number): boolean =>
+  firedAt <= now && firedAt > now - 7 * DAY_MS;
+
+/** The log with this notice in it, if it is an alert. */
+export const withAlert = (log: AlertLog, { id, kind, time, targetTime }: Notice): AlertLog =>
+  kind === 'reminder'
+    ? log
+    : [...log.filter((entry) => entry.id !== id), { id, kind, targetTime, firedAt: time }];
+
+function preDropAlerts(forecast: Forecast, { now, log, ...local }: Situation): Notice[] {
+  const isNew = (start: number): boolean =>
+    !log.some(({ kind, targetTime }) => kind === 'preDrop' && Math.abs(targetTime - start) <= SAME_DROP_MS);
+  return findDrops(forecast.points)
+    .filter(({ start }) => start > now && start <= now + DAY_MS && isNew(start))
+    .slice(0, 1)
+    .map((drop) => ({
+      id: `preDrop/${drop.start}`,
+      kind: 'preDrop',
+      time: Math.max(now, drop.start - LEAD_HOURS * HOUR_MS),
+      targetTime: drop.start,
+      title: 'Pressure drop ahead',
+      body: describeDrop(drop, local),
+    }));
+}
+
+function eveningAlerts(forecast: Forecast, { now, log, ...local }: Situation): Notice[] {
+  return findEvenings(forecast, local.zone)
+    .map((evening): Notice => ({
+      id: `eveningChange/${evening.date}`,
+      kind: 'eveningChange',
+      time: instantOn(evening.date, EVENING_CLOCK, local.zone),
+      targetTime: (evening.low ?? evening.swing)?.at ?? now,
+      title: 'Weather change tomorrow',
+      body: describeEvening(evening, local),
+    }))
+    .filter(({ id, time }) => time > now && !log.some((entry) => entry.id === id));
+}
+
+function alerts(situation: Situation): Notice[] {
+  const { forecast, settings } = situation;
+  if (!forecast) return [];
+  return [
+    ...(settings.alertsOn ? preDropAlerts(forecast, situation) : []),
+    ...(settings.eveningAlertsOn ? eveningAlerts(forecast, situation) : []),
+  ]
+    .filter(({ time }) => time < accessEnd('alerts', settings))
+    .map((alert) => (forecast.sample ? { ...alert, title: `${SAMPLE_FORECAST}: ${alert.title}` } : alert));
+}
+
+/** One for each date, where a repeating one could neither skip a logged day nor know its own date. */
+function reminders({ now, zone, conventions, settings: { reminderTime }, loggedDates }: Situation): Notice[] {
+  if (!reminderTime) return [];
+  const today = dateOf(timestampAt(now, zone));
+  return datesIn({ from: today, to: shiftDate(today, REMINDER_DAYS - 1) })
+    .filter((date) => !loggedDates.includes(date))
+    .map((date): Notice => {
+      const time = instantOn(date, reminderTime, zone);
+      const body = `Add your log for ${formatDate(date, conventions, { weekday: true, long: true })}.`;
+      return {
+        id: `reminder/${date}`,
+        kind: 'reminder',
+        time,
+        targetTime: time,
+        title: 'How was your day?',
+        body,
+        date,
+      };
+    })
+    .filter(({ time }) => time > now);
+}
+
+/** Everything that should be pending, earliest first. A notice whose time is `now` is to be shown at once. */
+export function planNotices(situation: Situation): Notice[] {
+  const log = situation.log.filter((entry) => wasAnnounced(entry, situation.now));
+  return [...alerts({ ...situation, log }), ...reminders(situation)].sort((a, b) => a.time - b.time);
+}

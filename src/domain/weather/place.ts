@@ -1,0 +1,32 @@
+import type { Settings } from '@/domain/records/settings';
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+export type PlaceSettings = Pick<Settings, 'locationLat' | 'locationLon' | 'placeName'>;
+
+/** To 0.1°, about 10 km. Adding zero turns -0 into 0. */
+const coarse = (degrees: number): number => Math.round(degrees * 10) / 10 + 0;
+
+export const placeSettings = ({ lat, lon }: Coordinates, placeName?: string): PlaceSettings => ({
+  locationLat: coarse(lat),
+  locationLon: coarse(lon),
+  placeName,
+});
+
+/** Rounds again, since a restored file can hold finer coordinates. */
+export const placeOf = ({ locationLat: lat, locationLon: lon }: PlaceSettings): Coordinates | undefined =>
+  lat === undefined || lon === undefined ? undefined : { lat: coarse(lat), lon: coarse(lon) };
+
+export const samePlace = (a: Coordinates | undefined, b: Coordinates | undefined): boolean =>
+  a?.lat === b?.lat && a?.lon === b?.lon;
+
+export const formatCoordinates = ({ lat, lon }: Coordinates): string =>
+  `${Math.abs(lat).toFixed(1)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(1)}° ${lon < 0 ? 'W' : 'E'}`;
+
+export function placeLabel(settings: PlaceSettings): string | undefined {
+  const place = placeOf(settings);
+  return place && (settings.placeName || formatCoordinates(place));
+}

@@ -1,0 +1,22 @@
+import type { Notice, NoticeKind } from '@/domain/weather/notifications';
+
+export type Permission = 'granted' | 'undecided' | 'denied' | 'unsupported';
+
+export type Message = Pick<Notice, 'id' | 'title' | 'body' | 'date'>;
+
+/** Local notifications. Nothing is pushed. */
+export interface Notifier {
+  /**
+   * Replaces a pending notification of the same id; one whose time has come is shown at once. `onCertain` is called
+   * when it no longer depends on the app: on a phone once the system holds it, in a browser once it is shown.
+   */
+  schedule(kind: NoticeKind, time: number, message: Message, onCertain: () => void): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** The ids of those whose time has not come. */
+  pending(): Promise<string[]>;
+  permission(): Promise<Permission>;
+  /** Shows the system's prompt, if it still may. */
+  askPermission(): Promise<void>;
+  /** Calls back with a reminder's date, or with none for an alert; also for the tap that launched the app. */
+  onPress(listener: (date: unknown) => void): () => void;
+}

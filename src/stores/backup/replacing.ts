@@ -1,0 +1,85 @@
+import { restoredSettings } from '@/data/backup/carriedSettings';
+import { checkSize, type Backup, type ReadBackup } from '@/data/backup/format';
+import { readBackup } from '@/data/backup/readBackup';
+import { encodeBackup } from '@/data/backup/writeBackup';
+import { repository } from '@/data/diary/deviceRepository';
+import type { Progress } from '@/data/diary/generations';
+import { timestamp } from '@/domain/records/fields';
+import type { Settings } from '@/domain/records/settings';
+import type { Timestamp } from '@/domain/time/timestamps';
+import { logFailure, logged } from '@/services/failureLog';
+import { clearTemporaryFiles, type PickedFile } from '@/services/device/files';
+import { now } from '@/stores/clock';
+import { forgetOldDiary, openNewDiary, useDiary } from '@/stores/diary/diary';
+import { checkEntitlement } from '@/stores/access/entitlement';
+import { betweenSaves } from '@/stores/diary/saving';
+import { currentSettings } from '@/stores/diary/settings';
+import { showToast } from '@/stores/toast';
+import { countFeature } from '@/stores/usage';
+
+/** A restored diary's `firstLaunchAt` waits here until this device's own first launch is over. */
+const RESTORED_START = 'restoredStart';
+
+export async function openBackup(file: PickedFile): Promise<ReadBackup> {
+  try {
+    checkSize(file.size);
+    const backup = readBackup(await file.bytes());
+    // Throws for a diary that could not be backed up again.
+    encodeBackup({ ...backup, exportedAt: now(), settings: { ...currentSettings(), ...backup.settings } });
+    return backup;
+  } finally {
+    file.release();
+  }
+}
+
+/** Screens then show what storage holds, also after a failure, which may have come after the switch. */
+const switchDiary = (task: () => Promise<void>): Promise<void> =>
+  betweenSaves(async () => {
+    try {
+      await task();
+      forgetOldDiary();
+    } finally {
+      await openNewDiary();
+    }
+  });
+
+/** Those in force, unless the diary never opened and storage can be read now. */
+function deviceSettings(stored: Settings): Settings {
+  return useDiary.getState().generation === undefined ? stored : currentSettings();
+}
+
+export async function restore(
+  { records, settings, exportedAt }: Backup,
+  onProgress: Progress,
+): Promise<void> {
+  const before = useDiary.getState().generation ?? Infinity;
+  await switchDiary(() =>
+    repository.replace(
+      records,
+      (stored) => ({ ...restoredSettings(deviceSettings(stored), settings), lastBackupAt: exportedAt }),
+      onProgress,
+    ),
+  ).catch((error: unknown) => {
+    if ((useDiary.getState().generation ?? 0) <= before) throw error;
+    logFailure('finishing a restore', error);
+  });
+  if (!currentSettings().firstLaunchAt)
+    await repository
+      .writeDeviceValue(RESTORED_START, settings.firstLaunchAt)
+      .catch(logged('storing a restored start'));
+  showToast('Diary restored');
+  countFeature('restore');
+}
+
+export const restoredStart = (): Promise<Timestamp | undefined> =>
+  repository.readDeviceValue(RESTORED_START, timestamp).catch(logged('reading a restored start'));
+
+/** The receipt stays, so a purchase is not lost with the diary. */
+export async function deleteAllData(): Promise<void> {
+  try {
+    clearTemporaryFiles({ all: true });
+    await switchDiary(() => repository.erase());
+  } finally {
+    await checkEntitlement();
+  }
+}

@@ -1,0 +1,72 @@
+import { create } from 'zustand';
+import { findEvenings } from '@/domain/weather/evenings';
+import { isStale, usableForecast } from '@/domain/weather/forecast';
+import { placeOf, samePlace, type Coordinates } from '@/domain/weather/place';
+import { readDeviceLocale } from '@/services/device/deviceLocale';
+import { logged } from '@/services/failureLog';
+import { fetchForecast } from '@/services/weather/forecasts';
+import { syncClock, useClock } from '@/stores/clock';
+import { openDiary, useDiary } from '@/stores/diary/diary';
+import { checkEntitlement } from '@/stores/access/entitlement';
+import { cacheForecast, forecastAt, readForecastCache, useForecastCache } from './forecast';
+import { rebuildNotices } from './notifications';
+import { currentSettings } from '@/stores/diary/settings';
+
+interface FetchState {
+  /** The request that is under way. */
+  request?: { place: Coordinates; done: Promise<void> };
+  /** The last request brought no forecast. */
+  failed: boolean;
+}
+
+export const useForecastFetch = create<FetchState>(() => ({ failed: false }));
+
+/** Resolves to whether the reply was kept. The place may have been changed, or erased, while it was awaited. */
+async function fetchAndCache(place: Coordinates): Promise<boolean> {
+  const reply = await fetchForecast(place);
+  const fetchedAt = Date.now();
+  const earlier = forecastAt(fetchedAt);
+  const earlierEvenings =
+    earlier?.sample === reply.sample ? findEvenings(earlier, useClock.getState().zone) : [];
+  const forecast = usableForecast(
+    { ...place, ...reply, fetchedAt, earlierEvenings },
+    currentSettings(),
+    fetchedAt,
+  );
+  if (forecast) await cacheForecast(forecast);
+  return Boolean(forecast);
+}
+
+/** Fetches the place's forecast. Any failure leaves the cache as it was. With no place, nothing is asked or kept. */
+export async function refreshForecast(): Promise<void> {
+  await readForecastCache();
+  const place = placeOf(currentSettings());
+  if (!place) return useForecastCache.getState().cache && cacheForecast(undefined);
+  const { request } = useForecastFetch.getState();
+  if (request && samePlace(request.place, place)) return request.done;
+  const done: Promise<void> = fetchAndCache(place)
+    .catch(logged('fetching the forecast'))
+    .then((kept) =>
+      useForecastFetch.setState((state) =>
+        state.request?.done === done ? { request: undefined, failed: !kept } : state,
+      ),
+    );
+  useForecastFetch.setState({ request: { place, done }, failed: false });
+  return done;
+}
+
+export async function refreshStaleForecast(): Promise<void> {
+  const forecast = forecastAt(Date.now());
+  if (!forecast || isStale(forecast, Date.now())) await refreshForecast();
+}
+
+/** The background task's work. The app may or may not be running. */
+export async function updateInBackground(): Promise<void> {
+  useClock.setState(readDeviceLocale());
+  syncClock();
+  if (useDiary.getState().status !== 'open') await openDiary();
+  if (useDiary.getState().status !== 'open') throw new Error('The diary could not be opened.');
+  await checkEntitlement();
+  await refreshForecast();
+  await rebuildNotices();
+}

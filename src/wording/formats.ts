@@ -1,0 +1,91 @@
+import { weekdayOf, type DateKey, type MonthKey } from '@/domain/time/dates';
+import { clockOf, dateOf, twoDigits, type Timestamp } from '@/domain/time/timestamps';
+
+/** How the device writes times and dates. */
+export interface Conventions {
+  hour12: boolean;
+  dateOrder: 'dmy' | 'mdy' | 'ymd';
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(' ');
+export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+
+export const monthName = (month: MonthKey): string => MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
+
+export const formatMonth = (month: MonthKey): string => `${monthName(month)} ${month.slice(0, 4)}`;
+
+/** Takes `14:32`, and gives `14:32` or `2:32 PM`. */
+export function formatClock(clock: string, { hour12 }: Conventions): string {
+  const hour = Number(clock.slice(0, 2));
+  return hour12 ? `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'AM' : 'PM'}` : clock;
+}
+
+export const formatTime = (at: Timestamp, conventions: Conventions): string =>
+  formatClock(clockOf(at), conventions);
+
+export interface DateStyle {
+  weekday?: boolean;
+  year?: boolean;
+  /** Whole names, not three letters. */
+  long?: boolean;
+}
+
+/** `10 Mar`, `Wed, Mar 10, 2027`, `Wednesday 10 March` and so on. */
+export function formatDate(date: DateKey, { dateOrder }: Conventions, style: DateStyle = {}): string {
+  const name = (whole = ''): string => (style.long ? whole : whole.slice(0, 3));
+  const day = Number(date.slice(8));
+  const month = name(monthName(date));
+  const year = style.year ? date.slice(0, 4) : '';
+  const body = {
+    dmy: `${day} ${month} ${year}`,
+    mdy: `${month} ${day}${year && `, ${year}`}`,
+    ymd: `${year} ${month} ${day}`,
+  }[dateOrder].trim();
+  return style.weekday
+    ? `${name(WEEKDAY_NAMES[weekdayOf(date)])}${dateOrder === 'dmy' ? '' : ','} ${body}`
+    : body;
+}
+
+/** `Today`, or the date with its weekday, and with its year when that is not this one. */
+export const formatDay = (date: DateKey, today: DateKey, conventions: Conventions, long = false): string =>
+  date === today
+    ? 'Today'
+    : formatDate(date, conventions, { weekday: true, year: date.slice(0, 4) !== today.slice(0, 4), long });
+
+export const formatMoment = (at: Timestamp, today: DateKey, conventions: Conventions): string =>
+  `${formatDay(dateOf(at), today, conventions)}, ${formatTime(at, conventions)}`;
+
+export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
+  `${count} ${count === 1 ? noun : plural}`;
+
+/** The running timer: `01:05`, then `1:40:00`. */
+export function formatTimer(seconds: number): string {
+  const rest = `${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+  return seconds < 3600 ? rest : `${Math.floor(seconds / 3600)}:${rest}`;
+}
+
+const UNITS = [
+  { size: 86_400, per: Infinity, short: 'd', spoken: 'day' },
+  { size: 3600, per: 24, short: 'h', spoken: 'hour' },
+  { size: 60, per: 60, short: 'min', spoken: 'minute' },
+  { size: 1, per: 60, short: 's', spoken: 'second' },
+];
+
+/** The two largest units: `1 min 5 s`, or spoken, `1 minute 5 seconds`. */
+export function formatDurationInUnits(seconds: number, style: 'short' | 'spoken' = 'short'): string {
+  const first = UNITS.findIndex(({ size }) => Math.max(seconds, 1) >= size);
+  return UNITS.slice(first, first + 2)
+    .map((unit) => ({ ...unit, amount: Math.floor(seconds / unit.size) % unit.per }))
+    .filter(({ amount }, index) => index === 0 || amount > 0)
+    .map(({ amount, short, spoken }) => (style === 'short' ? `${amount} ${short}` : counted(amount, spoken)))
+    .join(' ');
+}
+
+/** For History: `1:05`, and from an hour up `2 h 10 min` or `1 d 8 h`. */
+export const formatDuration = (seconds: number): string =>
+  seconds < 3600 ? `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}` : formatDurationInUnits(seconds);
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,0 +1,37 @@
+import type { DateRange } from '@/domain/time/dates';
+import { counted, formatDate, type Conventions } from './formats';
+import type { LookBackCount } from '@/domain/counts/lookBack';
+import type { MedicineResult } from '@/domain/medicines/ranking';
+import type { Share } from '@/domain/counts/shares';
+
+/** "3 of 8 days". */
+export const describeShare = ({ count, of }: Share, noun = 'day'): string =>
+  `${count} of ${counted(of, noun)}`;
+
+/** "good after 3 of 8 doses, 2 not rated". With no rating at all, "good after 0" would read as a failure. */
+export const describeResult = ({ good, unrated }: MedicineResult): string =>
+  unrated === good.of
+    ? `${counted(unrated, 'dose')}, none rated`
+    : `good after ${describeShare(good, 'dose')}, ${unrated} not rated`;
+
+/** "9 Feb – 10 Mar 2027", with the first date's year too when it is another. */
+export function describeRange({ from, to }: DateRange, conventions: Conventions): string {
+  const last = formatDate(to, conventions, { year: true });
+  if (from === to) return last;
+  const year = from.slice(0, 4) !== to.slice(0, 4) || conventions.dateOrder === 'ymd';
+  return `${formatDate(from, conventions, { year })} – ${last}`;
+}
+
+export const COUNT_WORDS: Record<LookBackCount, string> = {
+  vertigoDays: 'Vertigo days',
+  vertigoFreeDays: 'Vertigo-free days',
+  vertigoUnrecordedDays: 'Days not recorded',
+  dizzySpells: 'Dizzy spells',
+  headacheDays: 'Headache days',
+  headacheFreeDays: 'Headache-free days',
+  headacheUnrecordedDays: 'Days not recorded',
+  medicationDays: 'Medication days',
+  daysInBed: 'Days in bed',
+  daysOffWork: 'Days off work',
+  daysNotDriving: 'Days not driving',
+};
