@@ -25,10 +25,15 @@ const RAW_CONTROLS = {
   importNames: ['Alert', 'Animated', 'ActivityIndicator', 'LayoutAnimation', 'Switch'],
   message: 'Nothing may move, and Alert shows nothing in a browser. Use the common components.',
 };
+const PLAIN_NAVIGATION = {
+  name: '@react-navigation/native',
+  importNames: ['useNavigation'],
+  message: 'Use useStack, which knows the stack’s own actions too.',
+};
 
 const restrict = (files, patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { paths: [...WHOLE_LIBRARIES, RAW_CONTROLS], patterns }] },
+  rules: { 'no-restricted-imports': ['error', { paths: [...WHOLE_LIBRARIES, RAW_CONTROLS, PLAIN_NAVIGATION], patterns }] },
 });
 
 const layerRules = LAYERS.flatMap((row, index) =>

@@ -10,6 +10,7 @@ import { onForeground } from '@/services/device/foreground';
 import { installShortcuts } from '@/services/logging/shortcuts';
 import { checkEntitlement } from '@/stores/access/entitlement';
 import { watchFirstLaunch } from '@/stores/access/trial';
+import { usageNameOf } from './navigation/screens';
 
 // Whatever these two leave over is tried again at the next launch.
 const tidyStorage = (): void => void repository.tidy().catch(logged('tidying storage'));
@@ -26,7 +27,7 @@ export function Upkeep(): ReactElement {
     <Contained quiet during="working in the background">
       <DiaryKeeper />
       <WeatherWatcher />
-      <UsageReporter />
+      <UsageReporter nameOf={usageNameOf} />
       <Task run={installShortcuts} />
       <Task run={tidyStorage} />
       <Task run={tidyFiles} />

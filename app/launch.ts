@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { loadFonts } from '@/services/device/fonts';
 import { logUncaught } from '@/services/recovery/uncaught';
 import { openDiary } from '@/stores/diary/diary';
+import { noteLaunchShortcut } from './navigation/links';
 
 export const useFontsReady = create<boolean>(() => false);
 
@@ -9,5 +10,6 @@ export const useFontsReady = create<boolean>(() => false);
 export function beginLaunch(): void {
   logUncaught();
   void openDiary();
+  noteLaunchShortcut();
   void loadFonts().then(() => useFontsReady.setState(true));
 }

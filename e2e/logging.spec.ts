@@ -45,7 +45,7 @@ test('check 4: a second rating replaces the first', async ({ page }) => {
   await expect(button(page, 'Half')).toHaveAttribute('aria-pressed', 'true');
   await expect
     .poll(async () => (await stored(page)).dailyLogs)
-    .toEqual([{ date: '2027-03-10', headacheLevel: 'half' }]);
+    .toEqual([{ date: '2027-03-10', headacheLevel: 'half', updatedAt: NOW }]);
 });
 
 for (const [path, kind, lands] of [

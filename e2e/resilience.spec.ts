@@ -23,7 +23,7 @@ test('two tabs keep each other’s records, and share one running spell', async 
   await tap(other, 'Done', 'Headache', 'Mild');
   await expect
     .poll(async () => (await stored(page)).dailyLogs)
-    .toEqual([{ date: '2027-03-10', dizziness: 3, headacheLevel: 'mild' }]);
+    .toEqual([{ date: '2027-03-10', dizziness: 3, headacheLevel: 'mild', updatedAt: NOW }]);
   await Promise.all([page.goto('/log/dizzy'), other.goto('/log/dizzy')]);
   await expect(other.getByRole('timer')).toBeVisible();
   await setTime(page, '2027-03-10T14:40:00+01:00');

@@ -13,8 +13,8 @@ import { useSetting } from '@/hooks/useSetting';
 import { changeSettings } from '@/stores/diary/settings';
 import { laterPart } from '../navigation/later';
 
-const PressureStrip = laterPart('PressureStrip');
-const HomeExtras = laterPart('HomeExtras');
+const PressureStrip = laterPart((code) => code.PressureStrip);
+const HomeExtras = laterPart((code) => code.HomeExtras);
 
 export function HomeScreen(): ReactElement {
   const mode = useSetting('mode');

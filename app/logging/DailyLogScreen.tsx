@@ -11,7 +11,7 @@ import { colors } from '@/constants/colors';
 import { isDateKey, monthOf, type DateKey } from '@/domain/time/dates';
 import { answerDay, remove } from '@/domain/records/edits';
 import { formatDate } from '@/wording/formats';
-import { useFirstOpenDate } from '@/hooks/useAccess';
+import { useIsLocked } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useRecords } from '@/hooks/useRecords';
@@ -20,7 +20,7 @@ import { useParams, useStack } from '@/hooks/useScreen';
 function DailyLogOf({ date }: { date: DateKey }): ReactElement {
   const navigation = useStack();
   const { today, conventions } = useCalendar();
-  const locked = date < useFirstOpenDate();
+  const locked = useIsLocked(date);
   const { records, loading, failed, damaged } = useRecords({ from: date, to: date });
   const log = records.dailyLogs.find((other) => other.date === date);
   const session = useEditSession();

@@ -6,9 +6,8 @@ import { UnlockPrompt } from '@/components/access/ProGate';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { Screen } from '@/components/common/Screen';
 import { EpisodeEditor } from '@/components/logging/EpisodeEditor';
-import type { StackRoutes } from '@/constants/routes';
 import { LOCKED_HINT } from '@/wording/labels';
-import { isEpisodeOpen } from '@/domain/access/access';
+import { isEpisodeUnlocked } from '@/domain/access/access';
 import { isDateKey } from '@/domain/time/dates';
 import { remove } from '@/domain/records/edits';
 import { startDate } from '@/domain/logging/episodes';
@@ -17,7 +16,7 @@ import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useAllRecords, useRecords } from '@/hooks/useRecords';
 import { useDosesOf, useStoredRecord } from '@/hooks/useStoredRecord';
-import { useParams, useStack } from '@/hooks/useScreen';
+import { useParams, useStack, type Routes } from '@/hooks/useScreen';
 
 const MISSING = 'This entry was deleted or moved to another date. Look for it in History.';
 
@@ -52,14 +51,14 @@ function Details({ episode, fresh, onDone }: DetailsProps): ReactElement {
   );
 }
 
-function StoredEpisode({ date, id, after }: StackRoutes['Episode']): ReactElement | null {
+function StoredEpisode({ date, id, after }: Routes['Episode']): ReactElement | null {
   const navigation = useStack();
   const firstOpen = useFirstOpenDate();
   const { loading, failed, damaged } = useRecords({ from: date, to: date });
   const episode = useStoredRecord('episodes', id);
   // Once it is open the form stays, though an edit or midnight may lock the entry.
   const [opened, setOpened] = useState(false);
-  if (!opened && episode && isEpisodeOpen(episode, firstOpen)) setOpened(true);
+  if (!opened && episode && isEpisodeUnlocked(episode, firstOpen)) setOpened(true);
   const focused = useIsFocused();
   const leave = useCallback(
     () => (after ? navigation.popTo('Tabs', { screen: 'Home' }) : navigation.goBack()),

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { DraftNote } from '@/components/common/DraftNote';
 import { NotFound } from '@/components/common/NotFound';
 import { EpisodeEditor } from '@/components/logging/EpisodeEditor';
-import type { StackRoutes } from '@/constants/routes';
 import { isDateKey } from '@/domain/time/dates';
 import { newEpisode } from '@/domain/logging/episodes';
 import { KINDS } from '@/domain/records/records';
@@ -11,9 +10,9 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useRecordsDraft } from '@/hooks/useDraft';
 import { newId } from '@/services/device/ids';
 import { now } from '@/stores/clock';
-import { useParams, useStack } from '@/hooks/useScreen';
+import { useParams, useStack, type Routes } from '@/hooks/useScreen';
 
-function NewEpisode({ date, kind }: StackRoutes['NewEpisode']): ReactElement | null {
+function NewEpisode({ date, kind }: Routes['NewEpisode']): ReactElement | null {
   const navigation = useStack();
   const { zone } = useCalendar();
   const draft = useRecordsDraft(`${kind}/${date}`, () => {

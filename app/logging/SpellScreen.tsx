@@ -19,7 +19,7 @@ import { deleteWithUndo } from '@/stores/diary/undo';
 import { laterPart } from '../navigation/later';
 import { useParams, useStack } from '@/hooks/useScreen';
 
-const EndQuestion = laterPart('EndQuestion');
+const EndQuestion = laterPart((code) => code.EndQuestion);
 
 function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episode) => void }): ReactElement {
   const navigation = useStack();

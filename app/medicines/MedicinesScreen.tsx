@@ -14,7 +14,7 @@ import { formatDate, type Conventions } from '@/wording/formats';
 import { isNameTaken } from '@/domain/medicines/medicines';
 import type { Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useStandingRecords } from '@/hooks/useRecords';
+import { useUndatedRecords } from '@/hooks/useRecords';
 import { save } from '@/stores/diary/saving';
 
 function describe({ type, isPreventive, preventiveStart }: Medication, conventions: Conventions): string {
@@ -47,9 +47,9 @@ function Archive({ medications }: { medications: readonly Medication[] }): React
   );
 }
 
-export function MedicationsScreen(): ReactElement {
+export function MedicinesScreen(): ReactElement {
   const { conventions } = useCalendar();
-  const { records, loading, failed, damaged } = useStandingRecords();
+  const { records, loading, failed, damaged } = useUndatedRecords();
   const [form, setForm] = useState<{ id?: string }>();
   const inUse = records.medications.filter(({ archived }) => !archived);
   const edited = inUse.find(({ id }) => id === form?.id);

@@ -10,8 +10,7 @@ import { AfterPaint } from '@/components/common/AfterPaint';
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { colors } from '@/constants/colors';
-import type { StackRoutes } from '@/constants/routes';
-import { STANDING_PARTS } from '@/data/diary/parts';
+import { UNDATED_PARTS } from '@/data/diary/parts';
 import { isRunning } from '@/domain/logging/episodes';
 import { useEmergencyNumber } from '@/components/emergency/useEmergencyNumber';
 import { runClock } from '@/stores/clock';
@@ -20,10 +19,9 @@ import { loadIcons } from '@/stores/icons';
 import { closeSheet, useSheet } from '@/stores/logging/sheets';
 import { showToast } from '@/stores/toast';
 import { crashScreen } from './crashScreen';
-import { laterPart, laterScreen, loadLaterCode } from './later';
+import { laterPart, loadLaterCode } from './later';
 import { linking } from './links';
-import { LogLinkScreen } from '../logging/LogLinkScreen';
-import { SpellScreen } from '../logging/SpellScreen';
+import { STACK, rowsOf, type StackRoutes } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -40,23 +38,8 @@ const THEME: Theme = {
   },
 };
 
-const LATER_SCREENS = (
-  [
-    'Episode',
-    'NewEpisode',
-    'Day',
-    'DailyLog',
-    'Medications',
-    'LookBack',
-    'Reports',
-    'Visit',
-    'Paywall',
-    'Place',
-    'About',
-  ] as const
-).map((name) => ({ name, component: laterScreen(name) }));
-const SheetHost = laterPart('SheetHost');
-const Upkeep = laterPart('Upkeep');
+const SheetHost = laterPart((code) => code.SheetHost);
+const Upkeep = laterPart((code) => code.Upkeep);
 
 /** Closing it lets the next sheet start afresh. */
 function dropSheet(): void {
@@ -92,7 +75,7 @@ export function Navigation(): ReactElement {
     // A relaunch goes straight back to a running timer, unless a link asked for something else.
     if (
       !navigation.canGoBack() &&
-      recordsIn(useDiary.getState().view, STANDING_PARTS).episodes.some(isRunning)
+      recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.some(isRunning)
     )
       navigation.navigate('Spell');
   }, [navigation, open, ready]);
@@ -114,11 +97,8 @@ export function Navigation(): ReactElement {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="LogDizzy" component={LogLinkScreen} />
-        <Stack.Screen name="LogHeadache" component={LogLinkScreen} />
-        <Stack.Screen name="Spell" component={SpellScreen} />
-        {LATER_SCREENS.map((screen) => (
-          <Stack.Screen key={screen.name} {...screen} />
+        {rowsOf(STACK).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
       <Sheets />

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Contained } from '@/components/common/Contained';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { SpellBar } from '@/components/logging/spell/SpellBar';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import type { TabRoutes } from '@/constants/routes';
+import type { TabRoutes } from './screens';
 
 const ICONS = {
   Home: 'home',
@@ -16,7 +16,7 @@ const ICONS = {
   Pressure: 'speedometer',
   Insights: 'bar-chart',
   Settings: 'settings',
-} as const;
+} as const satisfies Record<keyof TabRoutes, IconName>;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (

@@ -1,21 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StorageTrouble } from '@/components/recovery/StorageTrouble';
-import type { TabRoutes } from '@/constants/routes';
 import { useDiary } from '@/stores/diary/diary';
 import { useSettings } from '@/stores/diary/settings';
 import { laterPart, laterScreen } from './later';
-import { HomeScreen } from '../home/HomeScreen';
+import { TABS, rowsOf, type TabRoutes } from './screens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const FirstLaunch = laterScreen('FirstLaunch');
-const RestoreButton = laterPart('RestoreButton');
-const LATER_TABS = (['History', 'Pressure', 'Insights', 'Settings'] as const).map((name) => ({
-  name,
-  component: laterScreen(name),
-}));
+const FirstLaunch = laterScreen((code) => code.FirstLaunch);
+const RestoreButton = laterPart((code) => code.RestoreButton);
 
 export function Tabs(): ReactElement {
   const open = useDiary(({ status }) => status === 'open');
@@ -27,9 +22,8 @@ export function Tabs(): ReactElement {
   if (isNew) return <FirstLaunch />;
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      {LATER_TABS.map((screen) => (
-        <Tab.Screen key={screen.name} {...screen} />
+      {rowsOf(TABS).map(([name, { component }]) => (
+        <Tab.Screen key={name} name={name} component={component} />
       ))}
     </Tab.Navigator>
   );

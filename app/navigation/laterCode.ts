@@ -1,49 +1,23 @@
-import { RestoreButton } from '@/components/backup/RestoreControls';
-import { HomeExtras } from '@/components/home/HomeExtras';
-import { PressureStrip } from '@/components/weather/PressureStrip';
-import { FirstLaunch } from '@/components/firstLaunch/FirstLaunch';
-import { SheetHost } from '@/components/logging/SheetHost';
-import { EndQuestion } from '@/components/logging/spell/EndQuestion';
-import { DayScreen } from '../history/DayScreen';
-import { LookBackScreen } from '../insights/LookBackScreen';
-import { ReportsScreen } from '../reports/ReportsScreen';
-import { VisitScreen } from '../reports/VisitScreen';
-import { DailyLogScreen } from '../logging/DailyLogScreen';
-import { EpisodeScreen } from '../logging/EpisodeScreen';
-import { NewEpisodeScreen } from '../logging/NewEpisodeScreen';
-import { AboutScreen } from '../settings/AboutScreen';
-import { MedicationsScreen } from '../medicines/MedicinesScreen';
-import { PaywallScreen } from '../access/PaywallScreen';
-import { PlaceScreen } from '../weather/PlaceScreen';
-import { HistoryScreen } from '../history/HistoryScreen';
-import { InsightsScreen } from '../insights/InsightsScreen';
-import { PressureScreen } from '../weather/PressureScreen';
-import { SettingsScreen } from '../settings/SettingsScreen';
-import { Upkeep } from '../Upkeep';
-
-/** Each is behind a function so that, with Metro's inline requires, its modules run only when it is first shown. */
-/* eslint-disable @typescript-eslint/explicit-module-boundary-types -- each function's type is that of the component it names. */
-export const LATER = {
-  About: () => AboutScreen,
-  DailyLog: () => DailyLogScreen,
-  Day: () => DayScreen,
-  EndQuestion: () => EndQuestion,
-  Episode: () => EpisodeScreen,
-  FirstLaunch: () => FirstLaunch,
-  History: () => HistoryScreen,
-  HomeExtras: () => HomeExtras,
-  Insights: () => InsightsScreen,
-  LookBack: () => LookBackScreen,
-  Medications: () => MedicationsScreen,
-  NewEpisode: () => NewEpisodeScreen,
-  Paywall: () => PaywallScreen,
-  Place: () => PlaceScreen,
-  Pressure: () => PressureScreen,
-  PressureStrip: () => PressureStrip,
-  Reports: () => ReportsScreen,
-  RestoreButton: () => RestoreButton,
-  Settings: () => SettingsScreen,
-  SheetHost: () => SheetHost,
-  Upkeep: () => Upkeep,
-  Visit: () => VisitScreen,
-};
+// All that logging does not need. With Metro's inline requires, a part's modules run only when it is first shown.
+export { RestoreButton } from '@/components/backup/RestoreControls';
+export { HomeExtras } from '@/components/home/HomeExtras';
+export { PressureStrip } from '@/components/weather/PressureStrip';
+export { FirstLaunch } from '@/components/firstLaunch/FirstLaunch';
+export { SheetHost } from '@/components/logging/SheetHost';
+export { EndQuestion } from '@/components/logging/spell/EndQuestion';
+export { DayScreen } from '../history/DayScreen';
+export { LookBackScreen } from '../insights/LookBackScreen';
+export { ReportsScreen } from '../reports/ReportsScreen';
+export { VisitScreen } from '../reports/VisitScreen';
+export { DailyLogScreen } from '../logging/DailyLogScreen';
+export { EpisodeScreen } from '../logging/EpisodeScreen';
+export { NewEpisodeScreen } from '../logging/NewEpisodeScreen';
+export { AboutScreen } from '../settings/AboutScreen';
+export { MedicinesScreen } from '../medicines/MedicinesScreen';
+export { PaywallScreen } from '../access/PaywallScreen';
+export { PlaceScreen } from '../weather/PlaceScreen';
+export { HistoryScreen } from '../history/HistoryScreen';
+export { InsightsScreen } from '../insights/InsightsScreen';
+export { PressureScreen } from '../weather/PressureScreen';
+export { SettingsScreen } from '../settings/SettingsScreen';
+export { Upkeep } from '../Upkeep';

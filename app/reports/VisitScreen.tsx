@@ -16,7 +16,7 @@ import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useRecordsDraft } from '@/hooks/useDraft';
 import { useEditSession } from '@/hooks/useEditSession';
-import { useStandingRecords, type LoadedRecords } from '@/hooks/useRecords';
+import { useUndatedRecords, type LoadedRecords } from '@/hooks/useRecords';
 import { newId } from '@/services/device/ids';
 import { useStack } from '@/hooks/useScreen';
 
@@ -73,7 +73,7 @@ function VisitEditor({ records: { appointments }, ...read }: LoadedRecords): Rea
 }
 
 export function VisitScreen(): ReactElement {
-  const loaded = useStandingRecords();
+  const loaded = useUndatedRecords();
   const read = !loaded.loading && !loaded.failed.includes('appointments');
   return useMay('visitPrep') && read ? (
     <VisitEditor {...loaded} />

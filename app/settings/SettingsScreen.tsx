@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
           icon="medkit-outline"
           title="Medicines"
           subtitle="Add, edit or delete"
-          onPress={() => navigation.navigate('Medications')}
+          onPress={() => navigation.navigate('Medicines')}
         />
         <EmergencyNumberRow />
       </Section>

@@ -1,4 +1,4 @@
-import { firstOpenDate, may, type Feature } from '@/domain/access/access';
+import { firstOpenDate, isDateLocked, may, type Feature } from '@/domain/access/access';
 import type { DateKey } from '@/domain/time/dates';
 import { useClock } from '@/stores/clock';
 import { useSettings } from '@/stores/diary/settings';
@@ -13,3 +13,5 @@ export function useFirstOpenDate(): DateKey {
   const settings = useSettings((state) => state.settings);
   return useClock(({ now }) => firstOpenDate(settings, now));
 }
+
+export const useIsLocked = (date: DateKey): boolean => isDateLocked(date, useFirstOpenDate());

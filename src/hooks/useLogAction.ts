@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Kind } from '@/domain/records/records';
+import { useStack } from './useScreen';
 import { dizzyNow, hurtsNow } from '@/stores/logging/episodes';
 import { closeSheet } from '@/stores/logging/sheets';
 
 /** What a tap on a log button does. */
 export function useLogAction(): (kind: Kind) => void {
-  const navigation = useNavigation();
+  const navigation = useStack();
   return (kind) => {
     if (kind === 'headache') return void hurtsNow();
     closeSheet();

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Entry } from '@/domain/history/entries';
 import { isRunning, startDate } from '@/domain/logging/episodes';
+import { useStack } from './useScreen';
 import { openSheet } from '@/stores/logging/sheets';
 
 /** Opens an entry to edit or delete it. */
 export function useOpenEntry(): (entry: Entry) => void {
-  const navigation = useNavigation();
+  const navigation = useStack();
   return ({ type, record }) => {
     if (type !== 'episode') openSheet({ name: type, id: record.id });
     else if (isRunning(record)) navigation.navigate('Spell');

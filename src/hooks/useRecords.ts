@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { STANDING_PARTS, partsCovering, type PartName } from '@/data/diary/parts';
+import { UNDATED_PARTS, partsCovering, type PartName } from '@/data/diary/parts';
 import type { DateRange, MonthKey } from '@/domain/time/dates';
 import { mergeRecords, type Records } from '@/domain/records/records';
 import { logFailure } from '@/services/failureLog';
@@ -44,7 +44,7 @@ export const useRecords = ({ from, to }: DateRange): LoadedRecords =>
 export const useRecentRecords = (): LoadedRecords => useRecords(recentRange(useClock(({ today }) => today)));
 
 /** Medicines, appointments and the running spell. */
-export const useStandingRecords = (): LoadedRecords => useParts(STANDING_PARTS);
+export const useUndatedRecords = (): LoadedRecords => useParts(UNDATED_PARTS);
 
 interface StoredMonths {
   /** The months that hold records, earliest first; undefined until they are known. */
@@ -74,7 +74,7 @@ export function useStoredMonths(): StoredMonths {
 export function useAllRecords(latest = Infinity): LoadedRecords & { hasOlder: boolean } {
   const { months, failed } = useStoredMonths();
   const loaded = useParts(
-    useMemo(() => [...STANDING_PARTS, ...(months ?? []).slice(-latest).reverse()], [months, latest]),
+    useMemo(() => [...UNDATED_PARTS, ...(months ?? []).slice(-latest).reverse()], [months, latest]),
   );
   return {
     ...loaded,

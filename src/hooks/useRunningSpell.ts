@@ -4,10 +4,10 @@ import type { Episode } from '@/domain/records/records';
 import { instantOf, type Timestamp } from '@/domain/time/timestamps';
 import { onForeground } from '@/services/device/foreground';
 import { now } from '@/stores/clock';
-import { useStandingRecords } from './useRecords';
+import { useUndatedRecords } from './useRecords';
 
 export const useRunningSpell = (): Episode | undefined =>
-  useStandingRecords().records.episodes.find(isRunning);
+  useUndatedRecords().records.episodes.find(isRunning);
 
 /** The time, renewed on each whole second after `startedAt`. Nothing is counted up, so sleep changes nothing. */
 export function useSecondHand(startedAt: Timestamp): Timestamp {

@@ -25,9 +25,9 @@ export const listCounts = (counts: readonly [word: string, count: number][]): st
     .join(' · ');
 
 export function dayFigures(counts: DayCounts, kind: Kind): [string, string | number][] {
-  const { affected, free, unrecorded } = counts[kind];
+  const { affected, free, recorded, unrecorded } = counts[kind];
   return [
-    [`${COUNT_WORDS[`${kind}Days`]}, of recorded`, `${affected} of ${affected + free}`],
+    [`${COUNT_WORDS[`${kind}Days`]}, of recorded`, `${affected} of ${recorded}`],
     [COUNT_WORDS[`${kind}FreeDays`], free],
     [COUNT_WORDS[`${kind}UnrecordedDays`], unrecorded],
   ];

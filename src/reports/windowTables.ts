@@ -39,7 +39,7 @@ export function headacheWindows(source: ReportSource): ReportTable {
   const medicines = { medications: records.medications, doses: days.flatMap(({ doses }) => doses) };
   const types = medicationDays(medicines, { from: days[0]?.date ?? today, to: days.at(-1)?.date ?? today });
   const rows = windowsOf(source).map((window) => {
-    const { affected, free } = countDays(window.days, today).headache;
+    const { affected, recorded } = countDays(window.days, today).headache;
     const used = medicationDays(medicines, window);
     const cells = types.map(({ type }) => {
       const row = used.find((other) => other.type === type);
@@ -47,7 +47,7 @@ export function headacheWindows(source: ReportSource): ReportTable {
       // With one type in the window there is nothing to add up, and its own column holds the count.
       return type === 'any' && used.some(({ threshold }) => threshold) ? '–' : '0';
     });
-    return [window.label, `${affected} of ${affected + free}`, ...cells];
+    return [window.label, `${affected} of ${recorded}`, ...cells];
   });
   const thresholds = types.flatMap((row) =>
     row.threshold ? `${typeWord(row).toLowerCase()} ${row.threshold}` : [],
@@ -82,7 +82,7 @@ export function vertigoWindows(source: ReportSource): ReportTable {
     // A single window would only repeat the summary.
     rows: (windows.length > 1 ? windows : []).map(({ label, days }) => {
       const { vertigo, inBed, offWork, noDriving } = countDays(days, source.today);
-      const share = `${vertigo.affected} of ${vertigo.affected + vertigo.free}`;
+      const share = `${vertigo.affected} of ${vertigo.recorded}`;
       return [label, share, ...[vertigo.episodes, inBed, offWork, noDriving].map(String)];
     }),
     key: 'Vertigo days are out of recorded days.',

@@ -19,20 +19,19 @@ export function wrap(text: string, width: number, fontSize: number, bold = false
   return linesOf(text).flatMap((paragraph) => {
     const lines = [''];
     let used = 0;
+    const startLine = (): void => {
+      if (used > 0) lines.push('');
+      used = 0;
+    };
     const add = (piece: string): void => {
-      if (used > 0 && used + widthOf(piece.trimEnd()) > room) {
-        lines.push('');
-        used = 0;
-      }
+      if (used + widthOf(piece.trimEnd()) > room) startLine();
       lines[lines.length - 1] += piece;
       used += widthOf(piece);
     };
     for (const word of paragraph.match(/[^ ]+ ?/g) ?? []) {
-      if (widthOf(word) <= room) add(word);
-      else {
-        used = used && Infinity;
-        [...word].forEach(add);
-      }
+      const fitsALine = widthOf(word) <= room;
+      if (!fitsALine) startLine();
+      (fitsALine ? [word] : [...word]).forEach(add);
     }
     return lines;
   });

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import pLimit from 'p-limit';
 import { keyOf, type Collection } from '@/domain/records/records';
 import type { USAGE_FEATURES, USAGE_SCREENS, UsageEvent } from '@/domain/wire';
 import { APP_VERSION } from '@/services/device/appVersion';
@@ -6,20 +6,18 @@ import { backend, hasBackend } from '@/services/backend';
 import { logged } from '@/services/failureLog';
 import { newId } from '@/services/device/ids';
 import { readSecret, writeSecret } from '@/services/device/secrets';
-import { useDiary } from './diary/diary';
+import { onSave } from './diary/saving';
 import { currentSettings } from './diary/settings';
 
 export type UsageScreen = (typeof USAGE_SCREENS)[number];
 export type UsageFeature = (typeof USAGE_FEATURES)[number];
 
-const useUsage = create<{ screen?: UsageScreen; idWork: Promise<unknown> }>(() => ({
-  idWork: Promise.resolve(),
-}));
-
 /** Work on the install id takes turns, so that only one is made and none is written after its deletion. */
-function inTurn(task: () => Promise<void>): void {
-  useUsage.setState(({ idWork }) => ({ idWork: idWork.then(task).catch(logged('keeping the install id')) }));
-}
+const idTurns = pLimit(1);
+const inTurn = (task: () => Promise<void>): void =>
+  void idTurns(task).catch(logged('keeping the install id'));
+
+let shownScreen: UsageScreen = 'home';
 
 const agreed = (): boolean => hasBackend && currentSettings().usageOptIn;
 
@@ -36,17 +34,15 @@ export const forgetInstallId = (): void => inTurn(() => writeSecret('installId',
 /** Sends one count, if the user has agreed. It never waits, and one that fails is not sent again. */
 export function countFeature(feature: UsageFeature): void {
   if (!agreed()) return;
-  const screen = feature === 'log' ? 'log' : (useUsage.getState().screen ?? 'home');
+  const screen = feature === 'log' ? 'log' : shownScreen;
   inTurn(async () => {
     const event: UsageEvent = { screen, feature, appVersion: APP_VERSION, installId: await installId() };
     if (agreed()) backend.post('/usage', event).catch(logged('sending usage data'));
   });
 }
 
-/** Moving between screens of one name is not counted: how many a spell or a headache takes would tell them apart. */
 export function countScreen(screen: UsageScreen): void {
-  if (screen === useUsage.getState().screen) return;
-  useUsage.setState({ screen });
+  shownScreen = screen;
   countFeature('open');
 }
 
@@ -55,11 +51,8 @@ const LOGGED: readonly Collection[] = ['episodes', 'doses', 'warningSigns', 'dai
 /** Counts each entry as it is added. A run of answers for one day counts once, and later edits not at all. */
 export function countLogging(): () => void {
   let latest: string | undefined;
-  return useDiary.subscribe(({ unsaved }, before) => {
-    if (unsaved.length <= before.unsaved.length) return;
-    const added = unsaved
-      .at(-1)
-      ?.edits.find(({ collection, existing }) => !existing && LOGGED.includes(collection));
+  return onSave((edits) => {
+    const added = edits.find(({ collection, existing }) => !existing && LOGGED.includes(collection));
     if (!added || keyOf(added.record) === latest) return;
     latest = keyOf(added.record);
     countFeature('log');

@@ -22,7 +22,7 @@ test('check 6: on day 9 entries from 5 days ago are locked, and appear once Pro 
   expect(control(/^1 headache day, /)).toBeOnTheScreen();
   expectNoLeak();
   await tap('Unlock', 'Yearly');
-  if (screen.queryByLabelText('Back')) await tap('Back');
+  expect(screen.queryByLabelText('Restore purchases')).toBeNull();
   expect(control(/^Headache, 08:00/)).toHaveTextContent(/On the ferry/);
   expect(screen.queryByLabelText('Unlock')).toBeNull();
 });

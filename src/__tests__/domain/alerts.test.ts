@@ -1,7 +1,7 @@
 import { findDrops } from '@/domain/weather/drops';
 import { findEvenings } from '@/domain/weather/evenings';
 import type { Forecast } from '@/domain/weather/forecast';
-import { planNotices, type AlertLog, type Situation } from '@/domain/weather/notifications';
+import { planNotifications, type AlertLog, type Situation } from '@/domain/weather/notifications';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
 import { timestampAt } from '@/domain/time/timestamps';
 import {
@@ -19,7 +19,7 @@ import { ZONE } from '../support/samples';
 type Changes = Partial<Omit<Situation, 'settings'>> & { settings?: Partial<Settings> };
 
 const plan = (forecast: Forecast | undefined, { settings, ...more }: Changes = {}) =>
-  planNotices({
+  planNotifications({
     now: hoursAfter(0),
     zone: ZONE,
     conventions: { hour12: false, dateOrder: 'dmy', firstWeekday: 1 },

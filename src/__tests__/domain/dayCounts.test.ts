@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { countDays, daysOf, entryCount, recordedDays } from '@/domain/counts/days';
+import { countDays, daysOf, entryCount, daysWithEntries } from '@/domain/counts/days';
 import {
   HEADACHE_LEVELS,
   KINDS,
@@ -106,7 +106,7 @@ test('every day count agrees with a naive count, across time zones and clock cha
       const days = daysOf(records, range);
       expect(days.map(({ date }) => date)).toEqual(dates);
       expect(countDays(days, dateAt(plan.today))).toEqual(naiveCounts(records, dates, dateAt(plan.today)));
-      expect(recordedDays(records, range)).toEqual(days.filter(entryCount));
+      expect(daysWithEntries(records, range)).toEqual(days.filter(entryCount));
     }),
     { seed: 20270310, numRuns: 1000 },
   );

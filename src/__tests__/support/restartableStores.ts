@@ -13,4 +13,13 @@ export const zustand = {
   },
 };
 
-export const resetStores = () => resets.forEach((reset) => reset());
+/** The phone's repository, which remembers nothing of an earlier process. */
+export const deviceRepository = {};
+
+export function resetStores() {
+  resets.forEach((reset) => reset());
+  const { withSecondCopy } = require('@/data/diary/secondCopy/keeper');
+  const { copiesOnDisk } = require('@/data/diary/secondCopy/folders');
+  const { openDeviceStore } = require('@/data/diary/storage/deviceStore');
+  Object.assign(deviceRepository, withSecondCopy(openDeviceStore(), copiesOnDisk));
+}

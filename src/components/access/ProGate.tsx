@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { Feature } from '@/domain/access/access';
 import { useMay } from '@/hooks/useAccess';
 import { EmptyState } from '@/components/common/EmptyState';
+import { useStack } from '@/hooks/useScreen';
 
 interface Props {
   title: string;
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function UnlockPrompt({ title, hint }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   return (
     <EmptyState
       icon="lock-closed-outline"

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStack } from '@/hooks/useScreen';
 import { DeleteAllRow } from './DeleteAllRow';
 import { DiaryHealth } from '@/components/recovery/DiaryHealth';
 import { ExportRow } from './ExportRow';
@@ -17,7 +17,7 @@ import { exportCsv, saveBackup } from '@/stores/backup/exporting';
 const CSV = { icon: 'grid-outline', title: 'Export CSV' } as const;
 
 export function DataRows(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today, conventions } = useCalendar();
   const lastBackupAt = useSetting('lastBackupAt');
   const mayExport = useMay('csv');

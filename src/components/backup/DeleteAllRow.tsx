@@ -40,7 +40,7 @@ export function DeleteAllRow(): ReactElement {
           message="This cannot be undone. A purchase, and backups that you saved elsewhere, are kept."
           onClose={close}
         >
-          {/* So that an unsteady double tap on the row cannot delete the diary. */}
+          {/* So that no stray tap can delete the diary. */}
           <SwitchRow
             icon="warning-outline"
             title="I am sure"

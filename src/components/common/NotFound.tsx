@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStack } from '@/hooks/useScreen';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 /** For a link that leads nowhere. */
 export function NotFound({ hint }: { hint: string }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   return (
     <Screen>
       <EmptyState

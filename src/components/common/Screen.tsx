@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
+import { useStack } from '@/hooks/useScreen';
 import { useSheetShowing } from '@/stores/logging/sheets';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
@@ -27,7 +28,7 @@ interface Props {
 /** Lets a keyboard scroll a region that may hold no control. */
 export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
-/** Every screen's frame. Notices sit between the content and the footer, so they never cover a control. */
+/** Every screen's frame. The status bars sit between the content and the footer, so they never cover a control. */
 export function Screen({
   title,
   tab,
@@ -37,7 +38,7 @@ export function Screen({
   scrollRef,
   children,
 }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const onTop = !useSheetShowing() && focused;

@@ -35,7 +35,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.above}>
-        <View style={styles.notices}>
+        <View style={styles.toasts}>
           <ToastBar />
         </View>
       </View>
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   above: { flexGrow: 1, minHeight: size.button + space.lg + space.xs, pointerEvents: 'box-none' },
   // Out of the flow, so that a message never moves the sheet's controls.
-  notices: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  toasts: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexBasis: 660,
     flexShrink: 1,

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { accents } from '@/constants/colors';
+import { useStack } from '@/hooks/useScreen';
 import { EPISODE_WORDS } from '@/wording/labels';
 import type { DateKey } from '@/domain/time/dates';
 import { KINDS } from '@/domain/records/records';
@@ -11,7 +11,7 @@ import { openSheet } from '@/stores/logging/sheets';
 
 /** `hasLog` is for a log that is on screen, and is opened from there. */
 export function AddEntryCard({ date, hasLog }: { date: DateKey; hasLog: boolean }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const choices = [
     ...KINDS.map((kind) => ({
       label: EPISODE_WORDS[kind],

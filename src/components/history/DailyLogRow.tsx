@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
+import { useStack } from '@/hooks/useScreen';
 import { describeDailyLog } from '@/wording/dailyLog';
 import type { DailyLog } from '@/domain/records/records';
 import { RowFrame } from './RowFrame';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const DailyLogRow = memo(function DailyLogRow({ log, whole }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const answers = describeDailyLog(log);
   return (
     <RowFrame

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -10,6 +9,7 @@ import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { entryCount } from '@/domain/counts/days';
 import { entriesOf } from '@/domain/history/entries';
+import { useStack } from '@/hooks/useScreen';
 import { formatDay } from '@/wording/formats';
 import type { ShownDay } from '@/domain/access/shownDays';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -25,7 +25,7 @@ export const DayCard = memo(function DayCard({
   day: ShownDay;
   whole?: boolean;
 }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today, conventions } = useCalendar();
   const { date, locked, log } = day;
   const hasRows = entryCount(day) > 0;

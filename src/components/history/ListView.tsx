@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -9,6 +8,7 @@ import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { space } from '@/constants/layout';
 import { entryCount } from '@/domain/counts/days';
 import { EVERY_ENTRY, narrows, type EntrySearch } from '@/domain/history/entrySearch';
+import { useStack } from '@/hooks/useScreen';
 import { counted } from '@/wording/formats';
 import type { ShownDay } from '@/domain/access/shownDays';
 import { useEntryList } from './useEntryList';
@@ -27,7 +27,7 @@ interface Props {
 
 /** Every entry, newest first and grouped by day. */
 export function ListView({ search, onSearch }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   // Typing never waits for a search of the whole diary.
   const applied = useDeferredValue(search);
   const { days, showsLock, readOlder, loading, failed, damaged } = useEntryList(applied);

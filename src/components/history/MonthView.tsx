@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { monthOf, shiftMonth, type DateKey, type MonthKey } from '@/domain/time/dates';
+import { useStack } from '@/hooks/useScreen';
 import { formatMonth, monthName } from '@/wording/formats';
 import { holdsEntries } from '@/domain/access/shownDays';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -25,7 +25,7 @@ interface Props {
 
 /** The month's grid, its counts, and its latest entries. */
 export function MonthView({ month, onMonth, onChooseMonth }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today } = useCalendar();
   const { days, countable, latest, complete, failed, damaged } = useMonth(month);
   const keys = useGridKeys(month, onMonth);

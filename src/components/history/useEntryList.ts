@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { recordedDays } from '@/domain/counts/days';
+import { daysWithEntries } from '@/domain/counts/days';
 import { narrows, searchRecords, type EntrySearch } from '@/domain/history/entrySearch';
 import { listedDays, shownDay, type ShownDay } from '@/domain/access/shownDays';
 import { useFirstOpenDate } from '@/hooks/useAccess';
@@ -32,7 +32,7 @@ export function useEntryList(search: EntrySearch): EntryList {
 
   const days = useMemo(() => {
     if (waiting) return [];
-    const found = recordedDays(searchRecords(records, search), { ...ALL_DATES, from });
+    const found = daysWithEntries(searchRecords(records, search), { ...ALL_DATES, from });
     const shown = found.map((day) => shownDay(day, firstOpen));
     // Even the number of locked matches would tell what a locked day holds.
     return listedDays(narrowed ? shown.map((day) => ({ ...day, locked: 0 })) : shown);

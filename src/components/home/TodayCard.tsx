@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { HeadacheRating } from '@/components/logging/daily/HeadacheRating';
 import { accents } from '@/constants/colors';
+import { useStack } from '@/hooks/useScreen';
 import { describeDailyLog } from '@/wording/dailyLog';
 import { space } from '@/constants/layout';
 import { formatDate } from '@/wording/formats';
@@ -23,7 +23,7 @@ import { answerToday } from '@/stores/logging/dailyLog';
 
 /** The current mode's one-tap rating, a summary of today's other answers, and the way to the whole daily log. */
 export function TodayCard({ mode }: { mode: Kind }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today, conventions } = useCalendar();
   const { log, entries } = useToday();
   const vertigo = mode === 'vertigo';

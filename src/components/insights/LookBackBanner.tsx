@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { useStack } from '@/hooks/useScreen';
 import { useLookBackDue } from './useLookBackDue';
 
 export function LookBackBanner(): ReactElement | null {
-  const navigation = useNavigation();
+  const navigation = useStack();
   return useLookBackDue().due ? (
     <SettingsRow
       icon="refresh-outline"

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
+import { useStack } from '@/hooks/useScreen';
 import { describeRange } from '@/wording/summaries';
 import type { Day } from '@/domain/counts/days';
 import { counted, formatDate } from '@/wording/formats';
@@ -59,7 +59,7 @@ interface Props {
 }
 
 export function PreventiveCard({ days, kind, medications }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today, conventions } = useCalendar();
   const started = medications
     .flatMap(({ id, name, isPreventive, preventiveStart: start }) =>
@@ -88,7 +88,7 @@ export function PreventiveCard({ days, kind, medications }: Props): ReactElement
             Mark a medicine as a preventive and give its start date, to count your {kind} days in the 90 days
             before and after.
           </Hint>
-          <Button look="outline" label="Open medicines" onPress={() => navigation.navigate('Medications')} />
+          <Button look="outline" label="Open medicines" onPress={() => navigation.navigate('Medicines')} />
         </>
       )}
     </Card>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
@@ -6,6 +5,7 @@ import { wholeDiary } from '@/domain/counts/diarySpan';
 import type { Kind, Records } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useAllRecords } from '@/hooks/useRecords';
+import { useStack } from '@/hooks/useScreen';
 import { FactorCard } from './FactorCard';
 import { ModeSwitch } from '@/components/common/ModeSwitch';
 import { PatternsCard } from './PatternsCard';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 function Cards({ records, kind, onKind }: Props & { records: Records }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today } = useCalendar();
   const days = useMemo(() => wholeDiary(records, today), [records, today]);
   if (days.length === 0) {

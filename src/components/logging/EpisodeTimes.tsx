@@ -15,7 +15,7 @@ import {
   withStart,
   type Times,
 } from '@/domain/logging/episodeTimes';
-import { isEpisodeOpen } from '@/domain/access/access';
+import { isEpisodeUnlocked } from '@/domain/access/access';
 import { formatDurationInUnits, formatMoment } from '@/wording/formats';
 import type { Episode } from '@/domain/records/records';
 import { useFirstOpenDate } from '@/hooks/useAccess';
@@ -31,7 +31,7 @@ function OverlapNote({ episode }: { episode: Episode }): ReactElement | null {
   const { episodes } = useRecords(coveredDates(episode)).records;
   const other = overlappingSpell(
     episode,
-    episodes.filter((one) => isEpisodeOpen(one, firstOpen)),
+    episodes.filter((one) => isEpisodeUnlocked(one, firstOpen)),
   );
   return other ? (
     <Note

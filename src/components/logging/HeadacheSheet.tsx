@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -7,6 +6,7 @@ import { Button, IconButton } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { CallButton } from '@/components/emergency/CallButton';
 import { EmergencySigns } from '@/components/emergency/EmergencySigns';
+import { useStack } from '@/hooks/useScreen';
 import { PAIN_SITE_CHIPS } from '@/wording/chips';
 import { accents, colors } from '@/constants/colors';
 import { size } from '@/constants/layout';
@@ -28,7 +28,7 @@ import { SeverityChoice } from './SeverityChoice';
 
 /** Follows a Hurts now tap. Each answer is stored as it is tapped, so dismissing it loses nothing. */
 export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const medications = useMedicineNames();
   const doses = useDosesOf(episode.id);
   const [signsShown, setSignsShown] = useState(false);

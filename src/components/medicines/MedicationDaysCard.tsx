@@ -7,16 +7,16 @@ import { Note } from '@/components/common/Note';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
-import { windowEndingToday } from '@/domain/time/dates';
 import { counted } from '@/wording/formats';
 import {
   MEDICATION_WINDOW_DAYS,
   medicationDays,
+  medicationWindow,
   reachesThreshold,
   type MedicationDays,
 } from '@/domain/medicines/medicationDays';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useRecentRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/useRecords';
 
 function Counter({ row }: { row: MedicationDays }): ReactElement {
   const { type, days, threshold } = row;
@@ -42,11 +42,8 @@ function Counter({ row }: { row: MedicationDays }): ReactElement {
 
 export function MedicationDaysCard(): ReactElement | null {
   const { today } = useCalendar();
-  const { records, loading, failed, damaged } = useRecentRecords();
-  const rows = useMemo(
-    () => medicationDays(records, windowEndingToday(today, MEDICATION_WINDOW_DAYS)),
-    [records, today],
-  );
+  const { records, loading, failed, damaged } = useRecords(medicationWindow(today));
+  const rows = useMemo(() => medicationDays(records, medicationWindow(today)), [records, today]);
   if (loading) return null;
   const incomplete = failed.length + damaged.length > 0;
   const footnote = incomplete

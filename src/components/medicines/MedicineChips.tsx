@@ -4,7 +4,7 @@ import { Chip } from '@/components/common/Chip';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import type { Accent } from '@/constants/colors';
 import type { Medication } from '@/domain/records/records';
-import { useStandingRecords } from '@/hooks/useRecords';
+import { useUndatedRecords } from '@/hooks/useRecords';
 import { NewMedicineForm } from './MedicineForm';
 
 /** One tap for each of the user's medicines, and a way to add one in place. */
@@ -15,7 +15,7 @@ export function MedicineChips({
   onPick: (medicine: Medication) => void;
   accent?: Accent;
 }): ReactElement {
-  const { records, failed, damaged } = useStandingRecords();
+  const { records, failed, damaged } = useUndatedRecords();
   const [adding, setAdding] = useState(false);
   const finishAdding = (medicine?: Medication): void => {
     setAdding(false);

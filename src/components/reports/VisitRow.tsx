@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { nextAppointment } from '@/domain/reports/appointments';
+import { useStack } from '@/hooks/useScreen';
 import { counted, formatMoment } from '@/wording/formats';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useStandingRecords } from '@/hooks/useRecords';
+import { useUndatedRecords } from '@/hooks/useRecords';
 
 /** Leads to Visit Prep, and shows the next appointment. */
 export function VisitRow(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today, conventions } = useCalendar();
-  const next = nextAppointment(useStandingRecords().records.appointments, today);
+  const next = nextAppointment(useUndatedRecords().records.appointments, today);
   const invitation = 'Your next visit and questions';
   const subtitle = next
     ? `${formatMoment(next.at, today, conventions)} · ${counted(next.questions.length, 'question')}`

@@ -1,36 +1,11 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { useSetting } from '@/hooks/useSetting';
 import { useSheet } from '@/stores/logging/sheets';
 import { countLogging, countScreen, forgetInstallId, type UsageScreen } from '@/stores/usage';
 
-/** A route's own name and parameters never leave the device. */
-const SCREEN_NAMES: Record<keyof StackRoutes | keyof TabRoutes, UsageScreen> = {
-  Tabs: 'home',
-  Home: 'home',
-  LogDizzy: 'log',
-  LogHeadache: 'log',
-  Spell: 'log',
-  Episode: 'log',
-  NewEpisode: 'log',
-  DailyLog: 'log',
-  History: 'history',
-  Day: 'history',
-  Pressure: 'pressure',
-  Insights: 'insights',
-  Reports: 'reports',
-  Visit: 'visit',
-  LookBack: 'lookBack',
-  Settings: 'settings',
-  Medications: 'settings',
-  Place: 'settings',
-  About: 'settings',
-  Paywall: 'paywall',
-};
-
 /** Counts the screens that are opened and the entries that are logged, for a user who has agreed. */
-export function UsageReporter(): null {
+export function UsageReporter({ nameOf }: { nameOf: (route: string | undefined) => UsageScreen }): null {
   const navigation = use(NavigationContainerRefContext);
   const agreed = useSetting('usageOptIn');
 
@@ -41,13 +16,16 @@ export function UsageReporter(): null {
 
   useEffect(countLogging, []);
   useEffect(() => {
+    let shown: UsageScreen | undefined;
     const report = (): void => {
-      const route = navigation?.getCurrentRoute()?.name as keyof typeof SCREEN_NAMES | undefined;
-      countScreen(useSheet.getState().sheet ? 'log' : SCREEN_NAMES[route ?? 'Home']);
+      const name = useSheet.getState().sheet ? 'log' : nameOf(navigation?.getCurrentRoute()?.name);
+      // Moving between screens of one name is not counted: how many a spell or a headache takes would tell them apart.
+      if (name !== shown) countScreen(name);
+      shown = name;
     };
     report();
     const stops = [navigation?.addListener('state', report), useSheet.subscribe(report)];
     return () => stops.forEach((stop) => stop?.());
-  }, [navigation]);
+  }, [nameOf, navigation]);
   return null;
 }

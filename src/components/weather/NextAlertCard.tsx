@@ -1,24 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { colors } from '@/constants/colors';
+import { useStack } from '@/hooks/useScreen';
 import { formatMoment } from '@/wording/formats';
 import { timestampAt } from '@/domain/time/timestamps';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useNotices } from '@/stores/weather/notifications';
+import { useNotifications } from '@/stores/weather/notifications';
 import { useSettings } from '@/stores/diary/settings';
 import { PermissionNote } from './PermissionNote';
 
 export function NextAlertCard({ now }: { now: number }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { today, zone, conventions } = useCalendar();
   const allowed = useMay('alerts');
   const wanted = useSettings(({ settings }) => settings.alertsOn || settings.eveningAlertsOn);
-  const next = useNotices(({ plan }) => plan?.find(({ kind }) => kind !== 'reminder'));
+  const next = useNotifications(({ plan }) => plan?.find(({ kind }) => kind !== 'reminder'));
 
   if (!allowed) {
     return (

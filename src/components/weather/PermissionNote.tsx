@@ -4,12 +4,12 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { logged } from '@/services/failureLog';
-import { askToNotify, rebuildNotices, useNotices } from '@/stores/weather/notifications';
+import { askToNotify, rebuildNotifications, useNotifications } from '@/stores/weather/notifications';
 
 /** What stands between a planned notification and its being shown, and the way past that. */
 export function PermissionNote({ subject }: { subject: 'Alerts' | 'Reminders' }): ReactElement | null {
-  const permission = useNotices((state) => state.permission);
-  const failed = useNotices((state) => state.failed);
+  const permission = useNotifications((state) => state.permission);
+  const failed = useNotifications((state) => state.failed);
   const inBrowser = Platform.OS === 'web';
   const pageOnly = `In a browser, ${subject.toLowerCase()} come only while this page is open.`;
   const muted = { tone: 'amber', icon: 'notifications-off-outline' } as const;
@@ -17,7 +17,7 @@ export function PermissionNote({ subject }: { subject: 'Alerts' | 'Reminders' })
   if (failed) {
     return (
       <Note tone="error" text={`${subject} could not be scheduled.`}>
-        <Button look="outline" label="Try again" onPress={() => void rebuildNotices()} />
+        <Button look="outline" label="Try again" onPress={() => void rebuildNotifications()} />
       </Note>
     );
   }
@@ -47,7 +47,7 @@ export function PermissionNote({ subject }: { subject: 'Alerts' | 'Reminders' })
           {...muted}
           text={`${subject} will not show until you allow notifications in the browser’s settings for this site. ${pageOnly}`}
         >
-          <Button look="outline" label="Check again" onPress={() => void rebuildNotices()} />
+          <Button look="outline" label="Check again" onPress={() => void rebuildNotifications()} />
         </Note>
       ) : (
         <Note {...muted} text={`${subject} will not show: notifications are off for this app.`}>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStack } from '@/hooks/useScreen';
 import { Sparkline } from './Sparkline';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
@@ -22,7 +22,7 @@ const TREND_ICONS: Record<Trend, IconName> = {
 const LINE = { maxScale: 1.2, numberOfLines: 1 };
 
 export function PressureStrip(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { now, place, forecast, age, old, loading } = useForecast();
   const hours = forecast ? hoursFrom(forecast.points, now, 24) : [];
   const [current] = hours;

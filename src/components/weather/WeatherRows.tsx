@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { Note } from '@/components/common/Note';
 import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
+import { useStack } from '@/hooks/useScreen';
 import { PermissionNote } from './PermissionNote';
 import { DROP_HOURS, DROP_HPA } from '@/domain/weather/drops';
 import { EVENING_CLOCK } from '@/domain/weather/evenings';
@@ -24,7 +24,7 @@ interface AlertRowProps {
 }
 
 function AlertRow({ setting, ...row }: AlertRowProps): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const on = useSetting(setting);
   if (!useMay('alerts'))
     return (
@@ -42,7 +42,7 @@ function AlertRow({ setting, ...row }: AlertRowProps): ReactElement {
 }
 
 export function WeatherRows(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const { conventions } = useCalendar();
   const { place, forecast } = useForecast();
   const wanted = useSettings(({ settings }) => settings.alertsOn || settings.eveningAlertsOn);

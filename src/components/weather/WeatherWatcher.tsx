@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { accessEnd } from '@/domain/access/access';
 import { isDateKey } from '@/domain/time/dates';
 import { placeOf } from '@/domain/weather/place';
 import { HOUR_MS, instantOf } from '@/domain/time/timestamps';
 import { useRecentRecords } from '@/hooks/useRecords';
+import { useStack } from '@/hooks/useScreen';
 import { wantBackgroundTask } from '@/services/weather/backgroundTask';
 import { onReconnect } from '@/services/weather/connection';
 import { onForeground } from '@/services/device/foreground';
 import { notifier } from '@/services/weather/notifier';
 import { useClock } from '@/stores/clock';
 import { forecastAt, useForecastCache } from '@/stores/weather/forecast';
-import { rebuildNotices, useNotices } from '@/stores/weather/notifications';
+import { rebuildNotifications, useNotifications } from '@/stores/weather/notifications';
 import { useSettings } from '@/stores/diary/settings';
 import { refreshForecast, refreshStaleForecast } from '@/stores/weather/updates';
 
@@ -26,7 +26,7 @@ function useFreshForecast(place: string | undefined, hour: number): void {
 }
 
 /** Planning is too much work for every tap, so it follows only what can change the plan. */
-function useCurrentNotices(place: string | undefined, hour: number): void {
+function useCurrentNotifications(place: string | undefined, hour: number): void {
   const cache = useForecastCache((state) => state.cache);
   const choices = useSettings(({ settings }) =>
     [
@@ -41,14 +41,16 @@ function useCurrentNotices(place: string | undefined, hour: number): void {
     .records.dailyLogs.map(({ date }) => date)
     .filter((date) => date >= today)
     .join();
-  const next = useNotices(({ plan }) => plan?.find(({ kind }) => kind !== 'reminder')?.time ?? Infinity);
+  const next = useNotifications(
+    ({ plan }) => plan?.find(({ kind }) => kind !== 'reminder')?.time ?? Infinity,
+  );
   const alertIsDue = useClock((clock) => instantOf(clock.now) >= next);
-  useEffect(() => void rebuildNotices(), [place, hour, cache, choices, logged, alertIsDue]);
-  useEffect(() => onForeground(() => void rebuildNotices()), []);
+  useEffect(() => void rebuildNotifications(), [place, hour, cache, choices, logged, alertIsDue]);
+  useEffect(() => onForeground(() => void rebuildNotifications()), []);
 }
 
-function useNoticePresses(): void {
-  const navigation = useNavigation();
+function useNotificationPresses(): void {
+  const navigation = useStack();
   useEffect(
     () =>
       notifier.onPress((date) => {
@@ -65,8 +67,8 @@ export function WeatherWatcher(): null {
   const hour = useClock((clock) => Math.floor(instantOf(clock.now) / HOUR_MS));
   const hasWork = useSettings(({ settings }) => Boolean(placeOf(settings) ?? settings.reminderTime));
   useFreshForecast(place, hour);
-  useCurrentNotices(place, hour);
-  useNoticePresses();
+  useCurrentNotifications(place, hour);
+  useNotificationPresses();
   useEffect(() => wantBackgroundTask(hasWork), [hasWork]);
   return null;
 }

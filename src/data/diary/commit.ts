@@ -8,7 +8,7 @@ import {
   otherPartsOf,
   outcomeOf,
   partOf,
-  STANDING_PARTS,
+  UNDATED_PARTS,
   type PartName,
   type Parts,
 } from './parts';
@@ -52,7 +52,7 @@ export async function planCommit(
     }
     // Another tab, or an earlier try, may have moved the record. Looking everywhere prevents a second copy.
     if (edit.existing && !locate(parts, edit)) {
-      await load([...STANDING_PARTS, ...(await diary.months())]);
+      await load([...UNDATED_PARTS, ...(await diary.months())]);
       allFound &&= Boolean(locate(parts, edit));
     }
     let outcome = outcomeOf(parts, edit);

@@ -2,7 +2,7 @@ import { combineRecords, mendedSettings } from '@/domain/records/combining';
 import { mergeRecords, noRecords } from '@/domain/records/records';
 import { recordsCodec, settingsCodec, type Codec } from './documents';
 import { prefixOf } from './generations';
-import { SETTINGS, STANDING_PARTS, splitIntoParts, type PartName } from './parts';
+import { SETTINGS, UNDATED_PARTS, splitIntoParts, type PartName } from './parts';
 import { keysOf, SUCCESSOR_MARK, type Slot } from './slots';
 import { partWrite, type StoredDiary, type Write } from './storedDiary';
 
@@ -47,7 +47,7 @@ async function mendSettings(diary: StoredDiary, copyOf: CopyReader): Promise<boo
 async function mendParts(diary: StoredDiary, copyOf: CopyReader): Promise<boolean> {
   if (![...diary.damaged].some((name) => name !== SETTINGS && copyOf(name, recordsCodec))) return false;
   const parts = await Promise.all(
-    [...STANDING_PARTS, ...(await diary.months())].map(async (name) => {
+    [...UNDATED_PARTS, ...(await diary.months())].map(async (name) => {
       const slot = await diary.part(name);
       return { name, slot, copy: slot.damaged ? copyOf(name, recordsCodec) : undefined };
     }),

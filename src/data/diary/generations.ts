@@ -13,6 +13,7 @@ export const CONTENTS = 'contents';
 const SEALS = [CONTENTS, SETTINGS];
 const PREFIX = /^diary\/(\d+)\//;
 
+const FIRST = 1;
 const KEYS_PER_WRITE = 24;
 
 export type Progress = (share: number) => void;
@@ -33,13 +34,17 @@ export async function readPointer(store: KeyValueStore): Promise<number | undefi
 /** Checks the pointer against what is stored. Undefined when either of two generations could be the diary. */
 export function chooseGeneration(named: number | undefined, keys: readonly string[]): number | undefined {
   const stored = generationsIn(keys);
-  const sealed = SEALS.map((seal) => stored.filter((each) => keys.includes(prefixOf(each) + seal)));
-  if (sealed.flat().some((each) => each === named)) return named;
-  const isStored = stored.some((each) => each === named);
-  const whole = sealed.find(({ length }) => length > 0);
-  if (whole) return whole.length > 1 || isStored ? undefined : whole[0];
-  // Before first launch is over there may be nothing stored, or only a restore that was cut short.
-  return named === 1 || isStored ? named : (stored[0] ?? named ?? 1);
+  const namedIsStored = named !== undefined && stored.includes(named);
+  const sealedBy = SEALS.map((seal) => stored.filter((each) => keys.includes(prefixOf(each) + seal)));
+  if (namedIsStored && sealedBy.flat().includes(named)) return named;
+
+  // The pointer leads to no whole diary. It is overruled only by the one whole diary, and only if it leads to nothing.
+  const whole = sealedBy.find(({ length }) => length > 0);
+  if (whole) return whole.length === 1 && !namedIsStored ? whole[0] : undefined;
+
+  // No diary is whole: first launch is not over, and there may be nothing stored, or a restore that was cut short.
+  if (named === FIRST || namedIsStored) return named;
+  return stored[0] ?? named ?? FIRST;
 }
 
 async function writeInBatches(

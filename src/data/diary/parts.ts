@@ -14,16 +14,16 @@ import {
   type Records,
 } from '@/domain/records/records';
 
-/** A month such as `2027-03`, or one of the standing parts. Every record lives in exactly one part. */
+/** A month such as `2027-03`, or one of the undated parts. Every record lives in exactly one part. */
 export type PartName = string;
 export type Parts = Readonly<Record<PartName, Records>>;
 
 /** The running spell, and the rare episode that is too long to be found by looking back from a date. */
 const ONGOING = 'ongoing';
-const LOOK_BACK_DAYS = 14;
+const LONGEST_IN_MONTH_DAYS = 14;
 
 /** The small parts that belong to no month. */
-export const STANDING_PARTS: readonly PartName[] = [ONGOING, 'medications', 'appointments'];
+export const UNDATED_PARTS: readonly PartName[] = [ONGOING, 'medications', 'appointments'];
 
 /** Stored beside the parts, and named like one where something is wrong with it. */
 export const SETTINGS = 'settings';
@@ -33,7 +33,7 @@ export const isMonthPart = (name: PartName): boolean => /^\d{4}-\d\d$/.test(name
 const PLACES: { [C in Collection]: (record: RecordOf<C>) => PartName } = {
   episodes(episode) {
     const { from, to } = coveredDates(episode);
-    return isRunning(episode) || (from !== to && daysBetween(from, to) > LOOK_BACK_DAYS)
+    return isRunning(episode) || (from !== to && daysBetween(from, to) > LONGEST_IN_MONTH_DAYS)
       ? ONGOING
       : monthOf(from);
   },
@@ -54,8 +54,8 @@ export const otherPartsOf = ({ collection, record }: Edit): PartName[] =>
 
 /** Every part that can hold a record which touches the range. */
 export const partsCovering = ({ from, to }: DateRange): PartName[] => [
-  ...STANDING_PARTS,
-  ...monthsIn({ from: shiftDate(from, -LOOK_BACK_DAYS), to }),
+  ...UNDATED_PARTS,
+  ...monthsIn({ from: shiftDate(from, -LONGEST_IN_MONTH_DAYS), to }),
 ];
 
 export function splitIntoParts(records: Records): Parts {

@@ -1,5 +1,4 @@
 import type { GenericSchema } from 'valibot';
-import { create } from 'zustand';
 import type { Edit } from '@/domain/records/edits';
 import { noRecords, type Records } from '@/domain/records/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
@@ -16,7 +15,7 @@ import {
   switchGeneration,
   type Progress,
 } from './generations';
-import { SETTINGS, splitIntoParts, STANDING_PARTS, type PartName, type Parts } from './parts';
+import { SETTINGS, splitIntoParts, UNDATED_PARTS, type PartName, type Parts } from './parts';
 import type { Slot } from './slots';
 import type { KeyValueStore } from './storage/keyValueStore';
 import { nameOf, openStoredDiary, type Outline, type StoredDiary } from './storedDiary';
@@ -97,7 +96,7 @@ const asRead = ({ value, damaged }: Slot<Records>): PartRead => ({
 });
 
 async function readDiary(diary: StoredDiary, names: readonly PartName[] | 'all'): Promise<DiaryRead> {
-  const wanted = names === 'all' ? [...STANDING_PARTS, ...(await diary.months())] : names;
+  const wanted = names === 'all' ? [...UNDATED_PARTS, ...(await diary.months())] : names;
   const readPart = async (name: PartName): Promise<[PartName, PartRead]> => [
     name,
     await diary.part(name).then(asRead, (cause: unknown): PartRead => {
@@ -123,13 +122,13 @@ function textsOf(records: Records, settings: Settings): [string, string][] {
 }
 
 export function createRepository(store: KeyValueStore, spare = NO_SPARE): Repository {
-  const useLastSeen = create<{ outline?: Outline }>(() => ({}));
+  let lastSeen: Outline | undefined;
   const mendListeners = new Set<(names: PartName[]) => void>();
 
   const open = (): Promise<StoredDiary> =>
     openStoredDiary(store, {
-      lastSeen: useLastSeen.getState().outline,
-      saw: (outline) => useLastSeen.setState({ outline }),
+      lastSeen,
+      saw: (outline) => (lastSeen = outline),
       copiedNames: spare.names,
       wrote: spare.changed,
     });
@@ -164,7 +163,7 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
   const replacing = (task: () => Promise<unknown>): Promise<void> =>
     store.exclusive(async () => {
       await task().finally(() => {
-        useLastSeen.setState({ outline: undefined });
+        lastSeen = undefined;
         spare.changed([]);
       });
     });

@@ -3,7 +3,7 @@ import { countRecords, type Records } from '@/domain/records/records';
 import type { Settings } from '@/domain/records/settings';
 import { contentsCodec, recordsCodec, settingsCodec, type Codec, type Contents } from './documents';
 import { CONTENTS, CURRENT, chooseGeneration, generationsIn, prefixOf, readPointer } from './generations';
-import { SETTINGS, STANDING_PARTS, isMonthPart, type PartName } from './parts';
+import { SETTINGS, UNDATED_PARTS, isMonthPart, type PartName } from './parts';
 import { readSlot, type Slot } from './slots';
 import type { KeyValueStore } from './storage/keyValueStore';
 
@@ -44,7 +44,7 @@ export class AmbiguousDiaryError extends Error {
 /** `2027-03` for that part's key and its successors; undefined for any key that is not a part's or the settings'. */
 export function nameOf(key: string): PartName | undefined {
   const name = /^diary\/\d+\/([^+]+)\+*$/.exec(key)?.[1] ?? '';
-  return isMonthPart(name) || name === SETTINGS || STANDING_PARTS.includes(name) ? name : undefined;
+  return isMonthPart(name) || name === SETTINGS || UNDATED_PARTS.includes(name) ? name : undefined;
 }
 
 const namesIn = (keys: readonly string[], generation: number): PartName[] =>

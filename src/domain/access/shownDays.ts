@@ -1,4 +1,4 @@
-import { isEpisodeOpen } from './access';
+import { isDateLocked, isEpisodeUnlocked } from './access';
 import type { DateKey } from '@/domain/time/dates';
 import { entryCount, type Day } from '@/domain/counts/days';
 import type { Episode } from '@/domain/records/records';
@@ -10,8 +10,8 @@ export interface ShownDay extends Day {
 }
 
 export function shownDay(day: Day, firstOpen: DateKey): ShownDay {
-  if (day.date >= firstOpen) return { ...day, locked: 0 };
-  const episodes = day.episodes.filter((episode) => isEpisodeOpen(episode, firstOpen));
+  if (!isDateLocked(day.date, firstOpen)) return { ...day, locked: 0 };
+  const episodes = day.episodes.filter((episode) => isEpisodeUnlocked(episode, firstOpen));
   return { date: day.date, episodes, doses: [], warningSigns: [], locked: entryCount(day) - episodes.length };
 }
 

@@ -55,7 +55,7 @@ export function daysOf(records: Records, range: DateRange): Day[] {
 }
 
 /** Only the days of the range that hold something, in order. */
-export const recordedDays = (records: Records, range: DateRange): Day[] =>
+export const daysWithEntries = (records: Records, range: DateRange): Day[] =>
   [...gather(records, range).values()].sort((a, b) => (a.date < b.date ? -1 : 1));
 
 export const entryCount = ({ episodes, doses, warningSigns, log }: Day): number =>
@@ -72,7 +72,11 @@ export function dayStatus({ episodes, log }: Day, kind: Kind): DayStatus {
   return log.headacheLevel === 'none' ? 'free' : 'affected';
 }
 
+export const isRecorded = (day: Day, kind: Kind): boolean => dayStatus(day, kind) !== 'unrecorded';
+
 export interface ConditionCounts extends Record<DayStatus, number> {
+  /** The affected days and the free ones. */
+  recorded: number;
   /** Episodes that started on these days. */
   episodes: number;
   /** The total time of those that were timed. */
@@ -99,7 +103,8 @@ export function countDays(days: readonly Day[], today: DateKey): DayCounts {
     return {
       affected: count((day) => dayStatus(day, kind) === 'affected'),
       free: count((day) => dayStatus(day, kind) === 'free'),
-      unrecorded: count((day) => day.date <= today && dayStatus(day, kind) === 'unrecorded'),
+      recorded: count((day) => isRecorded(day, kind)),
+      unrecorded: count((day) => day.date <= today && !isRecorded(day, kind)),
       episodes: episodes.length,
       seconds: episodes.reduce((sum, episode) => sum + (durationSec(episode) ?? 0), 0),
     };

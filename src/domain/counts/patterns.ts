@@ -1,5 +1,5 @@
 import { DAY_MS, weekdayOf } from '@/domain/time/dates';
-import { dayStatus, episodesStartedOn, type Day } from './days';
+import { dayStatus, episodesStartedOn, isRecorded, type Day } from './days';
 import { isPeriodAffected } from './periodMarks';
 import { KINDS, PERIODS, type Kind, type Period } from '@/domain/records/records';
 import { affectedShare, shareOf, type Share } from './shares';
@@ -39,6 +39,6 @@ export function signsFollowedByHeadache(days: readonly Day[]): Share {
 /** Days with both conditions, out of the days on which both were recorded. */
 export const daysWithBoth = (days: readonly Day[]): Share =>
   shareOf(
-    days.filter((day) => KINDS.every((kind) => dayStatus(day, kind) !== 'unrecorded')),
+    days.filter((day) => KINDS.every((kind) => isRecorded(day, kind))),
     (day) => KINDS.every((kind) => dayStatus(day, kind) === 'affected'),
   );

@@ -1,4 +1,4 @@
-import { dayStatus, type Day } from './days';
+import { dayStatus, isRecorded, type Day } from './days';
 import type { Kind } from '@/domain/records/records';
 
 /** "3 of 8". A summary always shows both numbers. */
@@ -15,8 +15,8 @@ export const shareOf = <T>(items: readonly T[], test: (item: T) => unknown): Sha
 /** Vertigo or headache days, out of the days on which that condition was recorded. */
 export const affectedShare = (days: readonly Day[], kind: Kind): Share =>
   shareOf(
-    days.map((day) => dayStatus(day, kind)).filter((status) => status !== 'unrecorded'),
-    (status) => status === 'affected',
+    days.filter((day) => isRecorded(day, kind)),
+    (day) => dayStatus(day, kind) === 'affected',
   );
 
 /** How often each value occurs, most often first. */

@@ -1,7 +1,10 @@
-import { inRange, type DateRange } from '@/domain/time/dates';
+import { inRange, windowEndingToday, type DateKey, type DateRange } from '@/domain/time/dates';
 import { MEDICATION_TYPES, doseDate, type MedicationType, type Records } from '@/domain/records/records';
 
 export const MEDICATION_WINDOW_DAYS = 30;
+
+export const medicationWindow = (today: DateKey): DateRange =>
+  windowEndingToday(today, MEDICATION_WINDOW_DAYS);
 
 /** Days a month, from ICHD-3 section 8.2. `any` is 8.2.6, for several types together. */
 const THRESHOLDS: Partial<Record<MedicationType | 'any', number>> = {

@@ -24,12 +24,12 @@ export const ALERT_LOG = v.array(
   }),
 );
 export type AlertLog = v.InferOutput<typeof ALERT_LOG>;
-export type NoticeKind = AlertLog[number]['kind'] | 'reminder';
+export type NotificationKind = AlertLog[number]['kind'] | 'reminder';
 
 /** An alert or a reminder. */
-export interface Notice {
+export interface PlannedNotification {
   id: string;
-  kind: NoticeKind;
+  kind: NotificationKind;
   /** When to show it. */
   time: number;
   /** When the weather that it announces comes. */
@@ -53,13 +53,13 @@ export interface Situation extends Local {
 export const wasAnnounced = ({ firedAt }: AlertLog[number], now: number): boolean =>
   firedAt <= now && firedAt > now - 7 * DAY_MS;
 
-/** The log with this notice in it, if it is an alert. */
-export const withAlert = (log: AlertLog, { id, kind, time, targetTime }: Notice): AlertLog =>
+/** The log with this notification in it, if it is an alert. */
+export const withAlert = (log: AlertLog, { id, kind, time, targetTime }: PlannedNotification): AlertLog =>
   kind === 'reminder'
     ? log
     : [...log.filter((entry) => entry.id !== id), { id, kind, targetTime, firedAt: time }];
 
-function preDropAlerts(forecast: Forecast, { now, log, ...local }: Situation): Notice[] {
+function preDropAlerts(forecast: Forecast, { now, log, ...local }: Situation): PlannedNotification[] {
   const isNew = (start: number): boolean =>
     !log.some(({ kind, targetTime }) => kind === 'preDrop' && Math.abs(targetTime - start) <= SAME_DROP_MS);
   return findDrops(forecast.points)
@@ -75,9 +75,9 @@ function preDropAlerts(forecast: Forecast, { now, log, ...local }: Situation): N
     }));
 }
 
-function eveningAlerts(forecast: Forecast, { now, log, ...local }: Situation): Notice[] {
+function eveningAlerts(forecast: Forecast, { now, log, ...local }: Situation): PlannedNotification[] {
   return findEvenings(forecast, local.zone)
-    .map((evening): Notice => ({
+    .map((evening): PlannedNotification => ({
       id: `eveningChange/${evening.date}`,
       kind: 'eveningChange',
       time: instantOn(evening.date, EVENING_CLOCK, local.zone),
@@ -88,7 +88,7 @@ function eveningAlerts(forecast: Forecast, { now, log, ...local }: Situation): N
     .filter(({ id, time }) => time > now && !log.some((entry) => entry.id === id));
 }
 
-function alerts(situation: Situation): Notice[] {
+function alerts(situation: Situation): PlannedNotification[] {
   const { forecast, settings } = situation;
   if (!forecast) return [];
   return [
@@ -100,12 +100,18 @@ function alerts(situation: Situation): Notice[] {
 }
 
 /** One for each date, where a repeating one could neither skip a logged day nor know its own date. */
-function reminders({ now, zone, conventions, settings: { reminderTime }, loggedDates }: Situation): Notice[] {
+function reminders({
+  now,
+  zone,
+  conventions,
+  settings: { reminderTime },
+  loggedDates,
+}: Situation): PlannedNotification[] {
   if (!reminderTime) return [];
   const today = dateOf(timestampAt(now, zone));
   return datesIn({ from: today, to: shiftDate(today, REMINDER_DAYS - 1) })
     .filter((date) => !loggedDates.includes(date))
-    .map((date): Notice => {
+    .map((date): PlannedNotification => {
       const time = instantOn(date, reminderTime, zone);
       const body = `Add your log for ${formatDate(date, conventions, { weekday: true, long: true })}.`;
       return {
@@ -121,8 +127,8 @@ function reminders({ now, zone, conventions, settings: { reminderTime }, loggedD
     .filter(({ time }) => time > now);
 }
 
-/** Everything that should be pending, earliest first. A notice whose time is `now` is to be shown at once. */
-export function planNotices(situation: Situation): Notice[] {
+/** Everything that should be pending, earliest first. A notification whose time is `now` is to be shown at once. */
+export function planNotifications(situation: Situation): PlannedNotification[] {
   const log = situation.log.filter((entry) => wasAnnounced(entry, situation.now));
   return [...alerts({ ...situation, log }), ...reminders(situation)].sort((a, b) => a.time - b.time);
 }

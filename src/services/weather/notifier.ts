@@ -1,15 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { NoticeKind } from '@/domain/weather/notifications';
+import type { NotificationKind } from '@/domain/weather/notifications';
 import type { Notifier } from './notifierTypes';
 
-const CHANNEL_NAMES: Record<NoticeKind, string> = {
+const CHANNEL_NAMES: Record<NotificationKind, string> = {
   preDrop: 'Pressure drop alerts',
   eveningChange: 'Evening weather alerts',
   reminder: 'Daily reminder',
 };
 
-async function makeChannel(kind: NoticeKind): Promise<void> {
+async function makeChannel(kind: NotificationKind): Promise<void> {
   if (Platform.OS !== 'android') return;
   const importance = Notifications.AndroidImportance.DEFAULT;
   await Notifications.setNotificationChannelAsync(kind, { name: CHANNEL_NAMES[kind], importance });

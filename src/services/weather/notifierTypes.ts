@@ -1,8 +1,8 @@
-import type { Notice, NoticeKind } from '@/domain/weather/notifications';
+import type { PlannedNotification, NotificationKind } from '@/domain/weather/notifications';
 
 export type Permission = 'granted' | 'undecided' | 'denied' | 'unsupported';
 
-export type Message = Pick<Notice, 'id' | 'title' | 'body' | 'date'>;
+export type Message = Pick<PlannedNotification, 'id' | 'title' | 'body' | 'date'>;
 
 /** Local notifications. Nothing is pushed. */
 export interface Notifier {
@@ -10,7 +10,7 @@ export interface Notifier {
    * Replaces a pending notification of the same id; one whose time has come is shown at once. `onCertain` is called
    * when it no longer depends on the app: on a phone once the system holds it, in a browser once it is shown.
    */
-  schedule(kind: NoticeKind, time: number, message: Message, onCertain: () => void): Promise<void>;
+  schedule(kind: NotificationKind, time: number, message: Message, onCertain: () => void): Promise<void>;
   cancel(id: string): Promise<void>;
   /** The ids of those whose time has not come. */
   pending(): Promise<string[]>;

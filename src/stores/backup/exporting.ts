@@ -26,7 +26,7 @@ export const readWholeDiary = (): Promise<WholeDiary> =>
     const { parts } = await repository.read('all');
     const lacking = Object.entries(parts).filter(([, { state }]) => state !== 'whole');
     const incomplete = lacking.map(([name]) => name);
-    // Damage in a part that no screen has read yet gets its notice too.
+    // Damage in a part that no screen has read yet gets its note too.
     updateDiary(({ reads }) => ({ reads: { ...Object.fromEntries(lacking), ...reads } }));
     const { view, unsaved } = useDiary.getState();
     const edits = unsaved.flatMap((entry) => entry.edits);

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
 import { partsCovering, withEdits, type PartName, type Parts } from '@/data/diary/parts';
@@ -49,7 +50,7 @@ export const useDiary = create<DiaryState>(() => ({
   revision: 0,
 }));
 
-const useReading = create(() => ({ parts: new Set<PartName>() }));
+const beingRead = new Set<PartName>();
 
 /** What launch reads, whatever the diary's size. */
 export const recentRange = (today: DateKey): DateRange => windowEndingToday(today, RECENT_DAYS);
@@ -110,10 +111,9 @@ export const openNewDiary = (): Promise<void> => readAgain([], true);
 
 /** Reads those of the parts that have not been read yet. */
 export async function loadParts(names: readonly PartName[]): Promise<void> {
-  const reading = useReading.getState().parts;
-  const missing = names.filter((name) => !(name in useDiary.getState().reads) && !reading.has(name));
+  const missing = names.filter((name) => !(name in useDiary.getState().reads) && !beingRead.has(name));
   if (missing.length === 0) return;
-  useReading.setState({ parts: new Set([...reading, ...missing]) });
+  missing.forEach((name) => beingRead.add(name));
   for (let start = 0; start < missing.length; start += PARTS_PER_READ) {
     const batch = missing.slice(start, start + PARTS_PER_READ);
     const parts = await repository.read(batch).then(
@@ -123,9 +123,7 @@ export async function loadParts(names: readonly PartName[]): Promise<void> {
         return Object.fromEntries(batch.map((name) => [name, { state: 'failed', cause }]));
       },
     );
-    useReading.setState((state) => ({
-      parts: new Set([...state.parts].filter((name) => !batch.includes(name))),
-    }));
+    batch.forEach((name) => beingRead.delete(name));
     updateDiary(({ reads }) => ({ reads: { ...reads, ...parts } }));
   }
 }
@@ -141,11 +139,11 @@ export const recentRecords = (): Records =>
 /** Shows what other browser tabs write, and what is mended. A burst of writes leads to one more read, not one each. */
 export function followOtherTabs(): () => void {
   let waiting: Set<PartName> | undefined;
-  let reading = Promise.resolve();
+  const inTurn = pLimit(1);
   return repository.watch((names) => {
     if (waiting) return names.forEach((name) => waiting?.add(name));
     const changed = (waiting = new Set(names));
-    reading = reading.then(() => {
+    void inTurn(() => {
       waiting = undefined;
       return readAgain([...changed].filter((name) => name in useDiary.getState().reads));
     });

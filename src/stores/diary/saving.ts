@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import pLimit from 'p-limit';
 import { repository } from '@/data/diary/deviceRepository';
 import { writeFailureOf, type WriteFailure } from '@/data/diary/writeFailure';
 import { stamped, type Edit } from '@/domain/records/edits';
@@ -10,13 +10,15 @@ import { labelOf } from './labels';
 import { changeSettings, useSettings } from './settings';
 import { showToast } from '@/stores/toast';
 
-const useQueue = create<{ last: Promise<unknown> }>(() => ({ last: Promise.resolve() }));
-
 /** Runs a task after the saves before it, and ahead of those after it. */
-export function betweenSaves<T>(task: () => Promise<T>): Promise<T> {
-  const result = useQueue.getState().last.then(task);
-  useQueue.setState({ last: Promise.allSettled([result]) });
-  return result;
+export const betweenSaves = pLimit(1);
+
+const saveListeners = new Set<(edits: readonly Edit[]) => void>();
+
+/** Calls back with the edits of each save, as the user makes it. */
+export function onSave(listener: (edits: readonly Edit[]) => void): () => void {
+  saveListeners.add(listener);
+  return () => void saveListeners.delete(listener);
 }
 
 const unsavedNow = (): readonly Unsaved[] => useDiary.getState().unsaved;
@@ -81,6 +83,7 @@ export async function save(...edits: Edit[]): Promise<boolean> {
   const at = now();
   const entry = { edits: edits.map((edit) => stamped(edit, at)), label: labelOf(edits[0]) };
   updateDiary(({ unsaved }) => ({ unsaved: [...unsaved, entry] }));
+  saveListeners.forEach((listener) => listener(edits));
   const stored = !(await betweenSaves(() => writeInOrder(entry)));
   if (stored) void betweenSaves(writeFailed);
   return stored;

@@ -12,5 +12,5 @@ export const openSheet = (sheet: SheetRequest): void => useSheet.setState({ shee
 
 export const closeSheet = (): void => useSheet.setState({ sheet: undefined });
 
-/** True while a sheet is drawn. It then shows the notices, in place of the screen under it. */
+/** True while a sheet is drawn. It then shows the status bars, in place of the screen under it. */
 export const useSheetShowing = create<boolean>(() => false);

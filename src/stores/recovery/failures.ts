@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
-import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
 import { FAILURE, collapsed, logged, useFailureLog, type Failure } from '@/services/failureLog';
 import { useDiary } from '@/stores/diary/diary';
@@ -8,12 +8,9 @@ import { currentSettings } from '@/stores/diary/settings';
 const NAME = 'failureLog';
 const STORING = 'storing this log';
 
-const useQueue = create(() => ({ last: Promise.resolve() }));
-
 /** Work on the stored log takes turns, so that a write that was under way cannot outlive an erasure. */
-function inTurn(task: () => Promise<void>): void {
-  useQueue.setState(({ last }) => ({ last: last.then(task).catch(logged(STORING)) }));
-}
+const turns = pLimit(1);
+const inTurn = (task: () => Promise<void>): void => void turns(task).catch(logged(STORING));
 
 /** What earlier launches and other tabs have stored. */
 export async function storedFailures(): Promise<Failure[]> {

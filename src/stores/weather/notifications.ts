@@ -1,12 +1,13 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
 import {
   ALERT_LOG,
-  planNotices,
+  planNotifications,
   wasAnnounced,
   withAlert,
   type AlertLog,
-  type Notice,
+  type PlannedNotification,
 } from '@/domain/weather/notifications';
 import { logFailure, logged } from '@/services/failureLog';
 import { notifier } from '@/services/weather/notifier';
@@ -18,28 +19,28 @@ import { currentSettings } from '@/stores/diary/settings';
 
 const LOG = 'alertLog';
 
-interface NoticeState {
+interface NotificationState {
   /** What is to come, whether or not notifications are allowed. Undefined until the first plan is made. */
-  plan?: Notice[];
+  plan?: PlannedNotification[];
   permission?: Permission;
   /** The last rebuild did not finish. */
   failed: boolean;
   /** Also kept here, so that a store that cannot be written does not repeat an alert. */
   log: AlertLog;
-  work: Promise<void>;
 }
 
-export const useNotices = create<NoticeState>(() => ({ failed: false, log: [], work: Promise.resolve() }));
+export const useNotifications = create<NotificationState>(() => ({ failed: false, log: [] }));
 
 async function keepLog(log: AlertLog): Promise<void> {
-  useNotices.setState({ log });
+  useNotifications.setState({ log });
   await repository
     .writeDeviceValue(LOG, log.length > 0 ? log : undefined)
     .catch(logged('storing the alerts shown'));
 }
 
-function logAlert(notice: Notice): void {
-  if (notice.kind !== 'reminder') void keepLog(withAlert(useNotices.getState().log, notice));
+function logAlert(notification: PlannedNotification): void {
+  if (notification.kind !== 'reminder')
+    void keepLog(withAlert(useNotifications.getState().log, notification));
 }
 
 async function rebuild(): Promise<void> {
@@ -49,44 +50,42 @@ async function rebuild(): Promise<void> {
   const [permission, pending] = await Promise.all([notifier.permission(), notifier.pending()]);
   const now = Date.now();
   const settings = currentSettings();
-  const remembered = settings.firstLaunchAt ? useNotices.getState().log : [];
+  const remembered = settings.firstLaunchAt ? useNotifications.getState().log : [];
   const known = [...new Map([...stored, ...remembered].map((entry) => [entry.id, entry])).values()];
   const { zone, conventions } = useClock.getState();
   const loggedDates = recentRecords().dailyLogs.map(({ date }) => date);
   const forecast = forecastAt(now);
-  const plan = planNotices({ now, zone, conventions, settings, log: known, loggedDates, forecast });
+  const plan = planNotifications({ now, zone, conventions, settings, log: known, loggedDates, forecast });
   const wanted = permission === 'granted' ? plan : [];
-  const isWanted = (id: string): boolean => wanted.some((notice) => notice.id === id);
+  const isWanted = (id: string): boolean => wanted.some((notification) => notification.id === id);
   const log = known.filter((entry) => wasAnnounced(entry, now) || isWanted(entry.id));
 
-  useNotices.setState({ permission, plan, log });
+  useNotifications.setState({ permission, plan, log });
   for (const id of pending) if (!isWanted(id)) await notifier.cancel(id);
-  if (stored.some((entry) => !log.some(({ id }) => id === entry.id))) void keepLog(useNotices.getState().log);
-  for (const notice of wanted)
-    await notifier.schedule(notice.kind, notice.time, notice, () => logAlert(notice));
+  if (stored.some((entry) => !log.some(({ id }) => id === entry.id)))
+    void keepLog(useNotifications.getState().log);
+  for (const notification of wanted)
+    await notifier.schedule(notification.kind, notification.time, notification, () => logAlert(notification));
   // An alert that was shown at once leaves the plan, and makes way for the next drop.
-  if (wanted.some(({ time }) => time <= now) && useNotices.getState().log !== log) await rebuild();
+  if (wanted.some(({ time }) => time <= now) && useNotifications.getState().log !== log) await rebuild();
 }
 
+const inTurn = pLimit(1);
+
 /** Makes what the device has pending agree with the forecast, the settings and the diary. Calls take turns. */
-export function rebuildNotices(): Promise<void> {
-  const work = useNotices
-    .getState()
-    .work.then(rebuild)
-    .then(
-      () => useNotices.setState({ failed: false }),
-      (error: unknown) => {
-        logFailure('scheduling notifications', error);
-        useNotices.setState({ failed: true });
-      },
-    );
-  useNotices.setState({ work });
-  return work;
+export async function rebuildNotifications(): Promise<void> {
+  try {
+    await inTurn(rebuild);
+    useNotifications.setState({ failed: false });
+  } catch (error) {
+    logFailure('scheduling notifications', error);
+    useNotifications.setState({ failed: true });
+  }
 }
 
 /** Only ever from a tap in Pressure or Settings, so that no prompt stands before logging. */
 export async function askToNotify(): Promise<void> {
-  if (useNotices.getState().permission === 'undecided')
+  if (useNotifications.getState().permission === 'undecided')
     await notifier.askPermission().catch(logged('asking to notify'));
-  await rebuildNotices();
+  await rebuildNotifications();
 }

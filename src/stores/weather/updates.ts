@@ -9,7 +9,7 @@ import { syncClock, useClock } from '@/stores/clock';
 import { openDiary, useDiary } from '@/stores/diary/diary';
 import { checkEntitlement } from '@/stores/access/entitlement';
 import { cacheForecast, forecastAt, readForecastCache, useForecastCache } from './forecast';
-import { rebuildNotices } from './notifications';
+import { rebuildNotifications } from './notifications';
 import { currentSettings } from '@/stores/diary/settings';
 
 interface FetchState {
@@ -68,5 +68,5 @@ export async function updateInBackground(): Promise<void> {
   if (useDiary.getState().status !== 'open') throw new Error('The diary could not be opened.');
   await checkEntitlement();
   await refreshForecast();
-  await rebuildNotices();
+  await rebuildNotifications();
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { HOUR_MS } from '@/domain/time/timestamps';
 import { openDiary } from '@/stores/diary/diary';
 import { useForecastCache } from '@/stores/weather/forecast';
-import { rebuildNotices } from '@/stores/weather/notifications';
+import { rebuildNotifications } from '@/stores/weather/notifications';
 import { refreshForecast } from '@/stores/weather/updates';
 import { phone, prepare } from '../../support/app';
 import { BERLIN, START, fall, hoursAfter, series } from '../../support/forecasts';
@@ -27,7 +27,7 @@ async function restart() {
 
 async function receive(body: unknown) {
   serve(body);
-  const done = refreshForecast().then(rebuildNotices);
+  const done = refreshForecast().then(rebuildNotifications);
   await jest.advanceTimersByTimeAsync(0);
   await done;
 }

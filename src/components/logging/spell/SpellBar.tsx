@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -8,12 +7,13 @@ import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { elapsedSec } from '@/domain/logging/episodes';
+import { useStack } from '@/hooks/useScreen';
 import { formatTimer } from '@/wording/formats';
 import type { Episode } from '@/domain/records/records';
 import { useRunningSpell, useSecondHand } from '@/hooks/useRunningSpell';
 
 function Bar({ spell }: { spell: Episode }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useStack();
   const now = useSecondHand(spell.startedAt);
   return (
     <Tap

@@ -1,9 +1,9 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
-import { create } from 'zustand';
 import type { CopyReader } from '@/data/diary/damage';
 import { getDeviceValue } from '@/data/diary/deviceValues';
 import { recordsCodec } from '@/data/diary/documents';
-import { STANDING_PARTS, type PartName } from '@/data/diary/parts';
+import { UNDATED_PARTS, type PartName } from '@/data/diary/parts';
 import { createRepository, type Repository } from '@/data/diary/repository';
 import type { KeyValueStore } from '@/data/diary/storage/keyValueStore';
 import { countRecords, noRecords } from '@/domain/records/records';
@@ -22,14 +22,6 @@ export interface SecondCopy {
   catchUp(names: readonly PartName[]): Promise<void>;
   /** The copies that a discarded store left behind, oldest first. */
   leftBehind(): Promise<CopyFolder[]>;
-}
-
-interface KeeperState {
-  last: Promise<unknown>;
-  /** What was committed since the last update; undefined when nothing was. */
-  changed?: readonly PartName[];
-  /** Outlasts a store that is cleared while the app is open. */
-  id?: string;
 }
 
 /** Trouble with the files must not keep the diary itself from opening. */
@@ -51,12 +43,12 @@ const readerOf =
       return decoded?.whole ? decoded.value : undefined;
     });
 
-/** A standing part has a file even if it was never stored. */
+/** An undated part has a file even if it was never stored. */
 const namesHeldIn = (folder: CopyFolder): PartName[] =>
   orElse([], () => partFiles(folder))
     .filter(
       (name) =>
-        !STANDING_PARTS.includes(name) ||
+        !UNDATED_PARTS.includes(name) ||
         countRecords(readerOf(folder)(name, recordsCodec) ?? noRecords()) > 0,
     )
     .map(partOfFile);
@@ -66,7 +58,12 @@ export function withSecondCopy(
   store: KeyValueStore,
   copies: Copies,
 ): { repository: Repository; secondCopy: SecondCopy } {
-  const useKeeper = create<KeeperState>(() => ({ last: Promise.resolve() }));
+  /** Work on the files takes turns, so that nothing read before an erasure is written after it. */
+  const inTurn = pLimit(1);
+  /** What was committed since the last update; undefined when nothing was. */
+  let committed: readonly PartName[] | undefined;
+  /** Outlasts a store that is cleared while the app is open. */
+  let knownId: string | undefined;
   const repository = createRepository(store, {
     names: (generation) => copyOf(generation).then((folder) => (folder ? namesHeldIn(folder) : [])),
     reader: (generation) => copyOf(generation).then(readerOf),
@@ -76,19 +73,12 @@ export function withSecondCopy(
     },
   });
 
-  /** Work on the files takes turns, so that nothing read before an erasure is written after it. */
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const turn = useKeeper.getState().last.then(task);
-    useKeeper.setState({ last: Promise.allSettled([turn]) });
-    return turn;
-  }
-
   function noteChanged(names: readonly PartName[]): void {
-    useKeeper.setState(({ changed = [] }) => ({ changed: [...new Set([...changed, ...names])] }));
+    committed = [...new Set([...(committed ?? []), ...names])];
   }
 
   const storedId = (): Promise<string | undefined> => getDeviceValue(store, COPY_ID, v.string());
-  const ownId = async (): Promise<string | undefined> => (await storedId()) ?? useKeeper.getState().id;
+  const ownId = async (): Promise<string | undefined> => (await storedId()) ?? knownId;
 
   async function copyOf(generation: number): Promise<CopyFolder | undefined> {
     const id = await ownId();
@@ -102,17 +92,17 @@ export function withSecondCopy(
     if (id === undefined) {
       const { settings, damaged } = await repository.read([]);
       if (!settings.firstLaunchAt && !damaged) return undefined;
-      id = useKeeper.getState().id ?? copies.newId();
+      id = knownId ?? copies.newId();
       await repository.writeDeviceValue(COPY_ID, id);
     }
-    useKeeper.setState({ id });
+    knownId = id;
     return copies.folder(id);
   }
 
   async function update(names: readonly PartName[], catchUp: boolean): Promise<void> {
-    const { changed } = useKeeper.getState();
+    const changed = committed;
     if (!changed && !catchUp) return;
-    useKeeper.setState({ changed: undefined });
+    committed = undefined;
     try {
       const folder = await ownFolder();
       if (folder) await mirror(repository, folder, [...names, ...(changed ?? [])], catchUp);
@@ -130,7 +120,7 @@ export function withSecondCopy(
         inTurn(() => {
           // The copy goes first: if it outlived the store, the erased diary would be offered back.
           copies.removeAll();
-          useKeeper.setState({ id: undefined });
+          knownId = undefined;
           return repository.erase();
         }),
     },

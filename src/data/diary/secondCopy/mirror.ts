@@ -1,5 +1,5 @@
 import { recordsCodec, settingsCodec } from '@/data/diary/documents';
-import { SETTINGS, STANDING_PARTS, isMonthPart, type PartName } from '@/data/diary/parts';
+import { SETTINGS, UNDATED_PARTS, isMonthPart, type PartName } from '@/data/diary/parts';
 import type { PartRead, Repository } from '@/data/diary/repository';
 import { combineRecords } from '@/domain/records/combining';
 import { countRecords } from '@/domain/records/records';
@@ -73,7 +73,7 @@ export async function mirror(
   const names = [...changed];
   if (thorough) {
     const files = partFiles(folder).map(partOfFile);
-    const stored = [...STANDING_PARTS, ...(await repository.months())];
+    const stored = [...UNDATED_PARTS, ...(await repository.months())];
     names.push(...(wasUpToDate ? stored.filter((name) => !files.includes(name)) : [...stored, ...files]));
   }
   if (!damaged && (thorough || !wasUpToDate || changed.includes(SETTINGS)))

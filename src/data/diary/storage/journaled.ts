@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { logged } from '@/services/failureLog';
 import type { KeyValueStore, SingleKeyStore, Writes } from './keyValueStore';
@@ -15,7 +16,7 @@ const JOURNAL_TEXT = v.pipe(
  * one of its keys finishes it.
  */
 export function journaled(store: SingleKeyStore): KeyValueStore {
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   /** Read once for each exclusive task, and again after a write. */
   let journal: Promise<Writes> | undefined;
 
@@ -79,14 +80,11 @@ export function journaled(store: SingleKeyStore): KeyValueStore {
       journal = undefined;
       await apply((await store.getAllKeys()).map((key) => [key, null]));
     },
-    exclusive(task) {
-      const result = queue.then(() => {
+    exclusive: (task) =>
+      inTurn(() => {
         journal = undefined;
         return task();
-      });
-      queue = Promise.allSettled([result]);
-      return result;
-    },
+      }),
     watch: () => () => undefined,
   };
 }
