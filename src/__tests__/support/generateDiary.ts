@@ -105,7 +105,7 @@ export function generateDiary({ today, days, seed = 1, zone = ZONE, intensity = 
       records.warningSigns.push({
         id: id(),
         at: at(start - int(30, 300) * MINUTE_MS),
-        signs: [pick(WARNING_SIGN_CHIPS)],
+        signs: [pick(WARNING_SIGN_CHIPS.headache)],
         note: '',
       });
   }

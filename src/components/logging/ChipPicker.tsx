@@ -5,7 +5,7 @@ import { Chip } from '@/components/common/Chip';
 import { useRefusal } from '@/components/common/Form';
 import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
-import { CHIP_CAUTIONS } from '@/wording/chips';
+import { chipLabel, chipOf } from '@/wording/chips';
 import type { Accent } from '@/constants/colors';
 import { sameText } from '@/domain/records/matching';
 import type { CustomChipList } from '@/domain/records/settings';
@@ -43,7 +43,7 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
   const own = useRef<string>(undefined);
 
   function choose(text: string): void {
-    const entry = chips.find((chip) => sameText(chip, text)) ?? text.trim();
+    const entry = chips.find((chip) => sameText(chipLabel(chip), text)) ?? text.trim();
     own.current = entry && !settled.includes(entry) ? entry : undefined;
     setTyping({ text, added: own.current });
     onChange(own.current ? [...settled, own.current] : settled);
@@ -73,7 +73,7 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
         {chips.map((chip) => (
           <Chip
             key={chip}
-            label={chip}
+            label={chipLabel(chip)}
             selected={chosen.includes(chip)}
             accent={accent}
             onPress={() => toggle(chip)}
@@ -104,7 +104,7 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
         </>
       )}
       {chosen
-        .map((chip) => CHIP_CAUTIONS.get(chip))
+        .map((chip) => chipOf(chip).caution)
         .map((caution) => caution && <Note key={caution} tone="amber" text={caution} />)}
     </Column>
   );

@@ -9,6 +9,7 @@ import type { WarningSign } from '@/domain/records/records';
 import { suggestedTime } from '@/domain/time/timestamps';
 import { useRecordsDraft } from '@/hooks/useDraft';
 import { useEditSession } from '@/hooks/useEditSession';
+import { useSetting } from '@/hooks/useSetting';
 import { newId } from '@/services/device/ids';
 import { now, useClock } from '@/stores/clock';
 import { ChipPicker } from './ChipPicker';
@@ -26,7 +27,7 @@ function Fields({ sign, apply }: { sign: WarningSign; apply: (edit: Edit) => unk
       </AppText>
       <ChipPicker
         noun="sign"
-        presets={WARNING_SIGN_CHIPS}
+        presets={WARNING_SIGN_CHIPS[useSetting('mode')]}
         remember="customSigns"
         chosen={sign.signs}
         onChange={(signs) => change({ signs })}

@@ -18,6 +18,7 @@ const CARRIED = [
   'customTriggers',
   'customPainSites',
   'customSigns',
+  'customFactors',
 ] as const;
 
 export type CarriedSettings = Partial<Pick<Settings, (typeof CARRIED)[number]>>;

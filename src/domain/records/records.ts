@@ -7,6 +7,7 @@ export const LEVELS = [0, 1, 2, 3, 4] as const;
 export const SEVERITIES = [0, 1, 2, 3] as const;
 export const EFFECTS = ['none', 'partial', 'good'] as const;
 export const HEADACHE_LEVELS = ['none', 'mild', 'half', 'lyingDown'] as const;
+export const HEADACHE_TYPES = ['migraine', 'tension', 'cluster', 'other'] as const;
 export const MEDICATION_TYPES = [
   'simpleAnalgesic',
   'triptan',
@@ -24,10 +25,14 @@ export type Level = (typeof LEVELS)[number];
 export type Severity = (typeof SEVERITIES)[number];
 export type Effect = (typeof EFFECTS)[number];
 export type HeadacheLevel = (typeof HEADACHE_LEVELS)[number];
+export type HeadacheType = (typeof HEADACHE_TYPES)[number];
 export type MedicationType = (typeof MEDICATION_TYPES)[number];
 export type EarSide = (typeof EARS)[number];
 export type EarSymptom = (typeof EAR_SYMPTOMS)[number];
 export type Period = (typeof PERIODS)[number];
+
+export const LEAST_AMOUNT = 0.01;
+export const MOST_AMOUNT = 10_000;
 
 const level = answer(oneOf(LEVELS));
 const severity = answer(oneOf(SEVERITIES));
@@ -43,6 +48,10 @@ const episode = v.pipe(
     startedAt: timestamp,
     endedAt: answer(timestamp),
     endUnknown: yesOrNo,
+    /** The time of day is not known. `startedAt` is then midnight of its date, and `endedAt` gives only its length. */
+    timeUnknown: yesOrNo,
+    /** The user's own label. */
+    headacheType: answer(oneOf(HEADACHE_TYPES)),
     severity,
     symptoms: texts,
     painSites: texts,
@@ -68,6 +77,10 @@ const dose = v.object({
   episodeId: answer(id),
   medicationId: id,
   takenAt: timestamp,
+  /** In tablets or units. */
+  amount: answer(between(LEAST_AMOUNT, MOST_AMOUNT)),
+  /** The medicine's strength at the time. */
+  strength: answer(text),
   effect: answer(oneOf(EFFECTS)),
   updatedAt,
 });
@@ -76,8 +89,10 @@ const medication = v.object({
   id,
   name: text,
   type: oneOf(MEDICATION_TYPES),
+  strength: answer(text),
   isPreventive: v.nullish(flag, false),
   preventiveStart: answer(date),
+  preventiveEnd: answer(date),
   archived: v.nullish(flag, false),
   updatedAt,
 });
@@ -100,6 +115,9 @@ const dailyLog = v.object({
   caffeine: yesOrNo,
   alcohol: yesOrNo,
   menstruation: yesOrNo,
+  /** Answers to the user's own factors, by name. */
+  factors: answer(v.record(text, yesOrNo)),
+  note: answer(text),
   updatedAt,
 });
 

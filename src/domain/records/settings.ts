@@ -30,9 +30,11 @@ export const SETTINGS_SCHEMA = v.object({
   customTriggers: texts,
   customPainSites: texts,
   customSigns: texts,
+  /** The user's own yes-or-no questions in the daily log. */
+  customFactors: texts,
 });
 
 export type Settings = v.InferOutput<typeof SETTINGS_SCHEMA>;
-export type CustomChipList = Extract<keyof Settings, `custom${string}`>;
+export type CustomChipList = Exclude<Extract<keyof Settings, `custom${string}`>, 'customFactors'>;
 
 export const DEFAULT_SETTINGS: Settings = v.parse(SETTINGS_SCHEMA, {});
