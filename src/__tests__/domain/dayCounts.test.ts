@@ -55,7 +55,7 @@ const plans = fc.record({
 
 /** Asks every record about every date, with none of the app's date code. */
 function naiveCounts({ episodes, doses, dailyLogs }: Records, dates: string[], today: string) {
-  const blank = () => ({ affected: 0, free: 0, unrecorded: 0, episodes: 0, seconds: 0 });
+  const blank = () => ({ affected: 0, free: 0, recorded: 0, unrecorded: 0, episodes: 0, seconds: 0 });
   const counts = { vertigo: blank(), headache: blank(), medication: 0, inBed: 0, offWork: 0, noDriving: 0 };
   for (const date of dates) {
     const log = dailyLogs.find((other) => other.date === date);
@@ -75,6 +75,7 @@ function naiveCounts({ episodes, doses, dailyLogs }: Records, dates: string[], t
         rated[kind].bad = true;
     }
     for (const kind of KINDS) {
+      if (rated[kind].bad || rated[kind].clear) counts[kind].recorded++;
       if (rated[kind].bad) counts[kind].affected++;
       else if (rated[kind].clear) counts[kind].free++;
       else if (date <= today) counts[kind].unrecorded++;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReadBackup } from '@/data/backup/format';
+import { BackupError, type ReadBackup } from '@/data/backup/format';
 import { logFailure, logged } from '@/services/failureLog';
 import { pickFile } from '@/services/device/files';
 import { readWholeDiary, type WholeDiary } from '@/stores/backup/exporting';
