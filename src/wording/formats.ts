@@ -1,3 +1,5 @@
+import type { Day, Month } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
 import { weekdayOf, type DateKey, type MonthKey } from '@/domain/time/dates';
 import { clockOf, dateOf, twoDigits, type Timestamp } from '@/domain/time/timestamps';
 
@@ -9,9 +11,18 @@ export interface Conventions {
   firstWeekday: number;
 }
 
-export const MONTH_NAMES =
-  'January February March April May June July August September October November December'.split(' ');
-export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+type Width = 'wide' | 'abbreviated';
+
+const monthNames = (width: Width): string[] =>
+  Array.from({ length: 12 }, (_, month) => enUS.localize.month(month as Month, { width }));
+const weekdayNames = (width: Width): string[] =>
+  Array.from({ length: 7 }, (_, weekday) => enUS.localize.day(weekday as Day, { width }));
+
+export const MONTH_NAMES = monthNames('wide');
+export const SHORT_MONTH_NAMES = monthNames('abbreviated');
+/** From Sunday. */
+export const WEEKDAY_NAMES = weekdayNames('wide');
+export const SHORT_WEEKDAY_NAMES = weekdayNames('abbreviated');
 
 export const monthName = (month: MonthKey): string => MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
 
@@ -57,6 +68,14 @@ export const formatDay = (date: DateKey, today: DateKey, conventions: Convention
 
 export const formatMoment = (at: Timestamp, today: DateKey, conventions: Conventions): string =>
   `${formatDay(dateOf(at), today, conventions)}, ${formatTime(at, conventions)}`;
+
+const FRACTIONS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
+
+/** A number of tablets or units: `½`, `1½`, `2` or `0.3`. */
+export function formatAmount(amount: number): string {
+  const fraction = FRACTIONS[amount % 1];
+  return fraction ? `${Math.floor(amount) || ''}${fraction}` : String(amount);
+}
 
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
   `${count} ${count === 1 ? noun : plural}`;

@@ -3,6 +3,7 @@ import type {
   EarSymptom,
   Effect,
   HeadacheLevel,
+  HeadacheType,
   Kind,
   Level,
   MedicationType,
@@ -42,6 +43,13 @@ export const HEADACHE_LEVEL_MEANINGS: Record<HeadacheLevel, string> = {
   mild: 'Managed the day as usual',
   half: 'Managed half of the usual or less',
   lyingDown: 'Had to lie down',
+};
+
+export const HEADACHE_TYPE_WORDS: Record<HeadacheType, string> = {
+  migraine: 'Migraine',
+  tension: 'Tension-type',
+  cluster: 'Cluster',
+  other: 'Other',
 };
 
 export const PERIOD_WORDS: Record<Period, string> = {
