@@ -5,7 +5,6 @@ import { Contained } from '@/components/common/Contained';
 import { Screen } from '@/components/common/Screen';
 import { LogButton } from '@/components/home/LogButton';
 import { ModeSwitch } from '@/components/common/ModeSwitch';
-import { OpenHeadache } from '@/components/home/OpenHeadache';
 import { QuickActions } from '@/components/home/QuickActions';
 import { TodayCard } from '@/components/home/TodayCard';
 import { size } from '@/constants/layout';
@@ -32,7 +31,6 @@ export function HomeScreen(): ReactElement {
           <TodayCard mode={mode} />
           <QuickActions />
           {/* What a tap adds comes after the controls, so that none of them moves. */}
-          <OpenHeadache />
           <HomeExtras />
         </Contained>
       </AfterPaint>

@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
+import { StartedEarlier } from '@/components/logging/StartedEarlier';
 import { BackAndDim, StopButton } from '@/components/logging/spell/SpellControls';
 import { SpellFrame } from '@/components/logging/spell/SpellFrame';
 import { SpellTimer } from '@/components/logging/spell/SpellTimer';
@@ -20,12 +22,14 @@ import { laterPart } from '../navigation/later';
 import { useParams, useStack } from '@/hooks/useScreen';
 
 const EndQuestion = laterPart((code) => code.EndQuestion);
+const SpellMedicines = laterPart((code) => code.SpellMedicines);
 
 function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episode) => void }): ReactElement {
   const navigation = useStack();
   const linkedTap = useParams<'Spell'>()?.tappedAt;
   const time = useSecondHand(spell.startedAt);
   const attended = useSetting('spellAttended');
+  const [taking, setTaking] = useState(false);
   const [asking, setAsking] = useState<'askForEnd' | 'askToDiscard'>();
   const inDoubt = isRunning(spell) && isInDoubt(spell, attended, time);
   const nextSpellAt = inDoubt && linkedTap && isTimestamp(linkedTap) ? linkedTap : undefined;
@@ -71,7 +75,20 @@ function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episod
       ) : (
         <SpellTimer spell={spell} now={time} />
       )}
-      <BackAndDim onBack={() => navigation.goBack()} />
+      {!questioned && taking && <SpellMedicines spell={spell} onTaken={() => setTaking(false)} />}
+      {!questioned && !taking && <StartedEarlier episode={spell} />}
+      <BackAndDim onBack={() => navigation.goBack()}>
+        {!questioned && (
+          <Chip
+            boxed
+            icon="medkit-outline"
+            label="Took medicine"
+            selected={taking}
+            style={{ flexShrink: 1 }}
+            onPress={() => setTaking(!taking)}
+          />
+        )}
+      </BackAndDim>
       {asking === 'askToDiscard' && (
         <Dialog title="Discard?" message="This spell lasted under 5 seconds." onClose={openDetails}>
           <Button look="outline" label="Keep" onPress={openDetails} />

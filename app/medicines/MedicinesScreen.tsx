@@ -3,24 +3,20 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { FoldCard } from '@/components/common/Card';
+import { Dialog } from '@/components/common/Dialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { Screen } from '@/components/common/Screen';
-import { SettingsRow } from '@/components/common/SettingsRow';
-import { MedicineForm, NewMedicineForm } from '@/components/medicines/MedicineForm';
-import { MEDICATION_TYPE_WORDS } from '@/wording/labels';
+import { Section, SettingsRow } from '@/components/common/SettingsRow';
+import { MedicineForm } from '@/components/medicines/MedicineForm';
+import { NewMedicineForm } from '@/components/medicines/NewMedicineForm';
 import { patch } from '@/domain/records/edits';
-import { formatDate, type Conventions } from '@/wording/formats';
-import { isNameTaken } from '@/domain/medicines/medicines';
+import { isNameTaken, isStopped } from '@/domain/medicines/medicines';
 import type { Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUndatedRecords } from '@/hooks/useRecords';
 import { save } from '@/stores/diary/saving';
-
-function describe({ type, isPreventive, preventiveStart }: Medication, conventions: Conventions): string {
-  const since = preventiveStart ? ` since ${formatDate(preventiveStart, conventions, { year: true })}` : '';
-  return MEDICATION_TYPE_WORDS[type] + (isPreventive ? ` · Preventive${since}` : '');
-}
+import { medicineWords } from '@/wording/logging';
 
 function Archive({ medications }: { medications: readonly Medication[] }): ReactElement | null {
   const archived = medications.filter((medicine) => medicine.archived);
@@ -48,13 +44,23 @@ function Archive({ medications }: { medications: readonly Medication[] }): React
 }
 
 export function MedicinesScreen(): ReactElement {
-  const { conventions } = useCalendar();
+  const { today, conventions } = useCalendar();
   const { records, loading, failed, damaged } = useUndatedRecords();
   const [form, setForm] = useState<{ id?: string }>();
   const inUse = records.medications.filter(({ archived }) => !archived);
   const edited = inUse.find(({ id }) => id === form?.id);
   const close = (): void => setForm(undefined);
   const empty = inUse.length === 0 && !loading && failed.length + damaged.length === 0;
+  const stopped = inUse.filter((medicine) => isStopped(medicine, today));
+  const row = (medicine: Medication): ReactElement => (
+    <SettingsRow
+      key={medicine.id}
+      icon={medicine.isPreventive ? 'repeat-outline' : 'medkit-outline'}
+      title={medicine.name}
+      subtitle={medicineWords(medicine, conventions)}
+      onPress={() => setForm({ id: medicine.id })}
+    />
+  );
   const add = { label: 'New medicine', onPress: () => setForm({}) };
   return (
     <Screen title="Medicines" footer={empty ? undefined : <Button icon="add" {...add} />}>
@@ -67,21 +73,16 @@ export function MedicinesScreen(): ReactElement {
           action={add}
         />
       ) : (
-        <Column gap="sm">
-          {inUse.map((medicine) => (
-            <SettingsRow
-              key={medicine.id}
-              icon={medicine.isPreventive ? 'repeat-outline' : 'medkit-outline'}
-              title={medicine.name}
-              subtitle={describe(medicine, conventions)}
-              onPress={() => setForm({ id: medicine.id })}
-            />
-          ))}
-        </Column>
+        <Column gap="sm">{inUse.filter((medicine) => !isStopped(medicine, today)).map(row)}</Column>
       )}
+      {stopped.length > 0 && <Section title="Stopped">{stopped.map(row)}</Section>}
       <Archive medications={records.medications} />
       {edited && <MedicineForm medicine={edited} onDone={close} />}
-      {form && !form.id && <NewMedicineForm onDone={close} />}
+      {form && !form.id && (
+        <Dialog title="New medicine" onClose={close}>
+          <NewMedicineForm onDone={close} />
+        </Dialog>
+      )}
     </Screen>
   );
 }

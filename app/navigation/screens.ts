@@ -69,6 +69,16 @@ export const STACK = {
     'log',
     laterScreen((code) => code.NewEpisodeScreen),
   ),
+  Earlier: screen(
+    'earlier',
+    'log',
+    laterScreen((code) => code.EarlierScreen),
+  ),
+  OwnChips: screen(
+    'settings/chips',
+    'settings',
+    laterScreen((code) => code.OwnChipsScreen),
+  ),
   DailyLog: screen<{ date: DateKey }>(
     'daily/:date',
     'log',

@@ -13,6 +13,8 @@ const CREDITS = {
   Tips: `Restated from pages by ${TIP_SOURCES.join(', ')}. They have not reviewed this app.`,
   'Medication thresholds':
     'The International Classification of Headache Disorders, 3rd edition (ICHD-3), section 8.2.',
+  'Medicine names':
+    'The names that are offered, and their types, are model-compiled and not reviewed by a pharmacist.',
   'Weather data':
     'NOAA GFS (public domain) or ECMWF open data (CC BY 4.0), interpolated. Pressure names the one in use, or says that it is a sample.',
   Cities: 'A selection from GeoNames (geonames.org), CC BY 4.0.',

@@ -33,6 +33,12 @@ export function SettingsScreen(): ReactElement {
           subtitle="Add, edit or delete"
           onPress={() => navigation.navigate('Medicines')}
         />
+        <SettingsRow
+          icon="pricetags-outline"
+          title="Your own chips"
+          subtitle="Rename or remove"
+          onPress={() => navigation.navigate('OwnChips')}
+        />
         <EmergencyNumberRow />
       </Section>
       <Section title="Weather and alerts">

@@ -9,7 +9,11 @@ export interface Toast {
   /** What happened. */
   text: string;
   /** What it happened to, and what Undo takes back. */
-  undo?: { subject: string; changes: readonly Change[] };
+  undo?: {
+    subject: string;
+    changes: readonly Change[]; /** For what is no record, such as a chip. */
+    revert?: () => void;
+  };
 }
 
 /** Newest first. */

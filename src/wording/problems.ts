@@ -4,12 +4,13 @@ import { MAX_LABEL } from '@/domain/records/fields';
 import type { NameProblem } from '@/domain/medicines/medicines';
 
 export const FUTURE_TIME = 'This time is in the future.';
-export const NO_END_CHOSEN = 'Choose the hour and the minute.';
+export const NO_END_CHOSEN = 'Choose when it ended.';
 
 export const TIME_PROBLEM_WORDS: Record<TimeProblem, string> = {
   startInFuture: FUTURE_TIME,
   endBeforeStart: 'The end is before the start.',
-  endInFuture: FUTURE_TIME,
+  endInFuture: 'That would end in the future.',
+  timerWithoutStart: 'A spell that is still going needs its start time.',
   doseInFuture: 'This date would put a dose in the future.',
 };
 
@@ -25,3 +26,5 @@ export const UNSTORED_WORDS: Record<WriteFailure, string> = {
   newer: 'A newer version of the app wrote this part of the diary. Update the app.',
   unknown: 'Storage reported an error.',
 };
+
+export const RESERVED_NAME = 'The app uses this name itself. Choose another.';

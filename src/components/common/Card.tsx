@@ -38,11 +38,12 @@ interface FoldProps {
   /** What is chosen inside, shown while folded. */
   summary?: string;
   startOpen?: boolean;
+  onToggle?: (open: boolean) => void;
   children: ReactNode;
 }
 
 /** A card for a rarer topic, which opens on a tap. */
-export function FoldCard({ title, summary, startOpen = false, children }: FoldProps): ReactElement {
+export function FoldCard({ title, summary, startOpen = false, onToggle, children }: FoldProps): ReactElement {
   const [open, setOpen] = useState(startOpen);
   const shownSummary = open ? '' : summary;
   return (
@@ -50,7 +51,10 @@ export function FoldCard({ title, summary, startOpen = false, children }: FoldPr
       <Tap
         label={shownSummary ? `${title}: ${shownSummary}` : title}
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={() => {
+          setOpen(!open);
+          onToggle?.(!open);
+        }}
         style={styles.foldHead}
       >
         <Column gap="none" fill>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useId, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, gold, type Accent } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { AppText } from './AppText';
@@ -13,6 +13,8 @@ interface Props extends Omit<TapProps, 'children'> {
   accent?: Accent;
   /** Square corners, and a share of its row. */
   boxed?: boolean;
+  /** A second, quieter line. It is spoken after the name. */
+  note?: string;
 }
 
 /** When chosen it has a thicker edge as well as a colour. */
@@ -23,6 +25,7 @@ export function Chip({
   icon,
   accent = gold,
   boxed,
+  note,
   style,
   ...rest
 }: Props): ReactElement {
@@ -32,17 +35,32 @@ export function Chip({
     boxShadow: `inset 0 0 0 1.5px ${accent.fill}`,
   };
   const ink = selected ? accent.text : colors.text;
+  const noteId = useId();
+  const described = Platform.OS === 'web' ? { 'aria-describedby': noteId } : { accessibilityHint: note };
+  const words = (
+    <AppText variant={boxed ? 'label' : 'small'} color={ink} center style={styles.label}>
+      {label}
+    </AppText>
+  );
   return (
     <Tap
       label={spoken ?? label}
       selected={selected}
       style={[styles.chip, boxed && styles.boxed, selected && chosen, style]}
+      {...(note !== undefined && described)}
       {...rest}
     >
       {icon && <Icon name={icon} color={selected ? ink : accent.fill} size="small" />}
-      <AppText variant={boxed ? 'label' : 'small'} color={ink} center style={styles.label}>
-        {label}
-      </AppText>
+      {note === undefined ? (
+        words
+      ) : (
+        <View style={styles.label}>
+          {words}
+          <AppText id={noteId} variant="caption" muted center digits>
+            {note}
+          </AppText>
+        </View>
+      )}
     </Tap>
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Accent } from '@/constants/colors';
-import { space } from '@/constants/layout';
+import { answerName, scaleHint } from '@/wording/answers';
 import { LEVEL_WORDS } from '@/wording/labels';
 import { LEVELS, type Level } from '@/domain/records/records';
-import { hapticTick } from '@/services/device/haptics';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
-import { Chip } from './Chip';
+import { ButtonGrid } from './ButtonGrid';
 
 interface Props<T extends string | number> {
   /** Names the group for a screen reader. */
@@ -32,24 +30,13 @@ export function Choice<T extends string | number>({
   spoken,
   accent,
 }: Props<T>): ReactElement {
-  return (
-    <Row wrap gap="none" style={styles.options} role="group" aria-label={subject}>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          boxed
-          label={words[option]}
-          spoken={spoken?.(option) ?? `${subject}, ${words[option].toLowerCase()}`}
-          selected={option === value}
-          accent={accent}
-          onPress={() => {
-            hapticTick();
-            onChange(option === value ? undefined : option);
-          }}
-        />
-      ))}
-    </Row>
-  );
+  const buttons = options.map((option) => ({
+    label: words[option],
+    spoken: spoken?.(option) ?? answerName(subject, words[option]),
+    selected: option === value,
+    onPress: () => onChange(option === value ? undefined : option),
+  }));
+  return <ButtonGrid subject={subject} buttons={buttons} accent={accent} />;
 }
 
 const DIGITS: Record<Level, string> = { 0: '0', 1: '1', 2: '2', 3: '3', 4: '4' };
@@ -74,20 +61,17 @@ export function Scale({
       <Row spread wrap gap="xs">
         <AppText variant="label">{title}</AppText>
         <AppText variant={value === undefined ? 'small' : 'label'} muted={value === undefined}>
-          {value === undefined ? `0 ${words[0]} to 4 ${words[4]}`.toLowerCase() : words[value]}
+          {value === undefined ? scaleHint(words) : words[value]}
         </AppText>
       </Row>
       <Choice
         subject={subject}
         options={LEVELS}
         words={DIGITS}
-        spoken={(level) => `${subject}, ${words[level].toLowerCase()}`}
+        spoken={(level) => answerName(subject, words[level])}
         value={value}
         {...rest}
       />
     </Column>
   );
 }
-
-// A card on a 320-wide phone has 254 inside, which five targets and four whole gaps would pass by 2.
-const styles = StyleSheet.create({ options: { rowGap: space.xs, columnGap: space.xs - 1 } });

@@ -1,92 +1,87 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors } from '@/constants/colors';
-import { space } from '@/constants/layout';
-import { NO_END_CHOSEN } from '@/wording/problems';
-import { formatMoment } from '@/wording/formats';
-import { dateOf, wallTimeOf, withWallTime, type Timestamp } from '@/domain/time/timestamps';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { wallTimeOf, withWallTime, type Timestamp } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
-import { AppText } from './AppText';
-import { Column, Row } from './Box';
-import { useRefusal } from './Form';
-import { Icon } from './Icon';
-import { FieldError } from './Note';
-import { Tap } from './Tap';
-import { ClockPicker, DatePicker, UNCHOSEN } from './TimePickers';
+import { formatMoment } from '@/wording/formats';
+import { FieldLine } from './FieldLine';
+import { ClockPicker, DatePicker } from './TimePickers';
+import { DayButtons, HourButtons } from './WhenButtons';
 
-interface Props {
-  label: string;
+interface ButtonsProps extends Pick<
+  ComponentProps<typeof HourButtons>,
+  'subject' | 'accent' | 'withSeconds' | 'unknown'
+> {
   value: Timestamp;
-  /** The hour and the minute are still to be chosen. `value` gives only the date and seconds to begin with. */
+  /** No time has been chosen yet. `value` gives only the date and the seconds to begin with. */
   unchosen?: boolean;
   onChange: (value: Timestamp) => void;
-  error?: string;
-  /** For spells, which can be seconds long. */
-  withSeconds?: boolean;
-  startOpen?: boolean;
-  yearsAhead?: number;
-  /** Under the open pickers. */
-  children?: ReactNode;
 }
 
-/** A date and time on one line, which opens into pickers. */
-export function MomentField({
-  label,
+/** The day and the hour of a past moment. */
+export function MomentButtons({
   value,
   unchosen,
   onChange,
-  error = unchosen ? NO_END_CHOSEN : undefined,
   withSeconds,
-  startOpen = false,
-  yearsAhead,
-  children,
-}: Props): ReactElement {
-  const { today, zone, conventions } = useCalendar();
-  const [open, setOpen] = useState(startOpen);
-  const [begun, setBegun] = useState<string>();
-  const wall = wallTimeOf(value);
-  const [date = '', clock = ''] = (
-    unchosen ? (begun ?? `${dateOf(value)}T${UNCHOSEN}:${UNCHOSEN}${wall.slice(-3)}`) : wall
-  ).split('T');
-  const shown = unchosen ? 'Not chosen' : formatMoment(value, today, conventions);
-  const pick = (picked: string): void =>
-    picked.includes(UNCHOSEN) ? setBegun(picked) : onChange(withWallTime(value, picked, zone));
-  useRefusal(label, error);
+  unknown,
+  ...shared
+}: ButtonsProps): ReactElement {
+  const { zone } = useCalendar();
+  const [begunDate, setBegunDate] = useState<string>();
+  const [ownDate = '', clock = ''] = wallTimeOf(value).split('T');
+  const date = (unchosen && begunDate) || ownDate;
+  const pick = (wall: string): void => onChange(withWallTime(value, wall, zone));
   return (
-    <Column gap="sm">
-      <Tap
-        label={`${label}, ${shown}`}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        style={styles.line}
-      >
-        <Row fill wrap spread gap="xs">
-          <AppText variant="label">{label}</AppText>
-          <AppText color={colors.goldText} digits>
-            {shown}
-          </AppText>
-        </Row>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} color={colors.secondary} />
-      </Tap>
-      {open && (
+    <>
+      <DayButtons
+        {...shared}
+        value={date}
+        onChange={(picked) =>
+          unchosen ? setBegunDate(picked) : picked !== date && pick(`${picked}T${clock}`)
+        }
+      />
+      <HourButtons
+        {...shared}
+        date={date}
+        value={unchosen || unknown?.selected ? undefined : clock}
+        seconds={withSeconds ? clock.slice(-2) : undefined}
+        withSeconds={withSeconds}
+        unknown={unknown}
+        onChange={(picked) => pick(`${date}T${picked}`)}
+      />
+    </>
+  );
+}
+
+interface Props extends Omit<ComponentProps<typeof FieldLine>, 'shown' | 'children'> {
+  value: Timestamp;
+  onChange: (value: Timestamp) => void;
+  /** For a moment that is still to come, which has pickers in place of the buttons. */
+  yearsAhead?: number;
+}
+
+export function MomentField({ value, onChange, yearsAhead, ...line }: Props): ReactElement {
+  const { today, zone, conventions } = useCalendar();
+  const [date = '', clock = ''] = wallTimeOf(value).split('T');
+  const pick = (wall: string): void => onChange(withWallTime(value, wall, zone));
+  return (
+    <FieldLine {...line} shown={formatMoment(value, today, conventions)}>
+      {yearsAhead === undefined ? (
+        <MomentButtons subject={line.label} value={value} onChange={onChange} />
+      ) : (
         <>
           <DatePicker
-            subject={label}
+            subject={line.label}
             value={date}
             yearsAhead={yearsAhead}
             onChange={(picked) => pick(`${picked}T${clock}`)}
           />
           <ClockPicker
-            subject={label}
-            value={withSeconds ? clock : clock.slice(0, 5)}
-            onChange={(picked) => pick(`${date}T${picked}${withSeconds ? '' : ':00'}`)}
+            subject={line.label}
+            value={clock.slice(0, 5)}
+            onChange={(picked) => pick(`${date}T${picked}:00`)}
           />
-          {children}
         </>
       )}
-      <FieldError message={error} />
-    </Column>
+    </FieldLine>
   );
 }
-
-const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: space.sm } });

@@ -9,13 +9,15 @@ import { radius, size, space } from '@/constants/layout';
 import { useSheetShowing } from '@/stores/logging/sheets';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { ToastBar, UnsavedBar } from './StatusBars';
 import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
   onClose: () => void;
+  /** For a sheet that stores each tap: "Done" closes it, in place of the cross. */
+  done?: boolean;
   /** Pinned at the bottom. */
   footer?: ReactNode;
   children: ReactNode;
@@ -25,7 +27,7 @@ interface Props {
 const FULL_HEIGHT = ['99.99%'];
 
 /** A bottom sheet that appears without sliding, and is on screen for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+export function Sheet({ title, onClose, done, footer, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     useSheetShowing.setState(true);
@@ -44,7 +46,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           <AppText variant="screenTitle" maxScale={1.4} style={styles.fill}>
             {title}
           </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          {done ? (
+            <Button look="outline" label="Done" maxScale={1.4} style={styles.done} onPress={onClose} />
+          ) : (
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          )}
         </Row>
         <GestureHandlerRootView style={styles.fill}>
           <BottomSheet
@@ -81,6 +87,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  done: { marginRight: space.md, marginVertical: space.xs, paddingHorizontal: space.lg },
   above: { flexGrow: 1, minHeight: size.button + space.lg + space.xs, pointerEvents: 'box-none' },
   // Out of the flow, so that a message never moves the sheet's controls.
   toasts: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { daysInMonth, type DateKey } from '@/domain/time/dates';
-import { MONTH_NAMES, formatClock } from '@/wording/formats';
+import { SHORT_MONTH_NAMES } from '@/wording/formats';
+import { hourLabel } from '@/wording/logging';
 import { twoDigits } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { Row } from './Box';
@@ -21,7 +22,12 @@ const numbers = (
     label: label(first + index),
   }));
 
-const MONTHS = numbers(1, 12, (month) => MONTH_NAMES[month - 1]?.slice(0, 3) ?? '');
+const MONTHS = numbers(1, 12, (month) => SHORT_MONTH_NAMES[month - 1] ?? '');
+const CLOCK_PARTS = [
+  { label: 'Hour', spoken: 'hour' },
+  { label: 'Minute', spoken: 'minute' },
+  { label: 'Second', spoken: 'second' },
+];
 const SIXTY = numbers(0, 59);
 
 interface Props<T> {
@@ -43,7 +49,7 @@ export function DatePicker({
   const years = numbers(
     Math.min(Number(year), thisYear - YEARS_BACK),
     Math.max(Number(year), thisYear + yearsAhead),
-  );
+  ).reverse();
   const pick = (y: string, m: string, d: string): void =>
     onChange(`${y}-${m}-${twoDigits(Math.min(Number(d), daysInMonth(`${y}-${m}`)))}`);
   const pickers = {
@@ -91,16 +97,16 @@ export function ClockPicker({ subject, value, onChange }: Props<string>): ReactE
   const { conventions } = useCalendar();
   const fields = value.split(':');
   const hours = numbers(0, 23, (hour) =>
-    formatClock(`${twoDigits(hour)}:00`, conventions).replace(':00', ''),
+    conventions.hour12 ? hourLabel(`${twoDigits(hour)}:00`, conventions) : twoDigits(hour),
   );
   return (
     <Row wrap>
-      {['Hour', 'Minute', 'Second'].slice(0, fields.length).map((label, index) => (
+      {CLOCK_PARTS.slice(0, fields.length).map(({ label, spoken }, index) => (
         <Select
           key={label}
           share={index === 0 ? 1.2 : 1}
           label={label}
-          spoken={`${subject} ${label.toLowerCase()}`}
+          spoken={`${subject} ${spoken}`}
           options={[
             ...(fields[index] === UNCHOSEN ? [{ value: UNCHOSEN, label: UNCHOSEN }] : []),
             ...(index === 0 ? hours : SIXTY),

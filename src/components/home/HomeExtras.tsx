@@ -5,6 +5,8 @@ import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { LookBackBanner } from '@/components/insights/LookBackBanner';
 import { MedicationDaysCard } from '@/components/medicines/MedicationDaysCard';
+import { HomeQuestion } from './HomeQuestion';
+import { OtherRating } from './OtherRating';
 import { TipCard } from './TipCard';
 import { TodayEntries } from './TodayEntries';
 
@@ -15,6 +17,8 @@ export function HomeExtras(): ReactElement {
     <Contained during="showing Home">
       <ReadProblems failed={failed} />
       <DiaryHealth />
+      <HomeQuestion />
+      <OtherRating />
       <TodayEntries />
       <MedicationDaysCard />
       <TipCard />

@@ -1,54 +1,63 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Column, Row } from '@/components/common/Box';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { colors } from '@/constants/colors';
-import { space } from '@/constants/layout';
-import { openHeadaches, stopOutcome } from '@/domain/logging/episodes';
-import { formatMoment } from '@/wording/formats';
-import type { Episode } from '@/domain/records/records';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
-import { useRecentRecords } from '@/hooks/useRecords';
+import { ButtonGrid } from '@/components/common/ButtonGrid';
+import { Choice } from '@/components/common/Choice';
+import { accents } from '@/constants/colors';
+import { periodAt } from '@/domain/counts/periodMarks';
+import { stopOutcome } from '@/domain/logging/episodes';
+import { answerDay } from '@/domain/records/edits';
+import type { Episode, Severity } from '@/domain/records/records';
+import { dateOf } from '@/domain/time/timestamps';
 import { now, useClock } from '@/stores/clock';
+import { save } from '@/stores/diary/saving';
 import { endHeadache } from '@/stores/logging/episodes';
+import { openSheet } from '@/stores/logging/sheets';
+import { SEVERITY_WORDS } from '@/wording/labels';
+import { PAIN_NOW_WORDS } from '@/wording/logging';
+import { useToday } from './useToday';
 
-/** Offers "It's over" for the latest headache without an end, in either mode. */
-export function OpenHeadache(): ReactElement | null {
-  const { today, conventions } = useCalendar();
-  const { episodes } = useRecentRecords().records;
-  const headache = useClock((clock) => openHeadaches(episodes, clock.now)[0]);
-  const openEntry = useOpenEntry();
-  if (!headache) return null;
+const PAINS: readonly Severity[] = [1, 2, 3];
 
-  function end(record: Episode): void {
-    const tappedAt = now();
-    if (stopOutcome(record, tappedAt) === 'askForEnd')
-      openEntry({ type: 'episode', record, at: record.startedAt });
-    else endHeadache(record, tappedAt);
-  }
-
-  return (
-    <Card style={styles.card}>
-      <Row wrap spread>
-        <Column gap="none" style={styles.words}>
-          <AppText variant="cardTitle" color={colors.lavenderText}>
-            Still hurting?
-          </AppText>
-          <AppText variant="small" muted digits>
-            Since {formatMoment(headache.startedAt, today, conventions).replace('Today, ', '')}
-          </AppText>
-        </Column>
-        <Button look="outline" label="It's over" onPress={() => end(headache)} style={styles.button} />
-      </Row>
-    </Card>
+/** For the period of the tap itself, even if the screen has not yet seen it begin. */
+function markNow(mark: Severity | undefined): void {
+  const at = now();
+  void save(
+    answerDay(dateOf(at), (log) => ({
+      ...log,
+      headachePeriods: { ...log.headachePeriods, [periodAt(at)]: mark },
+    })),
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.md },
-  words: { flexShrink: 1 },
-  button: { borderColor: colors.lavender, paddingHorizontal: space.lg },
-});
+/** How bad an open headache is at this time of day, and the ways to end it. */
+export function OpenHeadache({ headache }: { headache: Episode }): ReactElement {
+  const period = useClock((clock) => periodAt(clock.now));
+  const { log } = useToday();
+  const endEarlier = (): void => openSheet({ name: 'end', id: headache.id });
+  function endNow(): void {
+    const at = now();
+    // With no time for its start, the time of its end would give it a length that nobody knows.
+    if (headache.timeUnknown || stopOutcome(headache, at) === 'askForEnd') endEarlier();
+    else endHeadache(headache, at);
+  }
+  return (
+    <>
+      <AppText variant="label">{PAIN_NOW_WORDS[period]}</AppText>
+      <Choice
+        subject={PAIN_NOW_WORDS[period]}
+        options={PAINS}
+        words={SEVERITY_WORDS}
+        accent={accents.headache}
+        value={log?.headachePeriods?.[period]}
+        onChange={markNow}
+      />
+      <ButtonGrid
+        subject="End"
+        buttons={[
+          { label: "It's over", onPress: endNow },
+          { label: 'Ended earlier', onPress: endEarlier },
+        ]}
+      />
+    </>
+  );
+}

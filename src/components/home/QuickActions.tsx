@@ -3,33 +3,50 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/common/Box';
 import { Chip } from '@/components/common/Chip';
 import { accents, colors } from '@/constants/colors';
-import { size, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
+import { useStack } from '@/hooks/useScreen';
 import { useSetting } from '@/hooks/useSetting';
+import { useTextScale } from '@/services/device/textScale';
 import { openSheet } from '@/stores/logging/sheets';
 
-const ACTIONS = [
-  { name: 'dose', icon: 'medkit-outline', label: 'Took medicine' },
-  { name: 'warningSign', icon: 'flag-outline', label: 'Warning sign' },
-] as const;
-
 export function QuickActions(): ReactElement {
-  const accent = accents[useSetting('mode')];
+  const navigation = useStack();
+  const shared = {
+    boxed: true,
+    accent: accents[useSetting('mode')],
+    style: [styles.action, { flexBasis: 88 * useTextScale() }],
+  };
   return (
-    <Row wrap gap="md">
-      {ACTIONS.map(({ name, ...action }) => (
-        <Chip
-          key={name}
-          boxed
-          accent={accent}
-          style={styles.action}
-          onPress={() => openSheet({ name })}
-          {...action}
-        />
-      ))}
+    <Row wrap style={styles.row}>
+      <Chip
+        {...shared}
+        icon="medkit-outline"
+        label="Took medicine"
+        onPress={() => openSheet({ name: 'dose' })}
+      />
+      <Chip
+        {...shared}
+        icon="flag-outline"
+        label="Warning sign"
+        onPress={() => openSheet({ name: 'warningSign' })}
+      />
+      <Chip
+        {...shared}
+        icon="time-outline"
+        label="Log an earlier one"
+        onPress={() => navigation.navigate('Earlier')}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { minHeight: size.button, gap: space.sm, backgroundColor: colors.card },
+  row: { alignItems: 'stretch' },
+  action: {
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingTop: space.sm,
+    backgroundColor: colors.card,
+  },
 });

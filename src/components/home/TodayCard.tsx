@@ -3,68 +3,29 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
-import { Scale } from '@/components/common/Choice';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
-import { HeadacheRating } from '@/components/logging/daily/HeadacheRating';
+import { DayRating } from '@/components/logging/daily/DayRating';
 import { accents } from '@/constants/colors';
-import { useStack } from '@/hooks/useScreen';
-import { describeDailyLog } from '@/wording/dailyLog';
 import { space } from '@/constants/layout';
-import { formatDate } from '@/wording/formats';
 import type { Kind } from '@/domain/records/records';
 import { dateOf } from '@/domain/time/timestamps';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useToday } from './useToday';
-import { hapticTick } from '@/services/device/haptics';
+import { useStack } from '@/hooks/useScreen';
 import { now } from '@/stores/clock';
 import { answerToday } from '@/stores/logging/dailyLog';
+import { TODAY_WORDS } from '@/wording/logging';
+import { useToday } from './useToday';
 
-/** The current mode's one-tap rating, a summary of today's other answers, and the way to the whole daily log. */
+/** The mode's one-tap rating, and the way to the whole daily log. Nothing that is logged changes its height. */
 export function TodayCard({ mode }: { mode: Kind }): ReactElement {
   const navigation = useStack();
-  const { today, conventions } = useCalendar();
-  const { log, entries } = useToday();
-  const vertigo = mode === 'vertigo';
-  const others = log
-    ? describeDailyLog({ ...log, [vertigo ? 'dizziness' : 'headacheLevel']: undefined })
-    : [];
-  const wasDizzy =
-    Boolean(log?.dizziness) ||
-    entries.some(({ type, record }) => type === 'episode' && record.kind === 'vertigo');
-  const clear = log?.dizziness === 0;
-
-  function toggleClear(): void {
-    hapticTick();
-    void answerToday({ dizziness: clear ? undefined : 0 });
-  }
-
+  const { log } = useToday();
   return (
-    <Card
-      title={vertigo ? 'How is today?' : 'Headache today'}
-      aside={formatDate(today, conventions, { weekday: true })}
-      style={styles.card}
-    >
-      {vertigo ? (
-        <Scale
-          title="Dizziness"
-          value={log?.dizziness}
-          onChange={(dizziness) => void answerToday({ dizziness })}
-        />
-      ) : (
-        <HeadacheRating
-          value={log?.headacheLevel}
-          onChange={(headacheLevel) => void answerToday({ headacheLevel })}
-        />
-      )}
-      {others.length > 0 && (
-        <AppText variant="small" muted numberOfLines={2}>
-          {others.join(' · ')}
+    <Card style={styles.card}>
+      <Row spread wrap gap="none">
+        <AppText variant="cardTitle" role="heading">
+          {TODAY_WORDS[mode]}
         </AppText>
-      )}
-      <Row wrap gap="xs">
-        {vertigo && !wasDizzy && <Chip label="No dizziness today" selected={clear} onPress={toggleClear} />}
         <Tap
           label="Daily log"
           style={styles.more}
@@ -76,17 +37,12 @@ export function TodayCard({ mode }: { mode: Kind }): ReactElement {
           <Icon name="chevron-forward" color={accents[mode].text} size="small" />
         </Tap>
       </Row>
+      <DayRating kind={mode} log={log} onAnswer={(answers) => void answerToday(answers)} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.md },
-  more: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.xs,
-  },
+  card: { gap: 0, paddingTop: 0 },
+  more: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -7,20 +7,23 @@ import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
 import { chipLabel, chipOf } from '@/wording/chips';
 import type { Accent } from '@/constants/colors';
+import { byUse } from '@/domain/logging/ownChips';
 import { sameText } from '@/domain/records/matching';
+import type { Records } from '@/domain/records/records';
 import type { CustomChipList } from '@/domain/records/settings';
 import { useField } from '@/hooks/useField';
-import { changeSettings, currentSettings } from '@/stores/diary/settings';
+import { recentRecords } from '@/stores/diary/diary';
+import { currentSettings } from '@/stores/diary/settings';
 import { storeTyping } from '@/stores/diary/typing';
-
-const REMEMBERED = 20;
+import { addOwnChip } from '@/stores/logging/ownChips';
+import { OWN_LIST_WORDS } from '@/wording/logging';
 
 interface Props {
-  /** One of them, in lower case: "symptom". */
-  noun: string;
-  presets: readonly string[];
   /** Where the user's own entries are remembered. */
-  remember: CustomChipList;
+  list: CustomChipList;
+  presets: readonly string[];
+  /** Each use of a chip in other records. The most used come first. */
+  usedIn: (records: Records) => string[];
   chosen: readonly string[];
   onChange: (chosen: string[]) => void;
   accent?: Accent;
@@ -28,15 +31,18 @@ interface Props {
 
 /** Keeps an entry of the user's own for next time, unless it is too long for a chip. */
 function rememberChip(list: CustomChipList, presets: readonly string[], chip: string | undefined): void {
-  const known = currentSettings()[list];
-  if (chip && ![...presets, ...known].includes(chip) && !lengthError(chip))
-    void changeSettings({ [list]: [chip, ...known].slice(0, REMEMBERED) });
+  if (chip && ![...presets, ...currentSettings()[list]].includes(chip) && !lengthError(chip))
+    addOwnChip(list, chip);
 }
 
 /** Chips to choose from, and a field for one's own. What is typed counts as chosen without a further tap. */
-export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }: Props): ReactElement {
+export function ChipPicker({ list, presets, usedIn, chosen, onChange, accent }: Props): ReactElement {
+  const words = OWN_LIST_WORDS[list];
   // No chip moves or goes while the form is open.
-  const [shown, setShown] = useState(() => [...presets, ...currentSettings()[remember], ...chosen]);
+  const [shown, setShown] = useState(() => [
+    ...byUse([...presets, ...currentSettings()[list]], usedIn(recentRecords())),
+    ...chosen,
+  ]);
   const [typing, setTyping] = useState<{ text: string; added?: string }>();
   const settled = chosen.filter((chip) => chip !== typing?.added);
   const chips = [...new Set([...shown, ...settled])];
@@ -53,13 +59,13 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
     typed: true,
     check: (text) => lengthError(text, true),
   });
-  useRefusal(`Your own ${noun}`, field.problem);
-  useEffect(() => () => rememberChip(remember, presets, own.current), [presets, remember]);
+  useRefusal(words.field, field.problem);
+  useEffect(() => () => rememberChip(list, presets, own.current), [list, presets]);
 
   function finishTyping(): void {
     if (field.problem) return;
     storeTyping();
-    rememberChip(remember, presets, own.current);
+    rememberChip(list, presets, own.current);
     setShown(own.current ? [...chips, own.current] : chips);
     setTyping(undefined);
   }
@@ -83,7 +89,7 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
           <Chip
             icon="add"
             label="Your own"
-            spoken={`Add your own ${noun}`}
+            spoken={words.add}
             accent={accent}
             onPress={() => setTyping({ text: '' })}
           />
@@ -94,13 +100,13 @@ export function ChipPicker({ noun, presets, remember, chosen, onChange, accent }
           <TextField
             autoFocus
             long
-            label={`Your own ${noun}`}
+            label={words.field}
             value={field.value}
             onChangeText={field.onChange}
             onSubmitEditing={finishTyping}
             returnKeyType="done"
           />
-          <Button look="outline" label="Add" spoken={`Add ${noun}`} onPress={finishTyping} />
+          <Button look="outline" label="Add" spoken={words.confirm} onPress={finishTyping} />
         </>
       )}
       {chosen

@@ -3,103 +3,89 @@ import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { MomentField } from '@/components/common/MomentField';
-import { Note } from '@/components/common/Note';
-import { TIME_PROBLEM_WORDS } from '@/wording/problems';
-import { coveredDates, durationSec } from '@/domain/logging/episodes';
+import { FieldLine } from '@/components/common/FieldLine';
+import { MomentButtons } from '@/components/common/MomentField';
+import { accents } from '@/constants/colors';
+import { durationSec } from '@/domain/logging/episodes';
 import {
-  overlappingSpell,
   retiming,
   timeProblem,
-  withEnd,
+  timesOf,
   withStart,
+  withTimeUnknown,
   type Times,
 } from '@/domain/logging/episodeTimes';
-import { isEpisodeUnlocked } from '@/domain/access/access';
-import { formatDurationInUnits, formatMoment } from '@/wording/formats';
-import type { Episode } from '@/domain/records/records';
-import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useField } from '@/hooks/useField';
-import { useRecords } from '@/hooks/useRecords';
 import { now } from '@/stores/clock';
+import { formatDurationInUnits } from '@/wording/formats';
+import { endWords, startWords } from '@/wording/logging';
+import { NO_END_CHOSEN, TIME_PROBLEM_WORDS } from '@/wording/problems';
+import { EndButtons } from './EndButtons';
 import type { EpisodeForm } from './episodeForm';
 
-function OverlapNote({ episode }: { episode: Episode }): ReactElement | null {
-  const { today, conventions } = useCalendar();
-  const firstOpen = useFirstOpenDate();
-  const { episodes } = useRecords(coveredDates(episode)).records;
-  const other = overlappingSpell(
-    episode,
-    episodes.filter((one) => isEpisodeUnlocked(one, firstOpen)),
-  );
-  return other ? (
-    <Note
-      tone="amber"
-      text={`This overlaps another spell: ${formatMoment(other.startedAt, today, conventions)}.`}
-    />
-  ) : null;
-}
-
 export function EpisodeTimes({ form }: { form: EpisodeForm }): ReactElement {
-  const { zone } = useCalendar();
-  const { episode, isNew, apply } = form;
-  const { kind, startedAt, endedAt } = episode;
+  const calendar = useCalendar();
+  const { zone } = calendar;
+  const { episode, apply } = form;
   const {
     value: times,
     problem,
     onChange,
-  } = useField<Times, keyof typeof TIME_PROBLEM_WORDS>(
-    { kind, startedAt, endedAt },
-    (picked) => apply(...retiming(form, picked, zone)),
-    { check: (picked) => timeProblem(form, picked, now(), zone) },
-  );
-  const [addingEnd, setAddingEnd] = useState(false);
+  } = useField(timesOf(episode), (picked) => apply(...retiming(form, picked, zone)), {
+    check: (picked) => timeProblem(form, picked, now(), zone),
+  });
+  const [end, setEnd] = useState<'asked' | 'answered'>();
+  const unanswered = end === 'asked' && !times.endedAt;
   const error = problem && TIME_PROBLEM_WORDS[problem];
   const atEnd = problem === 'endBeforeStart' || problem === 'endInFuture';
   const seconds = problem ? undefined : durationSec(episode);
-  const withSeconds = kind === 'vertigo';
 
-  function removeEnd(): void {
-    setAddingEnd(false);
-    onChange({ ...times, endedAt: undefined });
+  function answerEnd(picked: Times): void {
+    setEnd('answered');
+    onChange(picked);
   }
 
   return (
-    <>
-      <Card
-        title="When"
-        aside={seconds === undefined ? undefined : `Lasted ${formatDurationInUnits(seconds)}`}
-        style={{ gap: 0 }}
-      >
-        <MomentField
-          label="Start"
-          startOpen={isNew}
-          withSeconds={withSeconds}
+    <Card
+      title="When"
+      aside={seconds === undefined ? undefined : `Lasted ${formatDurationInUnits(seconds)}`}
+      style={{ gap: 0 }}
+    >
+      <FieldLine label="Start" shown={startWords(times, calendar)} error={atEnd ? undefined : error}>
+        <MomentButtons
+          subject="Start"
+          accent={accents[times.kind]}
+          withSeconds={times.kind === 'vertigo'}
           value={times.startedAt}
-          error={atEnd ? undefined : error}
+          unknown={{
+            selected: Boolean(times.timeUnknown),
+            onPress: () => onChange(withTimeUnknown(times, zone)),
+          }}
           onChange={(picked) => onChange(withStart(times, picked, zone))}
         />
-        {times.endedAt || addingEnd ? (
-          <MomentField
-            label="End"
-            startOpen={addingEnd}
-            withSeconds={withSeconds}
-            value={times.endedAt ?? times.startedAt}
-            unchosen={!times.endedAt}
-            error={atEnd ? error : undefined}
-            onChange={(picked) => onChange(withEnd(times, picked, zone))}
-          >
-            <Button look="quiet" label="Remove the end" onPress={removeEnd} />
-          </MomentField>
-        ) : (
-          <Row spread wrap>
-            <AppText variant="label">End</AppText>
-            <Button look="quiet" icon="add" label="Add an end" onPress={() => setAddingEnd(true)} />
-          </Row>
-        )}
-      </Card>
-      <OverlapNote episode={episode} />
-    </>
+      </FieldLine>
+      {times.endedAt || end ? (
+        <FieldLine
+          label="End"
+          shown={unanswered ? 'Not chosen' : endWords(times, calendar)}
+          startOpen={end !== undefined}
+          error={unanswered ? NO_END_CHOSEN : atEnd ? error : undefined}
+        >
+          {/* Only the timer, or logging an earlier one, makes a running spell. */}
+          <EndButtons
+            times={times}
+            unanswered={unanswered}
+            others={times.kind === 'headache' ? ['stillGoing', 'unknown'] : ['unknown']}
+            onChange={answerEnd}
+          />
+        </FieldLine>
+      ) : (
+        <Row spread wrap>
+          <AppText variant="label">End</AppText>
+          <Button look="quiet" icon="add" label="Add an end" onPress={() => setEnd('asked')} />
+        </Row>
+      )}
+    </Card>
   );
 }

@@ -2,105 +2,118 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
-import { Button, IconButton } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
 import { Sheet } from '@/components/common/Sheet';
 import { CallButton } from '@/components/emergency/CallButton';
 import { EmergencySigns } from '@/components/emergency/EmergencySigns';
+import { EpisodeDoses } from '@/components/medicines/EpisodeDoses';
+import { accents } from '@/constants/colors';
+import { joining } from '@/domain/logging/details';
+import { openHeadaches, startDate } from '@/domain/logging/episodes';
+import { patch } from '@/domain/records/edits';
+import type { Episode } from '@/domain/records/records';
+import { msBetween } from '@/domain/time/timestamps';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useRecentRecords } from '@/hooks/useRecords';
 import { useStack } from '@/hooks/useScreen';
-import { PAIN_SITE_CHIPS } from '@/wording/chips';
-import { accents, colors } from '@/constants/colors';
-import { size } from '@/constants/layout';
-import { doseFor } from '@/domain/medicines/doses';
-import { patch, put } from '@/domain/records/edits';
-import { startDate } from '@/domain/logging/episodes';
-import { medicineName, type Episode, type Medication } from '@/domain/records/records';
-import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { useDosesOf } from '@/hooks/useStoredRecord';
-import { newId } from '@/services/device/ids';
 import { now } from '@/stores/clock';
-import { labelOf } from '@/stores/diary/labels';
 import { save } from '@/stores/diary/saving';
-import { closeSheet } from '@/stores/logging/sheets';
-import { deleteWithUndo } from '@/stores/diary/undo';
-import { ChipPicker } from './ChipPicker';
-import { MedicineChips } from '@/components/medicines/MedicineChips';
+import { saveWithUndo } from '@/stores/diary/undo';
+import { closeSheet, openSheet } from '@/stores/logging/sheets';
+import { sinceWords } from '@/wording/logging';
+import type { EpisodeForm } from './episodeForm';
+import { EpisodeChips } from './EpisodeTopics';
+import { SameAsLastTime } from './SameAsLastTime';
 import { SeverityChoice } from './SeverityChoice';
+import { StartedEarlier } from './StartedEarlier';
 
-/** Follows a Hurts now tap. Each answer is stored as it is tapped, so dismissing it loses nothing. */
-export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
+function SameHeadache({ episode, doses }: EpisodeForm): ReactElement | null {
+  const calendar = useCalendar();
+  const { episodes } = useRecentRecords().records;
+  const [earlierId] = useState(
+    () =>
+      openHeadaches(episodes, now()).find(({ startedAt }) => msBetween(startedAt, episode.startedAt) > 0)?.id,
+  );
+  const earlier = episodes.find(({ id }) => id === earlierId);
+  if (!earlier) return null;
+  return (
+    <Chip
+      boxed
+      icon="link-outline"
+      label="Same headache"
+      note={sinceWords(earlier, calendar)}
+      accent={accents.headache}
+      onPress={() => {
+        openSheet({ name: 'headache', id: earlier.id });
+        void saveWithUndo('Joined', ...joining(earlier, episode, doses));
+      }}
+    />
+  );
+}
+
+function Answers({ form }: { form: EpisodeForm }): ReactElement {
   const navigation = useStack();
-  const medications = useMedicineNames();
-  const doses = useDosesOf(episode.id);
-  const [signsShown, setSignsShown] = useState(false);
-  const change = (fields: Partial<Episode>): void => void save(patch('episodes', episode, fields));
-  const take = (medicine: Medication): void =>
-    void save(put('doses', doseFor(newId(), medicine, episode, now())));
+  const calendar = useCalendar();
+  const { episode, apply } = form;
+  const change = (fields: Partial<Episode>): void => apply(patch('episodes', episode, fields));
   const openDetails = (): void => {
     closeSheet();
     navigation.navigate('Episode', { date: startDate(episode), id: episode.id, after: 'logging' });
   };
-
   return (
-    <Sheet
-      title="Add more, if you can"
-      onClose={closeSheet}
-      footer={
-        <Row wrap gap="md" style={styles.footer}>
-          <View style={styles.share}>
-            <CallButton />
-          </View>
-          <Button look="outline" label="Done" onPress={closeSheet} style={[styles.share, styles.done]} />
-        </Row>
-      }
-    >
+    <>
+      <SameHeadache {...form} />
+      <SameAsLastTime episode={episode} onChange={change} />
       <Column gap="sm">
         <AppText variant="label">Severity</AppText>
         <SeverityChoice episode={episode} onChange={(severity) => change({ severity })} />
       </Column>
       <Column gap="sm">
         <AppText variant="label">Medicine taken</AppText>
-        <MedicineChips accent={accents.headache} onPick={take} />
-        {doses.map((dose) => (
-          <Row key={dose.id}>
-            <Column fill>
-              <AppText color={colors.lavenderText}>{labelOf({ collection: 'doses', record: dose })}</AppText>
-            </Column>
-            <IconButton
-              icon="close"
-              label={`Remove ${medicineName(medications, dose)}`}
-              onPress={() => deleteWithUndo('doses', dose)}
-            />
-          </Row>
-        ))}
+        <EpisodeDoses form={form} />
       </Column>
+      {!episode.timeUnknown && <StartedEarlier episode={episode} aside={sinceWords(episode, calendar)} />}
       <Column gap="sm">
         <AppText variant="label">Pain location</AppText>
-        <ChipPicker
-          noun="place"
-          presets={PAIN_SITE_CHIPS}
-          remember="customPainSites"
-          accent={accents.headache}
-          chosen={episode.painSites}
-          onChange={(painSites) => change({ painSites })}
-        />
-      </Column>
-      <Column gap="xs">
-        <Button
-          look="quiet"
-          icon={signsShown ? 'chevron-up' : 'chevron-down'}
-          label="When to call an ambulance"
-          aria-expanded={signsShown}
-          onPress={() => setSignsShown(!signsShown)}
-        />
-        {signsShown && <EmergencySigns />}
+        <EpisodeChips topic="painSites" episode={episode} onChange={change} />
       </Column>
       <Button look="quiet" label="More details" onPress={openDetails} />
+    </>
+  );
+}
+
+/** Follows a Hurts now tap. Each answer is stored as it is tapped, so dismissing it loses nothing. */
+export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
+  const doses = useDosesOf(episode.id);
+  const [signsShown, setSignsShown] = useState(false);
+  // Call and Done are at opposite ends, and Call is well below the log button.
+  const footer = (
+    <Row wrap gap="xs" style={styles.footer}>
+      <View style={styles.call}>
+        <CallButton />
+      </View>
+      <Button
+        look="quiet"
+        icon={signsShown ? 'chevron-down' : 'chevron-up'}
+        label="When?"
+        spoken="When to call an ambulance"
+        maxScale={1.4}
+        aria-expanded={signsShown}
+        onPress={() => setSignsShown(!signsShown)}
+      />
+    </Row>
+  );
+  return (
+    <Sheet done title="Add more?" onClose={closeSheet} footer={footer}>
+      {/* The signs take the answers' place, so that nothing cuts them off. */}
+      {signsShown ? <EmergencySigns /> : <Answers form={{ episode, doses, apply: save }} />}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'flex-start' },
-  share: { flexGrow: 1, flexShrink: 1 },
-  done: { minHeight: size.button },
+  call: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import type { Collection, RecordOf } from '@/domain/records/records';
 import { useStoredRecord } from '@/hooks/useStoredRecord';
 import { closeSheet, type SheetRequest } from '@/stores/logging/sheets';
 import { DoseSheet, NewDoseSheet } from '@/components/medicines/DoseSheet';
+import { EndSheet } from './EndSheet';
 import { HeadacheSheet } from './HeadacheSheet';
 import { NewWarningSignSheet, WarningSignSheet } from './WarningSignSheet';
 
@@ -29,10 +30,10 @@ export function SheetHost({ sheet }: { sheet: SheetRequest }): ReactElement {
       <NewWarningSignSheet date={sheet.date} />
     );
   const { name, id } = sheet;
-  if (name === 'headache')
+  if (name === 'headache' || name === 'end')
     return (
       <Stored key={id} collection="episodes" id={id}>
-        {(episode) => <HeadacheSheet episode={episode} />}
+        {(episode) => (name === 'end' ? <EndSheet episode={episode} /> : <HeadacheSheet episode={episode} />)}
       </Stored>
     );
   if (name === 'dose')

@@ -19,6 +19,7 @@ import { PastTimeField } from './PastTimeField';
 const TITLE = 'Warning sign';
 
 function Fields({ sign, apply }: { sign: WarningSign; apply: (edit: Edit) => unknown }): ReactElement {
+  const mode = useSetting('mode');
   const change = (fields: Partial<WarningSign>): void => void apply(patch('warningSigns', sign, fields));
   return (
     <>
@@ -26,9 +27,9 @@ function Fields({ sign, apply }: { sign: WarningSign; apply: (edit: Edit) => unk
         Something you notice before an attack. You do not need to be in pain.
       </AppText>
       <ChipPicker
-        noun="sign"
-        presets={WARNING_SIGN_CHIPS[useSetting('mode')]}
-        remember="customSigns"
+        list="customSigns"
+        presets={WARNING_SIGN_CHIPS[mode]}
+        usedIn={({ warningSigns }) => warningSigns.flatMap(({ id, signs }) => (id === sign.id ? [] : signs))}
         chosen={sign.signs}
         onChange={(signs) => change({ signs })}
       />

@@ -1,6 +1,6 @@
 import type { Day } from './days';
-import type { Episode, Kind, Period, Severity } from '@/domain/records/records';
-import { wallTimeOf } from '@/domain/time/timestamps';
+import { PERIODS, type Episode, type Kind, type Period, type Severity } from '@/domain/records/records';
+import { clockOf, wallTimeOf, type Timestamp } from '@/domain/time/timestamps';
 
 /** `unrated` is an episode with no severity, or severity 0. A 0 is always the user's own "none". */
 export type PeriodMark = Severity | 'unrated';
@@ -32,3 +32,6 @@ export function periodMark(day: Day, period: Period): PeriodMark | undefined {
 
 export const isPeriodAffected = (day: Day, period: Period, kind: Kind): boolean =>
   kind === 'headache' ? Boolean(periodMark(day, period)) : overlapping(day, period, kind).length > 0;
+
+export const periodAt = (at: Timestamp): Period =>
+  PERIODS.findLast((period) => clockOf(at) >= PERIOD_HOURS[period][0]) ?? 'morning';

@@ -1,3 +1,4 @@
+import { overlaid } from '@/domain/records/answers';
 import type { DailyLog } from '@/domain/records/records';
 
 export const IMPACTS = ['inBed', 'offWork', 'noDriving'] as const;
@@ -6,11 +7,15 @@ export const HABITS = ['skippedMeal', 'caffeine', 'alcohol', 'menstruation'] as 
 /** A question of the daily log that is answered yes or no. */
 export type DayFlag = (typeof IMPACTS)[number] | (typeof HABITS)[number];
 
-/** "None of these": no to each question that has no answer yet. */
-export const noToTheRest = (log: DailyLog, flags: readonly DayFlag[]): DailyLog => ({
-  ...log,
-  ...Object.fromEntries(flags.map((flag) => [flag, log[flag] ?? false])),
-});
+/** "None of these": no to each habit and each of the user's own factors that has no answer yet. */
+export function noToTheRest(log: DailyLog, ownFactors: readonly string[]): DailyLog {
+  const noes = (names: readonly string[]): Record<string, false> =>
+    Object.fromEntries(names.map((name) => [name, false]));
+  return overlaid<DailyLog>(
+    { date: log.date, ...noes(HABITS), ...(ownFactors.length > 0 && { factors: noes(ownFactors) }) },
+    log,
+  );
+}
 
 const SLEEP_STEP_HOURS = 0.5;
 const FIRST_SLEEP_HOURS = 7;

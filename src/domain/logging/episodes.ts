@@ -77,7 +77,7 @@ export function episodeToResume(
     (episode) =>
       episode.kind === 'headache' &&
       hasNoEnd(episode) &&
-      Math.abs(msBetween(episode.startedAt, tappedAt)) <= REPEAT_TAP_MS,
+      Math.abs(msBetween(episode.createdAt ?? episode.startedAt, tappedAt)) <= REPEAT_TAP_MS,
   );
 }
 
@@ -90,9 +90,13 @@ export function openHeadaches(episodes: readonly Episode[], now: Timestamp): Epi
 
 /** True while an episode holds nothing but its times. */
 export function isBare(episode: Episode): boolean {
-  const { severity, symptoms, painSites, triggers, notes } = episode;
+  const { severity, headacheType, symptoms, painSites, triggers, notes } = episode;
   const anyEar = EARS.some((side) => Object.values(episode[side] ?? {}).some((level) => level !== undefined));
   return (
-    severity === undefined && symptoms.length + painSites.length + triggers.length === 0 && !notes && !anyEar
+    severity === undefined &&
+    !headacheType &&
+    symptoms.length + painSites.length + triggers.length === 0 &&
+    !notes &&
+    !anyEar
   );
 }

@@ -25,6 +25,10 @@ export const SETTINGS_SCHEMA = v.object({
   timerDimmed: v.nullish(flag, false),
   /** When the user last touched the app while this spell ran. */
   spellAttended: answer(v.object({ id, at: timestamp })),
+  /** What Home's dismissed questions were about: records by id, and dates. */
+  dismissedQuestions: texts,
+  /** Whether each section of a form was left open. */
+  openSections: answer(v.record(text, flag)),
   lastBackupAt: answer(timestamp),
   customSymptoms: texts,
   customTriggers: texts,

@@ -8,7 +8,8 @@ import { recentRecords } from './diary';
 export const clockTime = (at: Timestamp): string => formatTime(at, useClock.getState().conventions);
 
 const LABELS: { [C in Collection]: (record: RecordOf<C>) => string } = {
-  episodes: ({ kind, startedAt }) => `${EPISODE_WORDS[kind]} at ${clockTime(startedAt)}`,
+  episodes: ({ kind, startedAt, timeUnknown }) =>
+    timeUnknown ? EPISODE_WORDS[kind] : `${EPISODE_WORDS[kind]} at ${clockTime(startedAt)}`,
   doses: (dose) => `${medicineName(recentRecords().medications, dose)} at ${clockTime(dose.takenAt)}`,
   medications: ({ name }) => name,
   dailyLogs: ({ date }) => `Daily log for ${formatDate(date, useClock.getState().conventions)}`,

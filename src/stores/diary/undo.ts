@@ -41,10 +41,11 @@ export const deleteWithUndo = <C extends Collection>(collection: C, record: Reco
 
 /** An Undo is on offer only while there is something left for it to take back. */
 export const isCurrent = ({ undo }: Toast, view: Parts): boolean =>
-  !undo || changesOf(undoing(undo.changes), view).length > 0;
+  !undo || undo.revert !== undefined || changesOf(undoing(undo.changes), view).length > 0;
 
 export function takeBack({ id, undo }: Toast): void {
   hideToast(id);
+  if (undo?.revert) return undo.revert();
   const changes = undo?.changes ?? [];
   // Taking back an entry deletes it, and a shaking hand may not have meant that either.
   if (changes.every(({ before }) => !before)) void saveWithUndo('Deleted', ...undoing(changes));

@@ -70,7 +70,10 @@ const ending = (episode: Episode, endedAt: Timestamp | undefined): Edit =>
 export const endSpell = (spell: Episode, endedAt: Timestamp | undefined, nextSpellAt?: Timestamp): void =>
   void save(ending(spell, endedAt), ...(nextSpellAt ? [logEpisode(episodeAt('vertigo', nextSpellAt))] : []));
 
-export function endHeadache(headache: Episode, endedAt: Timestamp): void {
+export function endHeadache(headache: Episode, endedAt: Timestamp | undefined): void {
   hapticConfirm();
-  void saveWithUndo(`Ended ${clockTime(endedAt)}`, ending(headache, endedAt));
+  void saveWithUndo(
+    endedAt && !headache.timeUnknown ? `Ended ${clockTime(endedAt)}` : 'Ended',
+    ending(headache, endedAt),
+  );
 }

@@ -3,7 +3,7 @@ import type { DateKey } from '@/domain/time/dates';
 
 /** With an `id`, the sheet edits that record. Without one it adds a record, for `date` or else for now. */
 export type SheetRequest =
-  | { name: 'headache' | 'dose' | 'warningSign'; id: string }
+  | { name: 'headache' | 'end' | 'dose' | 'warningSign'; id: string }
   | { name: 'dose' | 'warningSign'; id?: undefined; date?: DateKey };
 
 export const useSheet = create<{ sheet?: SheetRequest }>(() => ({}));

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Card, FoldCard } from '@/components/common/Card';
+import { Card } from '@/components/common/Card';
+import { NotesCard } from '@/components/logging/NotesCard';
+import { RememberedFold } from '@/components/logging/RememberedFold';
 import { describeDailyLog } from '@/wording/dailyLog';
 import { describeEars } from '@/wording/ears';
 import { KIND_WORDS } from '@/wording/labels';
@@ -26,9 +28,9 @@ export function DailyLogForm(props: QuestionProps): ReactElement {
     headache: { headacheLevel, headachePeriods },
   };
   const ears = (
-    <FoldCard title="Ears" summary={describeEars(props.log).join(' · ')}>
+    <RememberedFold name="daily/ears" title="Ears" summary={describeEars(props.log).join(' · ')}>
       <EarQuestions {...props} />
-    </FoldCard>
+    </RememberedFold>
   );
   return (
     <>
@@ -40,10 +42,18 @@ export function DailyLogForm(props: QuestionProps): ReactElement {
       <Card title="Lifestyle">
         <LifestyleQuestions {...props} />
       </Card>
-      <FoldCard title={KIND_WORDS[other]} summary={describeDailyLog({ date, ...answers[other] }).join(' · ')}>
+      <RememberedFold
+        name={`daily/${other}`}
+        title={KIND_WORDS[other]}
+        summary={describeDailyLog({ date, ...answers[other] }).join(' · ')}
+      >
         {questions[other]}
-      </FoldCard>
+      </RememberedFold>
       {mode === 'headache' && ears}
+      <NotesCard
+        value={props.log.note ?? ''}
+        onStore={(note) => props.onAnswer((log) => ({ ...log, note: note || undefined }))}
+      />
     </>
   );
 }

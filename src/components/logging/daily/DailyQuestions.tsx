@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
@@ -7,13 +6,16 @@ import { Choice, Scale } from '@/components/common/Choice';
 import { EarScales } from '@/components/logging/EarScales';
 import { accents } from '@/constants/colors';
 import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
-import { size, space } from '@/constants/layout';
 import { ACTIVITY_WORDS, PERIOD_WORDS, SEVERITY_WORDS } from '@/wording/labels';
 import { HABITS, noToTheRest, type DayFlag } from '@/domain/logging/dailyLog';
 import { PERIODS, SEVERITIES, type DailyLog, type Period } from '@/domain/records/records';
+import { MOST_FACTORS } from '@/domain/logging/ownChips';
+import { useSetting } from '@/hooks/useSetting';
 import { hapticTick } from '@/services/device/haptics';
 import { HeadacheRating } from './HeadacheRating';
+import { NewFactor } from './NewFactor';
 import { SleepStepper } from './SleepStepper';
+import { YesOrNo } from './YesOrNo';
 
 export interface QuestionProps {
   log: DailyLog;
@@ -26,8 +28,6 @@ const PERIOD_HOURS: Record<Period, string> = {
   afternoon: 'Noon to six',
   night: 'Six to midnight',
 };
-const YES_NO = { yes: 'Yes', no: 'No' };
-const ANSWERS = ['yes', 'no'] as const;
 
 const setting =
   <K extends keyof DailyLog>(onAnswer: QuestionProps['onAnswer'], name: K) =>
@@ -91,7 +91,6 @@ export function HeadacheQuestions({ log, onAnswer }: QuestionProps): ReactElemen
   );
 }
 
-/** Yes and No are each a tap of their own: a switch that is off would pass for an answer. */
 export function FlagQuestions({
   log,
   onAnswer,
@@ -100,44 +99,48 @@ export function FlagQuestions({
   return (
     <Column gap="sm">
       {flags.map((flag) => (
-        <Row key={flag} spread wrap>
-          <AppText variant="label" style={styles.question}>
-            {DAY_FLAG_WORDS[flag].yes}
-          </AppText>
-          <View style={styles.answers}>
-            <Choice
-              subject={DAY_FLAG_WORDS[flag].yes}
-              options={ANSWERS}
-              words={YES_NO}
-              value={ANSWERS.find((answer) => log[flag] === (answer === 'yes'))}
-              onChange={(answer) => setting(onAnswer, flag)(answer && answer === 'yes')}
-            />
-          </View>
-        </Row>
+        <YesOrNo
+          key={flag}
+          question={DAY_FLAG_WORDS[flag].yes}
+          value={log[flag]}
+          onChange={setting(onAnswer, flag)}
+        />
       ))}
     </Column>
   );
 }
 
 export function LifestyleQuestions({ log, onAnswer }: QuestionProps): ReactElement {
+  const own = useSetting('customFactors');
+  // A factor that has since been removed is still shown on a day that answered it.
+  const [answered] = useState(Object.keys(log.factors ?? {}));
+  const factors = [...new Set([...own, ...answered])];
   const denyTheRest = (): void => {
     hapticTick();
-    onAnswer((current) => noToTheRest(current, HABITS));
+    onAnswer((current) => noToTheRest(current, own));
   };
   return (
     <>
       <SleepStepper hours={log.sleepHours} onChange={setting(onAnswer, 'sleepHours')} />
       <Scale title="Stress" value={log.stress} onChange={setting(onAnswer, 'stress')} />
       <FlagQuestions log={log} onAnswer={onAnswer} flags={HABITS} />
+      {factors.map((name) => (
+        <YesOrNo
+          key={name}
+          question={name}
+          value={log.factors?.[name]}
+          onChange={(answer) =>
+            onAnswer((current) => ({ ...current, factors: { ...current.factors, [name]: answer } }))
+          }
+        />
+      ))}
       <Button look="outline" label="None of these" onPress={denyTheRest} />
       <AppText variant="caption" muted center>
         Answers No to those you have left blank.
       </AppText>
+      {own.length < MOST_FACTORS && (
+        <NewFactor asked={[...own, ...HABITS.map((habit) => DAY_FLAG_WORDS[habit].yes)]} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { flexGrow: 1 },
-  answers: { minWidth: 2 * (size.target + space.lg) },
-});

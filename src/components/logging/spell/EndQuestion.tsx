@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
-import { MomentField } from '@/components/common/MomentField';
+import { FieldError } from '@/components/common/Note';
+import { EndButtons } from '@/components/logging/EndButtons';
 import { space } from '@/constants/layout';
 import { TIME_PROBLEM_WORDS } from '@/wording/problems';
-import { timeProblem, withEnd } from '@/domain/logging/episodeTimes';
-import { formatMoment } from '@/wording/formats';
+import { timeProblem, timesOf, type Times } from '@/domain/logging/episodeTimes';
+import { endWords, startWords } from '@/wording/logging';
 import type { Episode } from '@/domain/records/records';
 import { msBetween, type Timestamp } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -23,34 +24,28 @@ interface Props {
 
 /** Asks when a spell ended, where the timer cannot know. It stands in the timer's place and never covers Call. */
 export function EndQuestion({ spell, now, onStillGoing, onEnd }: Props): ReactElement {
-  const { today, zone, conventions } = useCalendar();
+  const calendar = useCalendar();
   const [picking, setPicking] = useState(false);
-  const [endedAt, setEndedAt] = useState<Timestamp>();
+  const [times, setTimes] = useState<Times>();
+  const endedAt = times?.endedAt;
   // A clock that has been set back cannot tell which ends lie in the future.
   const setBack = msBetween(spell.startedAt, now) < 0;
   const problem =
     endedAt &&
-    timeProblem({ episode: spell, doses: [] }, { ...spell, endedAt }, setBack ? endedAt : now, zone);
+    timeProblem({ episode: spell, doses: [] }, { ...spell, endedAt }, setBack ? endedAt : now, calendar.zone);
   return (
     <Column gap="sm" style={styles.question}>
       <AppText variant="screenTitle">Is this spell still going?</AppText>
       <AppText muted>
-        Started: {formatMoment(spell.startedAt, today, conventions)}.
-        {setBack && ' The clock has been set back since.'}
+        Started: {startWords(spell, calendar)}.{setBack && ' The clock has been set back since.'}
       </AppText>
       <Button look="outline" label="Still going" onPress={onStillGoing} />
       <Button look="outline" label="Don't know" onPress={() => onEnd(undefined)} />
       {picking ? (
         <>
-          <MomentField
-            startOpen
-            withSeconds
-            label="End"
-            value={endedAt ?? spell.startedAt}
-            unchosen={!endedAt}
-            onChange={(picked) => setEndedAt(withEnd(spell, picked, zone).endedAt)}
-            error={problem ? TIME_PROBLEM_WORDS[problem] : undefined}
-          />
+          <EndButtons times={times ?? timesOf(spell)} unanswered={!times} others={[]} onChange={setTimes} />
+          {times && !problem && <AppText digits>End: {endWords(times, calendar)}</AppText>}
+          <FieldError message={problem ? TIME_PROBLEM_WORDS[problem] : undefined} />
           <Button
             label="Save this end"
             disabled={!endedAt || Boolean(problem)}

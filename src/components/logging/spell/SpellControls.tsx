@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
-import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, size } from '@/constants/layout';
@@ -19,14 +19,16 @@ export function StopButton({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-export function BackAndDim({ onBack }: { onBack: () => void }): ReactElement {
+/** `children` stand between the two. */
+export function BackAndDim({ onBack, children }: { onBack: () => void; children?: ReactNode }): ReactElement {
   const dimmed = useSetting('timerDimmed');
   return (
-    <Row spread wrap>
-      <Button look="quiet" icon="arrow-back" label="Back" onPress={onBack} />
-      <Button
-        look="quiet"
+    <Row spread>
+      <IconButton icon="arrow-back" color={colors.goldText} label="Back" onPress={onBack} />
+      {children}
+      <IconButton
         icon={dimmed ? 'sunny-outline' : 'moon-outline'}
+        color={colors.goldText}
         label={dimmed ? 'Brighten' : 'Dim'}
         onPress={() => void changeSettings({ timerDimmed: !dimmed })}
       />
