@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
-import { StartedEarlier } from '@/components/logging/StartedEarlier';
+import { SpellActions } from '@/components/logging/spell/SpellActions';
 import { BackAndDim, StopButton } from '@/components/logging/spell/SpellControls';
 import { SpellFrame } from '@/components/logging/spell/SpellFrame';
 import { SpellTimer } from '@/components/logging/spell/SpellTimer';
@@ -29,11 +28,11 @@ function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episod
   const linkedTap = useParams<'Spell'>()?.tappedAt;
   const time = useSecondHand(spell.startedAt);
   const attended = useSetting('spellAttended');
-  const [taking, setTaking] = useState(false);
   const [asking, setAsking] = useState<'askForEnd' | 'askToDiscard'>();
   const inDoubt = isRunning(spell) && isInDoubt(spell, attended, time);
   const nextSpellAt = inDoubt && linkedTap && isTimestamp(linkedTap) ? linkedTap : undefined;
 
+  const goBack = (): void => navigation.goBack();
   const openDetails = (): void =>
     navigation.replace('Episode', { date: startDate(spell), id: spell.id, after: 'logging' });
 
@@ -75,20 +74,11 @@ function Spell({ spell, onStopped }: { spell: Episode; onStopped: (spell: Episod
       ) : (
         <SpellTimer spell={spell} now={time} />
       )}
-      {!questioned && taking && <SpellMedicines spell={spell} onTaken={() => setTaking(false)} />}
-      {!questioned && !taking && <StartedEarlier episode={spell} />}
-      <BackAndDim onBack={() => navigation.goBack()}>
-        {!questioned && (
-          <Chip
-            boxed
-            icon="medkit-outline"
-            label="Took medicine"
-            selected={taking}
-            style={{ flexShrink: 1 }}
-            onPress={() => setTaking(!taking)}
-          />
-        )}
-      </BackAndDim>
+      {questioned ? (
+        <BackAndDim onBack={goBack} />
+      ) : (
+        <SpellActions spell={spell} onBack={goBack} Medicines={SpellMedicines} />
+      )}
       {asking === 'askToDiscard' && (
         <Dialog title="Discard?" message="This spell lasted under 5 seconds." onClose={openDetails}>
           <Button look="outline" label="Keep" onPress={openDetails} />

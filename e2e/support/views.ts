@@ -79,9 +79,9 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
     start: {},
     views: [
       { name: 'timer', taps: ['Dizzy now'], shows: '00:00' },
-      { name: 'dimmed timer', taps: ['Dim'], shows: 'Brighten' },
+      { name: 'medicines on the dimmed timer', taps: ['Dim', 'Took medicine'], shows: 'New medicine' },
       { name: 'Discard', taps: ['Stop'], shows: 'Discard?', overlay: true },
-      { name: 'Episode Details', taps: ['Triggers', 'Ears', /^Start, /], shows: 'Left ear' },
+      { name: 'Episode Details', taps: ['Triggers', 'Ears'], shows: 'Left ear' },
     ],
   },
   trouble: {
@@ -97,9 +97,15 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
   sheets: {
     start: { records: today, settings: { ...settings, mode: 'headache' } },
     views: [
-      { name: 'Hurts now', taps: ['Hurts now', 'When to call an ambulance'], shows: /^Also /, overlay: true },
+      { name: 'Hurts now', taps: ['Hurts now'], shows: 'Same headache', overlay: true },
+      {
+        name: 'emergency signs',
+        taps: ['Hurts now', 'When to call an ambulance'],
+        shows: /^Also /,
+        overlay: true,
+      },
       { name: 'full Home', shows: 'Still hurting?' },
-      { name: 'new dose', taps: ['Took medicine'], shows: 'What did you take?', overlay: true },
+      { name: 'earlier end', taps: ['Ended earlier'], shows: 'How long did it last?', overlay: true },
       {
         name: 'stored dose',
         taps: [/Sumatriptan.*09:30|09:30.*Sumatriptan/],
@@ -110,6 +116,12 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
         name: 'warning sign',
         taps: ['Warning sign', 'Add your own sign'],
         shows: 'Your own sign',
+        overlay: true,
+      },
+      {
+        name: 'new dose',
+        taps: ['Took medicine', 'Sumatriptan', 'New medicine'],
+        shows: 'Strength',
         overlay: true,
       },
       { name: 'daily log', taps: ['Daily log'], shows: 'None of these' },
@@ -123,7 +135,7 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
       { name: 'year chooser', taps: ['2027, choose a year'], shows: 'Go to a year', overlay: true },
       { name: 'list', taps: ['List'], shows: 'Headaches' },
       { name: 'day', path: '/history/2027-03-02', shows: 'Add to this day' },
-      { name: 'past headache', taps: ['Add headache'], shows: 'Symptoms' },
+      { name: 'an earlier headache', taps: ['Add headache', 'Another day', 'Exact time'], shows: 'Lasted' },
     ],
   },
   'the free version': {
@@ -148,7 +160,7 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
     ],
   },
   Settings: {
-    start: { pro: true, records: today, settings },
+    start: { pro: true, records: today, settings: { ...settings, customSigns: ['Hiccups'] } },
     views: [
       { name: 'Settings', path: '/settings', shows: 'Default mode' },
       { name: 'emergency number', taps: [/^Emergency number/], shows: 'Calling for help', overlay: true },
@@ -162,6 +174,8 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
       { name: 'Delete all data', taps: [/^Delete all data/], shows: 'Delete all data?', overlay: true },
       { name: 'Medicines', taps: [/^Medicines/], shows: 'Sumatriptan' },
       { name: 'medicine form', taps: [/^Sumatriptan/], shows: 'Edit medicine', overlay: true },
+      { name: 'own chips', path: '/settings/chips', shows: 'Hiccups' },
+      { name: 'own chip', taps: ['Hiccups'], shows: 'Rename it in past records too', overlay: true },
       { name: 'place', path: '/settings/place', shows: 'Enter a city' },
       { name: 'About', path: '/settings/about', shows: /not a medical device/ },
       { name: 'problem log', taps: [/^Problem log/], arrange: throwUncaught, shows: 'Share log' },

@@ -4,6 +4,8 @@ export const SCREEN_LINKS = [
   '/history/2027-03-09',
   '/daily/2027-03-09',
   '/add/headache/2027-03-09',
+  '/earlier',
+  '/settings/chips',
   '/pressure',
   '/insights',
   '/reports',

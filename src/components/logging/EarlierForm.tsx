@@ -76,6 +76,7 @@ export function EarlierForm({ answers, episode, doses, onChange }: Props): React
         <LengthButtons
           kind={kind}
           value={length}
+          startedAt={episode?.startedAt}
           others={others}
           onChange={(picked) => onChange(() => ({ length: picked }))}
         />

@@ -12,7 +12,9 @@ import {
   type Times,
 } from '@/domain/logging/episodeTimes';
 import type { Kind } from '@/domain/records/records';
+import { MINUTE_MS, isFuture, msBetween, type Timestamp } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useClock } from '@/stores/clock';
 import { lengthLabel } from '@/wording/logging';
 
 type NoEnd = Exclude<Length, number>;
@@ -25,15 +27,21 @@ const NO_END = {
 interface LengthProps {
   kind: Kind;
   value: Length | undefined;
+  /** With it, a length that would end in the future cannot be chosen. */
+  startedAt?: Timestamp;
   /** The answers besides a length. */
   others: readonly NoEnd[];
   onChange: (length: Length) => void;
 }
 
-export function LengthButtons({ kind, value, others, onChange }: LengthProps): ReactElement {
+export function LengthButtons({ kind, value, startedAt, others, onChange }: LengthProps): ReactElement {
+  const now = useClock((clock) => clock.now);
+  // A clock that has been set back cannot tell.
+  const longestMs = startedAt && !isFuture(startedAt, now) ? msBetween(startedAt, now) + MINUTE_MS : Infinity;
   const button = (length: Length): GridButton => ({
     ...(typeof length === 'number' ? { label: lengthLabel(length) } : NO_END[length]),
     selected: length === value,
+    disabled: typeof length === 'number' && length * 1000 > longestMs,
     onPress: () => onChange(length),
   });
   return (
@@ -41,7 +49,7 @@ export function LengthButtons({ kind, value, others, onChange }: LengthProps): R
       <ButtonGrid
         subject="How long"
         accent={accents[kind]}
-        width={60}
+        width={52}
         buttons={USUAL_LENGTHS[kind].map(button)}
       />
       {others.length > 0 && (
@@ -97,6 +105,7 @@ export function EndButtons({ times, unanswered, others, onChange }: Props): Reac
     <>
       <LengthButtons
         kind={times.kind}
+        startedAt={times.startedAt}
         value={unanswered ? undefined : lengthOf(times)}
         others={others}
         onChange={(length) => onChange(withLength(times, length, zone))}

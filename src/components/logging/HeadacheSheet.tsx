@@ -9,6 +9,7 @@ import { CallButton } from '@/components/emergency/CallButton';
 import { EmergencySigns } from '@/components/emergency/EmergencySigns';
 import { EpisodeDoses } from '@/components/medicines/EpisodeDoses';
 import { accents } from '@/constants/colors';
+import { size } from '@/constants/layout';
 import { joining } from '@/domain/logging/details';
 import { openHeadaches, startDate } from '@/domain/logging/episodes';
 import { patch } from '@/domain/records/edits';
@@ -41,7 +42,6 @@ function SameHeadache({ episode, doses }: EpisodeForm): ReactElement | null {
   return (
     <Chip
       boxed
-      icon="link-outline"
       label="Same headache"
       note={sinceWords(earlier, calendar)}
       accent={accents.headache}
@@ -96,17 +96,17 @@ export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
       </View>
       <Button
         look="quiet"
-        icon={signsShown ? 'chevron-down' : 'chevron-up'}
-        label="When?"
+        label={signsShown ? 'Hide signs' : 'When to call'}
         spoken="When to call an ambulance"
-        maxScale={1.4}
+        maxScale={1.2}
+        style={styles.signs}
         aria-expanded={signsShown}
         onPress={() => setSignsShown(!signsShown)}
       />
     </Row>
   );
   return (
-    <Sheet done title="Add more?" onClose={closeSheet} footer={footer}>
+    <Sheet done title={signsShown ? 'Emergency' : 'Add more?'} onClose={closeSheet} footer={footer}>
       {/* The signs take the answers' place, so that nothing cuts them off. */}
       {signsShown ? <EmergencySigns /> : <Answers form={{ episode, doses, apply: save }} />}
     </Sheet>
@@ -115,5 +115,6 @@ export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'flex-start' },
+  signs: { minHeight: size.button, minWidth: 2.5 * size.target },
   call: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Chip } from '@/components/common/Chip';
 import { accents } from '@/constants/colors';
+import { space } from '@/constants/layout';
 import { isEpisodeUnlocked } from '@/domain/access/access';
 import { detailsOf, hasDetails, holdsDetails, lastWithDetails, withDetails } from '@/domain/logging/details';
 import type { Episode } from '@/domain/records/records';
@@ -21,12 +22,11 @@ function Offer({ episode, last, onChange }: Props & { last: Episode }): ReactEle
   return (
     <Chip
       boxed
-      icon="copy-outline"
       label="Same as last time"
       note={detailsWords(details)}
       accent={accents[episode.kind]}
       selected={copied}
-      style={{ flexGrow: 0 }}
+      style={{ flexGrow: 0, paddingHorizontal: space.md, paddingVertical: space.sm }}
       onPress={() => {
         hapticTick();
         setBefore(copied ? undefined : episode);

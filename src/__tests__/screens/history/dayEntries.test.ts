@@ -1,15 +1,4 @@
-import {
-  control,
-  launch,
-  phone,
-  pick,
-  screen,
-  stored,
-  storedSettings,
-  tap,
-  type,
-  wait,
-} from '../../support/app';
+import { control, launch, phone, screen, stored, storedSettings, tap, type, wait } from '../../support/app';
 import { headache, medicine } from '../../support/samples';
 
 const path = '/history/2027-03-08';
@@ -44,8 +33,7 @@ test.each([
 ])('a start moved from 10:00 to %s:00 leaves the pressure %s', async (hour, pressureHpa) => {
   const episodes = [headache('2027-03-08T10:00:00+01:00', { pressureHpa: 1004 })];
   await launch({ path, records: { episodes } });
-  await tap(/^Headache, 10:00/, /^Start, /);
-  await pick('Start hour', hour);
+  await tap(/^Headache, 10:00/, /^Start, /, `Start: ${hour}:00`);
   await tap('Save');
   const [episode] = (await stored()).episodes;
   expect([episode?.startedAt, episode?.pressureHpa]).toEqual([`2027-03-08T${hour}:00:00+01:00`, pressureHpa]);

@@ -45,7 +45,7 @@ test('blank days are never free, and two spells on a date are one vertigo day', 
 
 test('a day takes a past spell, and a delete can be undone', async () => {
   await launch({ path });
-  await tap('Previous month', /^Sunday 28 February/, 'Previous day', 'Add dizzy spell', 'Save');
+  await tap('Previous month', /^Sunday 28 February/, 'Previous day', 'Add dizzy spell', '12:00', 'Save');
   expect((await stored()).episodes).toMatchObject([{ startedAt: '2027-02-27T12:00:00+01:00' }]);
   await tap(/^Dizzy spell, 12:00.*add details/, 'Delete');
   expect(screen.getByText('Not recorded')).toBeOnTheScreen();

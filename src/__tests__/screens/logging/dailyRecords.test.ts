@@ -5,7 +5,7 @@ const date = '2027-03-10';
 
 test('only what is tapped is answered; None of these fills the rest; the form keeps its date; Undo', async () => {
   await launch();
-  await tap('No dizziness today', 'Daily log', 'Stress, slight', 'Stress, slight');
+  await tap('Dizziness, none', 'Daily log', 'Stress, slight', 'Stress, slight');
   expect((await stored()).dailyLogs).toEqual([{ date, dizziness: 0, updatedAt: NOW }]);
   await returnAt('2027-03-11T00:01:00+01:00');
   await tap('Caffeine, yes', 'None of these', 'Half an hour more sleep', 'Half an hour less sleep');
@@ -52,7 +52,7 @@ test('a locked daily log shows nothing stored and takes only the answers it lack
 
 test('a dose takes two taps, gets its effect later, and is deleted with Undo', async () => {
   await launch({ records: { medications: [medicine('Ibuprofen', 'simpleAnalgesic')] } });
-  await tap('Took medicine', 'Ibuprofen');
+  await tap('Took medicine', 'Ibuprofen', 'Done');
   expect(screen.getByText('1/15')).toBeTruthy();
   await tap(/^Ibuprofen, 14:32/, 'Ibuprofen effect, good', 'Save', /^Ibuprofen, 14:32/, 'Delete');
   expect((await stored()).doses).toEqual([]);

@@ -37,12 +37,13 @@ test('stores every topic, and remembers a chip that was typed but not added', as
   ]);
   expect(doses).toMatchObject([{ episodeId: morning.id, effect: 'good', takenAt: morning.startedAt }]);
   await relaunch({ path: '/add/vertigo/2027-03-09' });
+  await tap('More details');
   expect(control('Tilting floor')).not.toBeSelected();
 });
 
 test('refuses a future time, an end before the start and an overlong note, and keeps what was typed', async () => {
   await openMorning();
-  await tap(/^Start, /);
+  await tap(/^Start, /, 'Start: Exact time');
   await pick('Start hour', '15');
   await tap('Save');
   expect(screen.getByText('This time is in the future.')).toBeOnTheScreen();
@@ -57,9 +58,9 @@ test('refuses a future time, an end before the start and an overlong note, and k
 
 test('in Berlin on 28 March 2027, 01:30 to 03:30 is 60 minutes', async () => {
   await launch({ now: '2027-03-28T15:00:00+02:00', path: '/add/vertigo/2027-03-28' });
-  await pick('Start hour', '01');
+  await tap('01:00', 'Exact time');
   await pick('Start minute', '30');
-  await tap('Add an end');
+  await tap('More details', 'Give the time it ended', 'End: Exact time');
   await pick('End hour', '03');
   await pick('End minute', '30');
   await tap('Save');
@@ -74,7 +75,7 @@ test('a past spell without an end does not run', async () => {
   await launch({ path: '/add/vertigo/2027-03-09' });
   await tap('Save');
   expect((await stored()).episodes).toMatchObject([
-    { startedAt: '2027-03-09T12:00:00+01:00', endUnknown: true },
+    { startedAt: '2027-03-09T00:00:00+01:00', timeUnknown: true, endUnknown: true },
   ]);
   expect(screen.queryByLabelText(/^Spell running/)).toBeNull();
 });
@@ -90,7 +91,7 @@ test('Delete keeps the doses and offers Undo', async () => {
 
 test('the stiff-neck chip says when it is an emergency', async () => {
   await launch({ path: '/add/headache/2027-03-10' });
-  await tap('Stiff neck');
+  await tap('More details', 'Stiff neck');
   expect(
     screen.getByText(/stiff neck with fever or a severe headache needs emergency care/),
   ).toBeOnTheScreen();

@@ -64,7 +64,7 @@ test.each([
 
 test('Hurts now within 60 s reopens the same entry; later it adds one, which Undo takes back', async () => {
   await launch(HEADACHE_MODE);
-  await tap('Hurts now', 'Severity, severe', 'Close');
+  await tap('Hurts now', 'Severity, severe', 'Done');
   await wait(60_000);
   await tap('Hurts now');
   expect(control('Severity, severe')).toBeSelected();

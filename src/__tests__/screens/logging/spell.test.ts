@@ -116,7 +116,7 @@ describe('a timer that has been left alone for weeks', () => {
   });
 
   test('takes an end time, but none before the start', async () => {
-    await tap('Ended at…');
+    await tap('Ended at…', 'Give the time it ended', 'End: Exact time');
     expect(control('Save this end')).toBeDisabled();
     await pick('End hour', '19');
     await pick('End minute', '00');
@@ -141,7 +141,7 @@ test('a clock set backwards asks for the end, and never gives a negative duratio
   await returnAt('2027-03-10T13:00:00+01:00');
   await tap('Still going');
   expect(screen.getByRole('timer')).toHaveTextContent('00:00');
-  await tap('Stop', 'Ended at…');
+  await tap('Stop', 'Ended at…', 'Give the time it ended', 'End: Exact time');
   await pick('End hour', '14');
   await pick('End minute', '40');
   await tap('Save this end', 'Save');

@@ -25,7 +25,11 @@ const open = (episode: Episode, more: Partial<Records> = {}, now = NOW) =>
     records: { episodes: [episode], medications: [TRIPTAN], ...more },
   });
 
+const EXACT_END = ['Give the time it ended', 'End: Exact time'];
+const EXACT_START = [/^Start, /, 'Start: Another day', 'Start: Exact time'];
+
 async function pickEnd(hour: string, minute: string) {
+  await tap(...EXACT_END);
   await pick('End hour', hour);
   await pick('End minute', minute);
 }
@@ -54,7 +58,7 @@ describe('the length stored is the one that the fields show', () => {
 
   test('so is that of a start picked afterwards', async () => {
     await open(headache('2027-03-10T11:00:40+01:00', { endedAt: '2027-03-10T12:00:10+01:00' }));
-    await tap(/^Start, /);
+    await tap(...EXACT_START);
     await pick('Start hour', '10');
     expect((await episodes()).map(durationSec)).toEqual([7200]);
   });
@@ -62,10 +66,10 @@ describe('the length stored is the one that the fields show', () => {
   test('"Add an end" saves nothing until the hour and minute are chosen', async () => {
     const record = headache('2027-03-10T11:00:00+01:00');
     await open(record);
-    await tap('Add an end', 'Save');
+    await tap('Add an end', 'Save', ...EXACT_END);
     await pick('End hour', '12');
     await tap('Save');
-    expect(screen.getByText('Choose the hour and the minute.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose when it ended.')).toBeOnTheScreen();
     expect(await episodes()).toEqual([record]);
   });
 });
@@ -73,7 +77,7 @@ describe('the length stored is the one that the fields show', () => {
 describe('a new start date', () => {
   test('moves a spell of 1:05 from December to November', async () => {
     await open(spell('2026-12-05T09:00:00.200+01:00', { endedAt: '2026-12-05T09:01:06.100+01:00' }));
-    await tap(/^Start, /);
+    await tap(...EXACT_START);
     await pick('Start month', 'Nov');
     expect(await episodes()).toMatchObject([{ startedAt: '2026-11-05T09:00:00.200+01:00' }]);
     expect((await episodes()).map(durationSec)).toEqual([65]);
@@ -84,7 +88,7 @@ describe('a new start date', () => {
     await open(record, {
       doses: [dose('Sumatriptan', '2027-03-10T00:30:00+01:00', { episodeId: record.id })],
     });
-    await tap(/^Start, /);
+    await tap(...EXACT_START);
     await pick('Start month', 'Jul');
     expect(await episodes()).toEqual([record]);
     await pick('Start year', '2026');
@@ -101,7 +105,7 @@ describe('a new start date', () => {
     await open(record, {
       doses: [dose('Sumatriptan', '2027-03-09T22:00:00+01:00', { episodeId: record.id })],
     });
-    await tap(/^Start, /);
+    await tap(...EXACT_START);
     await pick('Start day', '10');
     expect(screen.getByText('This date would put a dose in the future.')).toBeOnTheScreen();
     expect(await episodes()).toEqual([record]);
@@ -112,7 +116,7 @@ describe('a dose', () => {
   test('taken from Home during a spell is listed in its details, unless it is a preventive', async () => {
     const medications = [TRIPTAN, medicine('Betahistine', 'other', { isPreventive: true })];
     await launch({ records: { medications } });
-    await tap('Dizzy now', 'Back', 'Took medicine', 'Sumatriptan', 'Took medicine', 'Betahistine');
+    await tap('Dizzy now', 'Back', 'Took medicine', 'Sumatriptan', 'Betahistine', 'Done');
     await wait(30_000);
     await tap(/^Spell running/, 'Stop');
     expect(control('Remove Sumatriptan')).toBeOnTheScreen();

@@ -74,7 +74,7 @@ test('a deleted medicine is not brought back beside another of its name', async 
 test('a closed edit is taken back whole, doses included', async () => {
   const doses = [dose('Ibuprofen', MORNING.startedAt, { episodeId: MORNING.id, updatedAt: NOW })];
   await launch({ records: { episodes: [MORNING], doses, medications: [IBUPROFEN] } });
-  await tap(/^Headache, 09:00/, 'Nausea', /^Start, /);
+  await tap(/^Headache, 09:00/, 'Nausea', /^Start, /, 'Start: Another day');
   await pick('Start month', 'Jan');
   await type('Notes', 'Wrong entry');
   await tap('Ibuprofen', 'Save', 'Undo: Changes saved, Headache at 09:00');

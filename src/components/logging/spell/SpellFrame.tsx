@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   dimmedHeader: { backgroundColor: colors.emergencyDeep },
   body: { flex: 1, minHeight: size.stopButton + size.target },
   bodyAlone: { minHeight: '55%' },
-  bodyContent: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.lg },
-  footer: { padding: space.lg, paddingTop: space.sm },
+  bodyContent: { flexGrow: 1, paddingHorizontal: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
   veil: { position: 'absolute', inset: 0, backgroundColor: colors.veil, pointerEvents: 'none' },
 });

@@ -4,25 +4,31 @@ import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
 import { UndoButton } from '@/components/common/StatusBars';
 import { colors } from '@/constants/colors';
-import { size } from '@/constants/layout';
+import { size, space } from '@/constants/layout';
 import { elapsedSec } from '@/domain/logging/episodes';
 import { formatDurationInUnits, formatTimer } from '@/wording/formats';
 import { whenInSentence } from '@/wording/logging';
 import { keyOf, type Episode } from '@/domain/records/records';
-import type { Timestamp } from '@/domain/time/timestamps';
+import type { Change } from '@/domain/records/undo';
+import { msBetween, type Timestamp } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useCurrentToasts } from '@/hooks/useCurrentToasts';
+
+/** A start that was moved, or a dose that was taken. */
+const wasDoneDuring = (spell: Episode, { before, record }: Change): boolean =>
+  'medicationId' in record
+    ? !before &&
+      (record.episodeId ?? spell.id) === spell.id &&
+      msBetween(spell.startedAt, record.takenAt) >= 0
+    : before !== undefined && keyOf(record) === spell.id;
 
 export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): ReactElement {
   const calendar = useCalendar();
   const seconds = elapsedSec(spell, spell.endedAt ?? now);
   // Spoken in whole minutes, so that a screen reader is not made to speak each second.
   const spoken = seconds < 60 ? 'under a minute' : formatDurationInUnits(seconds - (seconds % 60), 'spoken');
-  // The latest thing that was done here: a start that was moved, or a dose.
   const latest = useCurrentToasts().find(({ undo }) =>
-    undo?.changes.some(({ before, record }) =>
-      'medicationId' in record ? !before : before && keyOf(record) === spell.id,
-    ),
+    undo?.changes.some((change) => wasDoneDuring(spell, change)),
   );
   const dose = latest?.undo?.changes.some(({ collection }) => collection === 'doses') && latest.undo.subject;
   return (
@@ -53,5 +59,5 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   face: { flexGrow: 1, justifyContent: 'center' },
   // As high as Undo, so that nothing moves when that appears.
-  started: { minHeight: size.target, justifyContent: 'center' },
+  started: { minHeight: size.target, marginTop: -space.md, justifyContent: 'center' },
 });
