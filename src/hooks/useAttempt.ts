@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { logFailure } from '@/services/failureLog';
 import { failureWords } from '@/wording/backup';
+import { failureOf } from '@/data/backup/format';
 
 interface Attempt {
   busy?: boolean;
@@ -18,7 +19,7 @@ export function useAttempt(during: string, work: () => Promise<unknown>): Attemp
       () => setState({}),
       (error: unknown) => {
         logFailure(during, error);
-        setState({ failure: failureWords(error) });
+        setState({ failure: failureWords(failureOf(error)) });
       },
     );
   }

@@ -1,10 +1,10 @@
 import { describeRange } from '@/wording/summaries';
-import { KIND_WORDS } from '@/wording/labels';
 import { nextAppointment } from '@/domain/reports/appointments';
 import { episodesStartedOn } from '@/domain/counts/days';
-import { counted, formatDate, formatTime } from '@/wording/formats';
+import { formatDate, formatTime } from '@/wording/formats';
 import type { Appointment, Kind } from '@/domain/records/records';
 import { dateOf, msBetween } from '@/domain/time/timestamps';
+import { REPORT_WORDS } from '@/wording/reports';
 import { headacheReport } from './headacheReport';
 import { column, factsTable, type Fact, type Report, type ReportSource, type ReportTable } from './report';
 import { reportMoment } from './reportDates';
@@ -19,17 +19,25 @@ function describeAppointment({ at, place }: Appointment, { conventions }: Report
 function noteTable(kind: Kind, source: ReportSource): ReportTable {
   const signs = kind === 'headache' ? source.days.flatMap(({ warningSigns }) => warningSigns) : [];
   const notes = [
-    ...episodesStartedOn(source.days, kind).map(({ startedAt, notes: note }) => ({ at: startedAt, note })),
-    ...signs.map(({ at, note }) => ({ at, note: note.trim() && `Warning sign: ${note}` })),
+    ...episodesStartedOn(source.days, kind).map(({ startedAt, timeUnknown, notes: note }) => ({
+      at: startedAt,
+      timeUnknown,
+      note,
+    })),
+    ...signs.map(({ at, note }) => ({
+      at,
+      timeUnknown: false,
+      note: note.trim() && REPORT_WORDS.signNote(note),
+    })),
   ];
   return {
-    title: 'Notes',
+    title: REPORT_WORDS.notes,
     look: 'grid',
-    columns: [column('When', 23), column('Note', 77)],
+    columns: [column(REPORT_WORDS.when, 23), column(REPORT_WORDS.note, 77)],
     rows: notes
       .filter(({ note }) => note.trim())
       .sort((a, b) => msBetween(b.at, a.at))
-      .map(({ at, note }) => [reportMoment(at, source, ', '), note.trim()]),
+      .map((noted) => [reportMoment(noted, source, ', '), noted.note.trim()]),
   };
 }
 
@@ -41,19 +49,17 @@ export function buildReport(kind: Kind, source: ReportSource): Report {
   const range = { from: days[0]?.date ?? today, to: days.at(-1)?.date ?? today };
   const questions = (appointment?.questions ?? []).map((text, index): Fact => [`${index + 1}.`, text]);
   return {
-    title: `${KIND_WORDS[kind]} report`,
-    period: `${describeRange(range, conventions)} (${counted(days.length, 'day')})`,
-    origin: `Counts of the patient’s own entries in Vertigo Headache Diary. Made ${formatDate(today, conventions, { year: true })}.`,
+    kind,
+    title: REPORT_WORDS.title[kind],
+    period: REPORT_WORDS.span(describeRange(range, conventions), days.length),
+    origin: REPORT_WORDS.origin(formatDate(today, conventions, { year: true })),
     tables: [
       factsTable('', [
-        [
-          'Incomplete',
-          damaged && `Part of ${damaged} is damaged and is missing here. Counts may be too low.`,
-        ],
-        ['Next appointment', appointment && describeAppointment(appointment, source)],
+        [REPORT_WORDS.incomplete, damaged && REPORT_WORDS.damaged(damaged)],
+        [REPORT_WORDS.nextAppointment, appointment && describeAppointment(appointment, source)],
       ]),
       ...summary,
-      factsTable('Questions for the doctor', questions, 5),
+      factsTable(REPORT_WORDS.questions, questions, 5),
       ...details,
       noteTable(kind, source),
     ],

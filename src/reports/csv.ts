@@ -1,8 +1,17 @@
 import { strToU8, zipSync } from 'fflate';
 import { unparse } from 'papaparse';
-import { COLLECTION_WORDS } from '@/wording/collections';
-import { COLLECTIONS, type Records } from '@/domain/records/records';
+import { COLLECTIONS, type Collection, type Records } from '@/domain/records/records';
 import { tableOf } from './csvTables';
+
+const FILE_NAMES: Record<Collection, string> = {
+  episodes: 'episodes.csv',
+  doses: 'doses.csv',
+  medications: 'medicines.csv',
+  dailyLogs: 'daily-logs.csv',
+  warningSigns: 'warning-signs.csv',
+  lookBacks: 'look-backs.csv',
+  appointments: 'appointments.csv',
+};
 
 /** Without it, Excel reads UTF-8 as the system's own encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -14,7 +23,7 @@ const COMPRESSION = 1;
 /** A zip with one CSV file for each kind of record. */
 export function csvArchive(diary: Records): Uint8Array<ArrayBuffer> {
   const files = COLLECTIONS.map((collection) => [
-    `${COLLECTION_WORDS[collection].many.toLowerCase().replace(' ', '-')}.csv`,
+    FILE_NAMES[collection],
     strToU8(BYTE_ORDER_MARK + unparse(tableOf(collection, diary), { escapeFormulae: FORMULA })),
   ]);
   return zipSync(Object.fromEntries(files), { level: COMPRESSION });

@@ -1,199 +1,204 @@
-import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
-import { COUNT_WORDS } from '@/wording/summaries';
+import type { LookBackCount } from '@/domain/counts/lookBack';
+import { durationSec } from '@/domain/logging/episodes';
+import type { Collection, DailyLog, LookBack, RecordOf, Records } from '@/domain/records/records';
 import {
   ACTIVITY_WORDS,
-  EAR_SYMPTOM_WORDS,
-  EAR_WORDS,
   EFFECT_WORDS,
   HEADACHE_LEVEL_WORDS,
+  HEADACHE_TYPE_WORDS,
   KIND_WORDS,
-  LEVEL_WORDS,
   MEDICATION_TYPE_WORDS,
-  PERIOD_WORDS,
   SEVERITY_WORDS,
 } from '@/wording/labels';
-import { HABITS, IMPACTS, type DayFlag } from '@/domain/logging/dailyLog';
-import { durationSec } from '@/domain/logging/episodes';
-import { capitalised } from '@/wording/formats';
-import {
-  EARS,
-  EAR_SYMPTOMS,
-  PERIODS,
-  medicineName,
-  type Collection,
-  type DailyLog,
-  type EarSide,
-  type LookBack,
-  type RecordOf,
-  type Records,
-} from '@/domain/records/records';
-import { dateOf, wallTimeOf, type Timestamp } from '@/domain/time/timestamps';
+import { trendWords } from '@/wording/lookBack';
+import { medicineName } from '@/wording/medicines';
+import { asIs, chips, ear, level, moment, word, yesOrNo, type Cell, type Column } from './csvColumns';
 
-/** Undefined is a blank cell. */
-type Cell = string | number | undefined;
-type Column<R> = [header: string, cell: (record: R, diary: Records) => Cell];
+// Headers are the format that people's spreadsheets rely on, so they never follow a label. Cells are the app's words.
+
+type Columns<V, R> = Column<V, R>[] | ((diary: Records) => Column<V, R>[]) | 'leftOut';
 
 interface Table<R> {
   /** The date or time that puts the rows in order. Without one they stay as they were added. */
   at?: (record: R) => string;
-  columns: Column<R>[];
+  /** Each field's columns, in the file's order. A new field does not compile until it is named here. */
+  fields: { [F in keyof Required<R>]: Columns<R[F], R> };
 }
 
-const word = <T extends string | number>(words: Record<T, string>, value: T | undefined): Cell =>
-  value === undefined ? undefined : words[value];
+const severity = word(SEVERITY_WORDS);
 
-const yesOrNo = (value: boolean | undefined): Cell =>
-  value === undefined ? undefined : value ? 'Yes' : 'No';
-
-const listed = (texts: readonly string[]): Cell => texts.join('; ');
-
-/** A spreadsheet reads a date and a clock time, but not a timestamp with an offset, and takes `+01:00` for a formula. */
-function moment<R>(headers: [string, string, string], of: (record: R) => Timestamp | undefined): Column<R>[] {
-  const column = (header: string, write: (at: Timestamp) => string): Column<R> => [
-    header,
-    (record) => {
-      const at = of(record);
-      return at && write(at);
-    },
-  ];
-  return [
-    column(headers[0], dateOf),
-    column(headers[1], (at) => wallTimeOf(at).slice(11)),
-    column(headers[2], (at) => `UTC${at.endsWith('Z') ? '+00:00' : at.slice(-6)}`),
-  ];
-}
-
-const WHEN: [string, string, string] = ['Date', 'Time', 'Time zone'];
-const ID: Column<{ id: string }> = ['Id', ({ id }) => id];
-
-const EAR_COLUMNS = EARS.flatMap((side) =>
-  EAR_SYMPTOMS.map((symptom): Column<Pick<DailyLog, EarSide>> => [
-    `${EAR_WORDS[side]} ${EAR_SYMPTOM_WORDS[symptom].toLowerCase()}`,
-    (record) => word(LEVEL_WORDS, record[side]?.[symptom]),
-  ]),
-);
-
-const flagColumn = (flag: DayFlag): Column<DailyLog> => [
-  DAY_FLAG_WORDS[flag].yes,
-  (log) => yesOrNo(log[flag]),
-];
-
-/** On screen, a heading tells these two apart. */
-const COUNT_HEADERS = {
-  ...COUNT_WORDS,
+const COUNT_HEADERS: Record<LookBackCount, string> = {
+  vertigoDays: 'Vertigo days',
+  vertigoFreeDays: 'Vertigo-free days',
   vertigoUnrecordedDays: 'Days not recorded (vertigo)',
+  dizzySpells: 'Dizzy spells',
+  headacheDays: 'Headache days',
+  headacheFreeDays: 'Headache-free days',
   headacheUnrecordedDays: 'Days not recorded (headache)',
+  medicationDays: 'Medication days',
+  daysInBed: 'Days in bed',
+  daysOffWork: 'Days off work',
+  daysNotDriving: 'Days not driving',
 };
 
-const COUNT_COLUMNS = Object.entries(COUNT_HEADERS).map(([name, header]): Column<LookBack> => [
-  header,
-  ({ counts: { [name]: count } }) => (typeof count === 'number' ? count : undefined),
-]);
+const COUNT_COLUMNS = Object.entries(COUNT_HEADERS).map(
+  ([name, header]): Column<LookBack['counts'], LookBack> => [
+    header,
+    ({ [name]: count }) => (typeof count === 'number' ? count : undefined),
+  ],
+);
+
+/** One for each of the user's own factors that any day answers. The prefix keeps it apart from a built-in column. */
+function factorColumns({ dailyLogs }: Records): Column<DailyLog['factors'], DailyLog>[] {
+  const answers = dailyLogs.flatMap(({ factors = {} }) => Object.entries(factors));
+  const names = new Set(answers.flatMap(([name, answer]) => (answer === undefined ? [] : name)));
+  return [...names]
+    .sort()
+    .map((name) => [
+      `Factor: ${name}`,
+      (factors = {}) => (Object.hasOwn(factors, name) ? yesOrNo(factors[name]) : undefined),
+    ]);
+}
 
 const TABLES: { [C in Collection]: Table<RecordOf<C>> } = {
   episodes: {
     at: ({ startedAt }) => startedAt,
-    columns: [
-      ['Kind', ({ kind }) => KIND_WORDS[kind]],
-      ...moment<RecordOf<'episodes'>>(['Start date', 'Start time', 'Start time zone'], (e) => e.startedAt),
-      ...moment<RecordOf<'episodes'>>(['End date', 'End time', 'End time zone'], (e) => e.endedAt),
-      ['End unknown', ({ endUnknown }) => yesOrNo(endUnknown)],
-      ['Duration (seconds)', durationSec],
-      ['Severity', ({ severity }) => word(SEVERITY_WORDS, severity)],
-      ['Symptoms', ({ symptoms }) => listed(symptoms)],
-      ['Pain location', ({ painSites }) => listed(painSites)],
-      ['Triggers', ({ triggers }) => listed(triggers)],
-      ...EAR_COLUMNS,
-      ['Pressure (hPa)', ({ pressureHpa }) => pressureHpa],
-      ['Notes', ({ notes }) => notes],
-      ID,
-    ],
+    fields: {
+      kind: [['Kind', word(KIND_WORDS)]],
+      startedAt: moment('Start date', 'Start time', 'Start time zone'),
+      endedAt: moment('End date', 'End time', 'End time zone'),
+      endUnknown: [
+        ['End unknown', yesOrNo],
+        ['Duration (seconds)', (_, episode) => durationSec(episode)],
+      ],
+      severity: [['Severity', severity]],
+      symptoms: [['Symptoms', chips]],
+      painSites: [['Pain location', chips]],
+      triggers: [['Triggers', chips]],
+      earLeft: ear('Left'),
+      earRight: ear('Right'),
+      pressureHpa: [['Pressure (hPa)', asIs]],
+      notes: [['Notes', asIs]],
+      headacheType: [['Headache type', word(HEADACHE_TYPE_WORDS)]],
+      timeUnknown: [['Time unknown', yesOrNo]],
+      id: [['Id', asIs]],
+      createdAt: 'leftOut',
+      updatedAt: 'leftOut',
+    },
   },
   doses: {
     at: ({ takenAt }) => takenAt,
-    columns: [
-      ...moment<RecordOf<'doses'>>(WHEN, ({ takenAt }) => takenAt),
-      ['Medicine', (dose, { medications }) => medicineName(medications, dose)],
-      [
-        'Type',
-        ({ medicationId }, { medications }) =>
-          word(MEDICATION_TYPE_WORDS, medications.find(({ id }) => id === medicationId)?.type),
+    fields: {
+      takenAt: moment(),
+      medicationId: [
+        ['Medicine', (_, dose, { medications }) => medicineName(medications, dose)],
+        [
+          'Type',
+          (id, _, { medications }) =>
+            word(MEDICATION_TYPE_WORDS)(medications.find((other) => other.id === id)?.type),
+        ],
       ],
-      ['Effect', ({ effect }) => word(EFFECT_WORDS, effect)],
-      ['Episode id', ({ episodeId }) => episodeId],
-      ID,
-    ],
+      effect: [['Effect', word(EFFECT_WORDS)]],
+      episodeId: [['Episode id', asIs]],
+      amount: [['Amount', asIs]],
+      strength: [['Strength', asIs]],
+      id: [['Id', asIs]],
+      updatedAt: 'leftOut',
+    },
   },
   medications: {
-    columns: [
-      ['Name', ({ name }) => name],
-      ['Type', ({ type }) => MEDICATION_TYPE_WORDS[type]],
-      ['Preventive', ({ isPreventive }) => yesOrNo(isPreventive)],
-      [
-        'Preventive since',
-        ({ isPreventive, preventiveStart }) => (isPreventive ? preventiveStart : undefined),
-      ],
-      ['Deleted', ({ archived }) => yesOrNo(archived)],
-      ID,
-    ],
+    fields: {
+      name: [['Name', asIs]],
+      type: [['Type', word(MEDICATION_TYPE_WORDS)]],
+      isPreventive: [['Preventive', yesOrNo]],
+      preventiveStart: [['Preventive since', (date, { isPreventive }) => (isPreventive ? date : undefined)]],
+      archived: [['Deleted', yesOrNo]],
+      strength: [['Strength', asIs]],
+      preventiveEnd: [['Preventive until', (date, { isPreventive }) => (isPreventive ? date : undefined)]],
+      id: [['Id', asIs]],
+      updatedAt: 'leftOut',
+    },
   },
   dailyLogs: {
     at: ({ date }) => date,
-    columns: [
-      ['Date', ({ date }) => date],
-      ['Dizziness', ({ dizziness }) => word(LEVEL_WORDS, dizziness)],
-      ['Distress', ({ distress }) => word(LEVEL_WORDS, distress)],
-      ['Activity', ({ activity }) => word(ACTIVITY_WORDS, activity)],
-      ...EAR_COLUMNS,
-      ...IMPACTS.map(flagColumn),
-      ['Headache', ({ headacheLevel }) => word(HEADACHE_LEVEL_WORDS, headacheLevel)],
-      ...PERIODS.map((period): Column<DailyLog> => [
-        `${PERIOD_WORDS[period]} headache`,
-        ({ headachePeriods }) => word(SEVERITY_WORDS, headachePeriods?.[period]),
-      ]),
-      ['Sleep (hours)', ({ sleepHours }) => sleepHours],
-      ['Stress', ({ stress }) => word(LEVEL_WORDS, stress)],
-      ...HABITS.map(flagColumn),
-    ],
+    fields: {
+      date: [['Date', asIs]],
+      dizziness: [['Dizziness', level]],
+      distress: [['Distress', level]],
+      activity: [['Activity', word(ACTIVITY_WORDS)]],
+      earLeft: ear('Left'),
+      earRight: ear('Right'),
+      inBed: [['In bed', yesOrNo]],
+      offWork: [['Off work', yesOrNo]],
+      noDriving: [['Could not drive', yesOrNo]],
+      headacheLevel: [['Headache', word(HEADACHE_LEVEL_WORDS)]],
+      headachePeriods: [
+        ['Morning headache', (marks) => severity(marks?.morning)],
+        ['Afternoon headache', (marks) => severity(marks?.afternoon)],
+        ['Night headache', (marks) => severity(marks?.night)],
+      ],
+      sleepHours: [['Sleep (hours)', asIs]],
+      stress: [['Stress', level]],
+      skippedMeal: [['Skipped a meal', yesOrNo]],
+      caffeine: [['Caffeine', yesOrNo]],
+      alcohol: [['Alcohol', yesOrNo]],
+      menstruation: [['Menstruation', yesOrNo]],
+      note: [['Note', asIs]],
+      factors: factorColumns,
+      updatedAt: 'leftOut',
+    },
   },
   warningSigns: {
     at: ({ at }) => at,
-    columns: [
-      ...moment<RecordOf<'warningSigns'>>(WHEN, ({ at }) => at),
-      ['Signs', ({ signs }) => listed(signs)],
-      ['Note', ({ note }) => note],
-      ID,
-    ],
+    fields: {
+      at: moment(),
+      signs: [['Signs', chips]],
+      note: [['Note', asIs]],
+      id: [['Id', asIs]],
+      updatedAt: 'leftOut',
+    },
   },
   lookBacks: {
     at: ({ periodEnd }) => periodEnd,
-    columns: [
-      ['From', ({ periodStart }) => periodStart],
-      ['To', ({ periodEnd }) => periodEnd],
-      ['Next to the 30 days before', ({ answers }) => capitalised(answers[0] ?? '')],
-      ['What helped', ({ answers }) => answers[1]],
-      ['To ask the doctor', ({ answers }) => answers[2]],
-      ...COUNT_COLUMNS,
-      ID,
-    ],
+    fields: {
+      periodStart: [['From', asIs]],
+      periodEnd: [['To', asIs]],
+      answers: [
+        ['Next to the 30 days before', ([trend = '']) => trendWords(trend)],
+        ['What helped', (answers) => answers[1]],
+        ['To ask the doctor', (answers) => answers[2]],
+      ],
+      counts: COUNT_COLUMNS,
+      id: [['Id', asIs]],
+      createdAt: 'leftOut',
+      updatedAt: 'leftOut',
+    },
   },
   appointments: {
     at: ({ at }) => at,
-    columns: [
-      ...moment<RecordOf<'appointments'>>(WHEN, ({ at }) => at),
-      ['Clinic', ({ place }) => place],
-      ['Questions', ({ questions }) => questions.join('\n')],
-      ID,
-    ],
+    fields: {
+      at: moment(),
+      place: [['Clinic', asIs]],
+      questions: [['Questions', (questions) => questions.join('\n')]],
+      id: [['Id', asIs]],
+      updatedAt: 'leftOut',
+    },
   },
 };
 
-/** A header row, then a row for each record, earliest first. */
-export function tableOf<C extends Collection>(collection: C, diary: Records): Cell[][] {
-  const { at, columns }: Table<RecordOf<C>> = TABLES[collection];
-  const rows = diary[collection]
+function rowsOf<R extends object>({ at, fields }: Table<R>, records: readonly R[], diary: Records): Cell[][] {
+  const columns = (Object.keys(fields) as (keyof R)[]).flatMap((field) => {
+    const own: Columns<R[keyof R], R> = fields[field];
+    if (own === 'leftOut') return [];
+    return (Array.isArray(own) ? own : own(diary)).map(([header, cell]) => ({ field, header, cell }));
+  });
+  const rows = records
     .map((record) => ({ record, order: at ? Date.parse(at(record)) : 0 }))
     .sort((a, b) => a.order - b.order)
-    .map(({ record }) => columns.map(([, cell]) => cell(record, diary)));
-  return [columns.map(([header]) => header), ...rows];
+    .map(({ record }) => columns.map(({ field, cell }) => cell(record[field], record, diary)));
+  return [columns.map(({ header }) => header), ...rows];
 }
+
+/** A header row, then a row for each record, earliest first. */
+export const tableOf = <C extends Collection>(collection: C, diary: Records): Cell[][] =>
+  rowsOf<RecordOf<C>>(TABLES[collection], diary[collection], diary);

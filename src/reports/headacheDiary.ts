@@ -1,79 +1,61 @@
 import { describeRange } from '@/wording/summaries';
-import { EFFECT_WORDS, HEADACHE_LEVEL_MEANINGS, HEADACHE_LEVEL_WORDS, PERIOD_WORDS } from '@/wording/labels';
+import { HEADACHE_LEVEL_WORDS, PERIOD_WORDS, YES_OR_NO } from '@/wording/labels';
 import type { Day } from '@/domain/counts/days';
 import { formatDate } from '@/wording/formats';
 import { PERIOD_HOURS, periodMark, type PeriodMark } from '@/domain/counts/periodMarks';
-import { HEADACHE_LEVELS, PERIODS, medicineName, type Medication } from '@/domain/records/records';
+import { PERIODS, type Dose, type Episode, type Medication } from '@/domain/records/records';
 import { tally } from '@/domain/counts/shares';
 import { msBetween } from '@/domain/time/timestamps';
+import { doseName } from '@/wording/medicines';
+import { REPORT_WORDS } from '@/wording/reports';
+import { HEADACHE_REPORT_WORDS as WORDS, describeDoses } from '@/wording/headacheReport';
+import { SYMPTOM_CHIPS, chipLabel, chipOf } from '@/wording/chips';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 
 const DAYS_A_PAGE = 28;
 
 const MARKS: Record<PeriodMark, string> = { 0: '–', 1: '+', 2: '++', 3: '+++', unrated: '•' };
 
-const WARNING_SIGN = 'Warning sign';
-/** A symptom that has no letter is written out. */
-const SYMPTOM_MARKS: ReadonlyMap<string, string> = new Map([
-  ['Throbbing', 'T'],
-  ['Pressing', 'P'],
-  ['Nausea', 'N'],
-  ['Vomiting', 'V'],
-  ['Light sensitivity', 'L'],
-  ['Sound sensitivity', 'S'],
-  ['Smell sensitivity', 'O'],
-  ['Visual aura', 'A'],
-  ['Worse on moving', 'M'],
-  ['Watery eye', 'E'],
-  ['Stiff neck', 'K'],
-  [WARNING_SIGN, 'W'],
-]);
+const headachesOn = ({ episodes }: Day): Episode[] => episodes.filter(({ kind }) => kind === 'headache');
 
-const IMPACT_KEY = HEADACHE_LEVELS.map(
-  (level) => `${HEADACHE_LEVEL_WORDS[level]} = ${HEADACHE_LEVEL_MEANINGS[level].toLowerCase()}`,
-).join('; ');
+const symptomsOn = (day: Day): string[] => headachesOn(day).flatMap(({ symptoms }) => symptoms);
 
-const symptomsOn = ({ episodes, warningSigns }: Day): Set<string> =>
-  new Set([
-    ...episodes.flatMap(({ kind, symptoms }) => (kind === 'headache' ? symptoms : [])),
-    ...warningSigns.map(() => WARNING_SIGN),
-  ]);
-
-const markedOf = (symptoms: Set<string>): [string, string][] =>
-  [...SYMPTOM_MARKS].filter(([symptom]) => symptoms.has(symptom));
-
-function symptomCell(day: Day): string {
-  const symptoms = symptomsOn(day);
-  const letters = markedOf(symptoms).map(([, mark]) => mark);
-  const others = [...symptoms].filter((symptom) => !SYMPTOM_MARKS.has(symptom));
-  return [letters.join(' '), ...others].filter(Boolean).join(', ');
+/** The letters that these days need, in the order of the chips. */
+function lettersOf(days: readonly Day[]): { letter?: string; inKey?: string }[] {
+  const symptoms = new Set(days.flatMap(symptomsOn));
+  const chips = [...new Set([...SYMPTOM_CHIPS.headache, ...symptoms])].filter((key) => symptoms.has(key));
+  const signs = days.some(({ warningSigns }) => warningSigns.length > 0) ? [WORDS.warningSign] : [];
+  return [...chips.map(chipOf).filter(({ letter }) => letter), ...signs];
 }
 
-/** "Sumatriptan ×3 (2 good, 1 partial); Ibuprofen (no effect)", in the order first taken. */
+/** A symptom that has no letter is written out. So is a headache with no time, which marks no period. */
+function symptomCell(day: Day): string {
+  const letters = lettersOf([day]).map(({ letter }) => letter);
+  const others = [...new Set(symptomsOn(day))].filter((key) => !chipOf(key).letter).map(chipLabel);
+  const untimed = headachesOn(day).some(({ timeUnknown }) => timeUnknown) && WORDS.timeUnknown;
+  return [untimed, letters.join(' '), ...others].filter(Boolean).join(', ');
+}
+
+/** Like doses are counted together, in the order first taken. */
 function medicineCell({ doses }: Day, medications: readonly Medication[]): string {
+  const nameOf = (dose: Dose): string => doseName(medications, dose);
   const inOrder = [...doses].sort((a, b) => msBetween(b.takenAt, a.takenAt));
-  const firsts = new Map(inOrder.map((dose) => [dose.medicationId, medicineName(medications, dose)]));
-  return [...firsts]
-    .map(([id, name]) => {
-      const taken = doses.filter(({ medicationId }) => medicationId === id);
-      const several = taken.length > 1;
-      const effects = tally(taken.flatMap(({ effect }) => effect ?? []))
-        .map(([effect, count]) => `${several ? `${count} ` : ''}${EFFECT_WORDS[effect].toLowerCase()}`)
-        .join(', ');
-      return `${name}${several ? ` ×${taken.length}` : ''}${effects && ` (${effects})`}`;
+  return [...new Set(inOrder.map(nameOf))]
+    .map((name) => {
+      const taken = doses.filter((dose) => nameOf(dose) === name);
+      return describeDoses(name, taken.length, tally(taken.flatMap(({ effect }) => effect ?? [])));
     })
     .join('; ');
 }
 
 function keyFor(days: readonly Day[]): string {
   const hours = PERIODS.map((period) => `${PERIOD_WORDS[period]} ${PERIOD_HOURS[period].join('–')}`);
-  const letters = markedOf(new Set(days.flatMap((day) => [...symptomsOn(day)])));
+  const letters = lettersOf(days).map(({ letter, inKey }) => `${letter}\u00a0${inKey}`);
   return [
-    `Key: + mild, ++ moderate, +++ severe, • headache with no severity, – none. ${hours.join(', ')} h. Blank: no entry.`,
-    `Impact: ${IMPACT_KEY}.`,
-    'Menses: menstruation. A dose without brackets was not rated.',
-    letters.length > 0 &&
-      `Symptoms: ${letters.map(([symptom, mark]) => `${mark}\u00a0${symptom.toLowerCase()}`).join(', ')}.`,
+    WORDS.marksKey(hours.join(', ')),
+    WORDS.impactKey,
+    WORDS.mensesKey,
+    letters.length > 0 && WORDS.symptomsKey(letters.join(', ')),
   ]
     .filter(Boolean)
     .join('\n');
@@ -90,7 +72,7 @@ export function headacheDiary({ days, records, conventions }: ReportSource): Rep
       ),
       headacheLevel ? HEADACHE_LEVEL_WORDS[headacheLevel] : '',
       medicineCell(day, records.medications),
-      menstruation === undefined ? '' : menstruation ? 'Yes' : '–',
+      menstruation === undefined ? '' : menstruation ? YES_OR_NO.yes : '–',
       symptomCell(day),
     ];
   };
@@ -98,17 +80,17 @@ export function headacheDiary({ days, records, conventions }: ReportSource): Rep
     const weeks = days.slice(page * DAYS_A_PAGE, (page + 1) * DAYS_A_PAGE);
     const range = { from: weeks[0]?.date ?? '', to: weeks.at(-1)?.date ?? '' };
     return {
-      title: `Diary, ${describeRange(range, conventions)}`,
+      title: WORDS.diary(describeRange(range, conventions)),
       look: 'diary',
       columns: [
-        column('Date', 67),
+        column(REPORT_WORDS.date, 67),
         centered(PERIOD_WORDS.morning, 48),
         centered(PERIOD_WORDS.afternoon, 55),
         centered(PERIOD_WORDS.night, 38),
-        column('Impact', 60),
-        column('Medicine (effect)', 146),
-        centered('Menses', 47),
-        column('Symptoms', 62),
+        column(WORDS.impact, 60),
+        column(WORDS.medicine, 146),
+        centered(WORDS.menses, 47),
+        column(REPORT_WORDS.symptoms, 62),
       ],
       rows: weeks.map(row),
       key: keyFor(weeks),

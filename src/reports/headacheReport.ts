@@ -1,8 +1,9 @@
 import { COUNT_WORDS } from '@/wording/summaries';
 import { HEADACHE_LEVEL_WORDS } from '@/wording/labels';
 import { countDays, episodesStartedOn } from '@/domain/counts/days';
-import { counted } from '@/wording/formats';
 import { HEADACHE_LEVELS } from '@/domain/records/records';
+import { REPORT_WORDS } from '@/wording/reports';
+import { HEADACHE_REPORT_WORDS as WORDS } from '@/wording/headacheReport';
 import { headacheDiary } from './headacheDiary';
 import { factsTable, figuresTable, type ReportParts, type ReportSource } from './report';
 import { dayFigures, episodeFacts, listCounts, medicineFacts, mostNoted } from './summaryFacts';
@@ -18,15 +19,18 @@ export function headacheReport(source: ReportSource): ReportParts {
   ]);
   return {
     summary: [
-      figuresTable('Summary', [
+      figuresTable(REPORT_WORDS.summary, [
         ...dayFigures(counts, 'headache'),
         [COUNT_WORDS.medicationDays, counts.medication],
       ]),
       factsTable('', [
-        ['Days by impact', listCounts(impacts)],
-        ['Headaches logged', counted(episodes.length, 'episode')],
+        [WORDS.daysByImpact, listCounts(impacts)],
+        [WORDS.logged, WORDS.episodes(episodes.length)],
         ...episodeFacts(episodes),
-        ['Warning signs', mostNoted(days.flatMap((day) => day.warningSigns.flatMap(({ signs }) => signs)))],
+        [
+          WORDS.warningSigns,
+          mostNoted(days.flatMap((day) => day.warningSigns.flatMap(({ signs }) => signs))),
+        ],
         ...medicineFacts(source),
       ]),
     ],

@@ -1,3 +1,4 @@
+import { REPORT_WORDS } from '@/wording/reports';
 import { PAGE, type Paper } from './paper';
 import type { ReportTable } from './report';
 import { wrap } from './wrap';
@@ -85,7 +86,7 @@ export function paginate(tables: readonly ReportTable[], paper: Paper): ReportPa
       const fits = row.height + (placed ? 0 : frame) <= room;
       if (!fits && page.length > 0) turnPage();
       if (!placed || !fits) {
-        const title = placed && table.title ? `${table.title} (continued)` : table.title;
+        const title = placed && table.title ? REPORT_WORDS.continued(table.title) : table.title;
         page.push((placed = { ...table, title, fontSize, rows: [] }));
         room -= frame;
       }

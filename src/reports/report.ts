@@ -1,7 +1,7 @@
 import type { DateKey } from '@/domain/time/dates';
 import type { Day } from '@/domain/counts/days';
 import type { Conventions } from '@/wording/formats';
-import type { Records } from '@/domain/records/records';
+import type { Kind, Records } from '@/domain/records/records';
 
 export interface ReportColumn {
   title: string;
@@ -27,6 +27,7 @@ export interface ReportTable {
 }
 
 export interface Report {
+  kind: Kind;
   title: string;
   period: string;
   /** Where it comes from and when it was made. */

@@ -9,5 +9,11 @@ export function reportDate(date: DateKey, { days, conventions }: ReportSource): 
   return formatDate(date, conventions, { year, weekday: !year });
 }
 
-export const reportMoment = (at: Timestamp, source: ReportSource, joint = '\n'): string =>
-  reportDate(dateOf(at), source) + joint + formatTime(at, source.conventions);
+export function reportMoment(
+  { at, timeUnknown }: { at: Timestamp; timeUnknown?: boolean },
+  source: ReportSource,
+  joint = '\n',
+): string {
+  const date = reportDate(dateOf(at), source);
+  return timeUnknown ? date : date + joint + formatTime(at, source.conventions);
+}

@@ -1,4 +1,5 @@
 import { html, raw } from 'hono/html';
+import { REPORT_WORDS } from '@/wording/reports';
 import { columnWidths, type PlacedTable, type ReportPage } from './pages';
 import { PAGE, type Paper } from './paper';
 import type { Report } from './report';
@@ -65,14 +66,14 @@ export function reportHtml(report: Report, pages: readonly ReportPage[], paper: 
     <section class="${index === 0 ? 'first' : ''}">
       <header>
         <div><h1>${report.title}</h1><b>${report.period}</b></div>
-        <div><small>${report.origin}</small><small>Page ${index + 1} of ${pages.length}</small></div>
-        ${index === 0 && html`<div class="patient">Name <i></i> Date of birth <i></i></div>`}
+        <div><small>${report.origin}</small><small>${REPORT_WORDS.page(index + 1, pages.length)}</small></div>
+        ${index === 0 && html`<div class="patient">${REPORT_WORDS.name} <i></i> ${REPORT_WORDS.dateOfBirth} <i></i></div>`}
       </header>
       ${tables.map((table) => tableHtml(table, paper))}
     </section>`);
   // prettier-ignore
   return String(html`<!doctype html>
-    <html lang="en">
+    <html lang="${REPORT_WORDS.language}">
       <head>
         <meta charset="utf-8" />
         <title>${report.title}, ${report.period}</title>

@@ -2,19 +2,21 @@ import { COUNT_WORDS, describeResult } from '@/wording/summaries';
 import type { DayCounts } from '@/domain/counts/days';
 import { durationFigures } from '@/domain/counts/durations';
 import { SEVERITY_WORDS } from '@/wording/labels';
-import { formatDate, formatDurationInUnits } from '@/wording/formats';
+import { andMore } from '@/wording/formats';
 import { medicineResults } from '@/domain/medicines/ranking';
 import { SEVERITIES, type Episode, type Kind } from '@/domain/records/records';
 import { tally } from '@/domain/counts/shares';
+import { REPORT_WORDS, describeDurations, describePreventive } from '@/wording/reports';
+import { chipLabel } from '@/wording/chips';
 import type { Fact, ReportSource } from './report';
 
 const MOST_NOTED = 6;
 
 /** "Nausea (5), Throbbing (3)", and how many rarer ones there are. */
-export function mostNoted(labels: readonly string[]): string {
-  const counts = tally(labels);
-  const shown = counts.slice(0, MOST_NOTED).map(([label, count]) => `${label} (${count})`);
-  return shown.join(', ') + (counts.length > MOST_NOTED ? ` and ${counts.length - MOST_NOTED} more` : '');
+export function mostNoted(chips: readonly string[]): string {
+  const counts = tally(chips);
+  const shown = counts.slice(0, MOST_NOTED).map(([chip, count]) => `${chipLabel(chip)} (${count})`);
+  return andMore(shown, counts.length);
 }
 
 /** "Mild 3 · Severe 1", leaving out what did not occur. */
@@ -27,52 +29,46 @@ export const listCounts = (counts: readonly [word: string, count: number][]): st
 export function dayFigures(counts: DayCounts, kind: Kind): [string, string | number][] {
   const { affected, free, recorded, unrecorded } = counts[kind];
   return [
-    [`${COUNT_WORDS[`${kind}Days`]}, of recorded`, `${affected} of ${recorded}`],
+    [REPORT_WORDS.daysOfRecorded[kind], REPORT_WORDS.share(affected, recorded)],
     [COUNT_WORDS[`${kind}FreeDays`], free],
     [COUNT_WORDS[`${kind}UnrecordedDays`], unrecorded],
   ];
 }
 
-function describeDurations(episodes: readonly Episode[]): string | undefined {
+function durationFact(episodes: readonly Episode[]): string | undefined {
   const figures = durationFigures(episodes);
-  if (!figures) return episodes.length > 0 ? 'None timed' : undefined;
-  const [median, shortest, longest] = [figures.median, figures.shortest, figures.longest].map((seconds) =>
-    formatDurationInUnits(seconds),
-  );
-  const spread = shortest !== longest ? `Median ${median}, range ${shortest} to ${longest}` : median;
-  return `${spread} (${figures.timed} of ${episodes.length} timed)`;
+  if (figures) return describeDurations(figures, episodes.length);
+  return episodes.length > 0 ? REPORT_WORDS.noneTimed : undefined;
 }
 
 export function episodeFacts(episodes: readonly Episode[]): Fact[] {
   const severities = [...SEVERITIES, undefined].map((severity): [string, number] => [
-    severity === undefined ? 'Not rated' : SEVERITY_WORDS[severity],
+    severity === undefined ? REPORT_WORDS.notRated : SEVERITY_WORDS[severity],
     episodes.filter((episode) => episode.severity === severity).length,
   ]);
   return [
-    ['Duration', describeDurations(episodes)],
-    ['Severity', listCounts(severities)],
-    ['Where it hurt', mostNoted(episodes.flatMap(({ painSites }) => painSites))],
-    ['Symptoms', mostNoted(episodes.flatMap(({ symptoms }) => symptoms))],
-    ['Triggers noted', mostNoted(episodes.flatMap(({ triggers }) => triggers))],
+    [REPORT_WORDS.duration, durationFact(episodes)],
+    [REPORT_WORDS.severity, listCounts(severities)],
+    [REPORT_WORDS.painSites, mostNoted(episodes.flatMap(({ painSites }) => painSites))],
+    [REPORT_WORDS.symptoms, mostNoted(episodes.flatMap(({ symptoms }) => symptoms))],
+    [REPORT_WORDS.triggersNoted, mostNoted(episodes.flatMap(({ triggers }) => triggers))],
   ];
 }
 
 export function medicineFacts({ days, records: { medications }, conventions }: ReportSource): Fact[] {
   const results = medicineResults({ medications, doses: days.flatMap(({ doses }) => doses) });
-  const lastDate = days.at(-1)?.date ?? '';
+  const [firstDate = '', lastDate = ''] = [days[0]?.date, days.at(-1)?.date];
   const preventives = medications
     .filter(
-      ({ isPreventive, archived, preventiveStart = '' }) =>
-        isPreventive && !archived && preventiveStart <= lastDate,
+      ({ isPreventive, archived, preventiveStart = '', preventiveEnd = lastDate }) =>
+        isPreventive && !archived && preventiveStart <= lastDate && preventiveEnd >= firstDate,
     )
-    .map(({ name, preventiveStart }) =>
-      preventiveStart ? `${name}, since ${formatDate(preventiveStart, conventions, { year: true })}` : name,
-    );
+    .map((medication) => describePreventive(medication, conventions));
   return [
     [
-      'Medicines taken',
+      REPORT_WORDS.medicinesTaken,
       results.map((result) => `${result.medication.name}: ${describeResult(result)}`).join('\n'),
     ],
-    ['Preventives', preventives.join('\n')],
+    [REPORT_WORDS.preventives, preventives.join('\n')],
   ];
 }

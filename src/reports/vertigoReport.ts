@@ -1,22 +1,24 @@
-import { describeEar } from '@/wording/ears';
+import { earAnswers } from '@/wording/ears';
 import { COUNT_WORDS } from '@/wording/summaries';
-import { ACTIVITY_WORDS, EAR_SYMPTOM_WORDS, EAR_WORDS, LEVEL_WORDS, SEVERITY_WORDS } from '@/wording/labels';
+import { EAR_WORDS, SEVERITY_WORDS } from '@/wording/labels';
 import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
 import { IMPACTS } from '@/domain/logging/dailyLog';
 import { countDays, episodesStartedOn } from '@/domain/counts/days';
-import { NOT_TIMED, durationBands } from '@/domain/counts/durations';
+import { durationBands } from '@/domain/counts/durations';
 import { durationSec, isRunning } from '@/domain/logging/episodes';
 import { formatDurationInUnits } from '@/wording/formats';
 import {
   EARS,
   EAR_SYMPTOMS,
-  LEVELS,
   type Ear,
   type EarSide,
   type Episode,
   type Level,
 } from '@/domain/records/records';
 import { shareOf } from '@/domain/counts/shares';
+import { REPORT_WORDS } from '@/wording/reports';
+import { BAND_WORDS, VERTIGO_REPORT_WORDS as WORDS, describeEarShares } from '@/wording/vertigoReport';
+import { chipLabel } from '@/wording/chips';
 import { reportDate, reportMoment } from './reportDates';
 import {
   centered,
@@ -33,56 +35,51 @@ import { vertigoWindows } from './windowTables';
 
 /** Spells with each ear symptom, out of the spells for which it was answered. */
 function earFact(spells: readonly Episode[], side: EarSide): Fact {
-  const shares = EAR_SYMPTOMS.flatMap((symptom) => {
-    const { count, of } = shareOf(
+  const shares = EAR_SYMPTOMS.map((symptom) => ({
+    symptom,
+    ...shareOf(
       spells.flatMap((spell) => spell[side]?.[symptom] ?? []),
       (level) => level > 0,
-    );
-    return of > 0 ? `${EAR_SYMPTOM_WORDS[symptom]} in ${count} of ${of}` : [];
-  });
-  return [
-    EAR_WORDS[side],
-    shares.length > 0 ? `${shares.join(' · ')} spells answered` : 'Not answered for any spell',
-  ];
+    ),
+  }));
+  return [EAR_WORDS[side], describeEarShares(shares.filter(({ of }) => of > 0))];
 }
 
 function describeLength(spell: Episode): string {
   const seconds = durationSec(spell);
   if (seconds !== undefined) return formatDurationInUnits(seconds);
-  return isRunning(spell) ? 'Still going' : NOT_TIMED;
+  return isRunning(spell) ? WORDS.running : BAND_WORDS.notTimed;
 }
 
-const earCell = (ear: Ear | undefined): string => describeEar(ear).replaceAll(', ', ',\n');
+const earCell = (ear: Ear | undefined): string => earAnswers(ear).join(',\n');
 
 const earColumns = (share: number): ReportTable['columns'] =>
   EARS.map((side) => column(EAR_WORDS[side], share));
 
 const spellTable = (spells: readonly Episode[], source: ReportSource): ReportTable => ({
-  title: 'Spells',
+  title: WORDS.spells,
   look: 'grid',
   columns: [
-    column('Start', 65),
-    column('Duration', 60),
-    column('Severity', 50),
-    column('Symptoms', 76),
-    column('Triggers', 74),
+    column(WORDS.start, 65),
+    column(REPORT_WORDS.duration, 60),
+    column(REPORT_WORDS.severity, 50),
+    column(REPORT_WORDS.symptoms, 76),
+    column(WORDS.triggers, 74),
     ...earColumns(99),
   ],
   rows: spells.map((spell) => [
-    reportMoment(spell.startedAt, source),
+    reportMoment({ at: spell.startedAt, timeUnknown: spell.timeUnknown }, source),
     describeLength(spell),
     spell.severity === undefined ? '' : SEVERITY_WORDS[spell.severity],
-    spell.symptoms.join(', '),
-    spell.triggers.join(', '),
+    spell.symptoms.map(chipLabel).join(', '),
+    spell.triggers.map(chipLabel).join(', '),
     ...EARS.map((side) => earCell(spell[side])),
   ]),
-  key: 'Blank: not answered. Ear symptoms are rated none, slight, moderate, strong or extreme.',
+  key: WORDS.spellsKey,
 });
 
 function ratingTable(source: ReportSource): ReportTable {
   const digit = (level: Level | undefined): string => String(level ?? '');
-  const scale = (words: Record<Level, string>): string =>
-    LEVELS.map((level) => `${level} ${words[level].toLowerCase()}`).join(', ');
   const rows = source.days.flatMap(({ log }) => {
     if (!log) return [];
     const answers = [
@@ -93,18 +90,18 @@ function ratingTable(source: ReportSource): ReportTable {
     return answers.some(Boolean) ? [[reportDate(log.date, source), ...answers]] : [];
   });
   return {
-    title: 'Daily ratings',
+    title: WORDS.ratings,
     look: 'grid',
     columns: [
-      column('Date', 70),
-      centered('Dizziness', 56),
-      centered('Distress', 50),
-      centered('Activity', 46),
+      column(REPORT_WORDS.date, 70),
+      centered(WORDS.dizziness, 56),
+      centered(WORDS.distress, 50),
+      centered(WORDS.activity, 52),
       ...earColumns(104),
-      column('Daily life', 96),
+      column(WORDS.dailyLife, 90),
     ],
     rows,
-    key: `Dizziness and distress: ${scale(LEVEL_WORDS)}. Activity: ${scale(ACTIVITY_WORDS)}. Blank: not answered. Days with no answer are not listed.`,
+    key: WORDS.ratingsKey,
   };
 }
 
@@ -119,17 +116,20 @@ export function vertigoReport(source: ReportSource): ReportParts {
   ];
   return {
     summary: [
-      figuresTable('Summary', [...dayFigures(counts, 'vertigo'), [COUNT_WORDS.dizzySpells, spells.length]]),
+      figuresTable(REPORT_WORDS.summary, [
+        ...dayFigures(counts, 'vertigo'),
+        [COUNT_WORDS.dizzySpells, spells.length],
+      ]),
       factsTable('', [
-        ['Daily life', lostDays.join(' · ')],
+        [WORDS.dailyLife, lostDays.join(' · ')],
         ...episodeFacts(spells),
         ...(spells.length > 0 ? EARS.map((side) => earFact(spells, side)) : []),
         ...medicineFacts(source),
       ]),
       {
-        title: 'Spells by duration',
+        title: WORDS.byDuration,
         look: 'grid',
-        columns: bands.map(({ name }) => centered(name, Math.max(name.length, 8))),
+        columns: bands.map(({ band }) => centered(BAND_WORDS[band], Math.max(BAND_WORDS[band].length, 8))),
         rows: spells.length > 0 ? [bands.map(({ count }) => String(count))] : [],
       },
     ],

@@ -2,13 +2,15 @@ import { COUNT_WORDS, describeRange } from '@/wording/summaries';
 import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
 import type { DateRange } from '@/domain/time/dates';
 import { countDays, type Day } from '@/domain/counts/days';
-import { counted } from '@/wording/formats';
 import {
   MEDICATION_WINDOW_DAYS,
   medicationDays,
   reachesThreshold,
   type MedicationDays,
 } from '@/domain/medicines/medicationDays';
+import { REPORT_WORDS } from '@/wording/reports';
+import { HEADACHE_REPORT_WORDS } from '@/wording/headacheReport';
+import { VERTIGO_REPORT_WORDS } from '@/wording/vertigoReport';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 
 interface Window extends DateRange {
@@ -26,8 +28,9 @@ function windowsOf({ days, today, conventions }: ReportSource): Window[] {
       end === untilToday ? undefined : end,
     );
     const range = { from: inside[0]?.date ?? today, to: inside.at(-1)?.date ?? today };
-    const length = inside.length < MEDICATION_WINDOW_DAYS ? ` (${counted(inside.length, 'day')})` : '';
-    windows.unshift({ ...range, days: inside, label: describeRange(range, conventions) + length });
+    const dates = describeRange(range, conventions);
+    const label = inside.length < MEDICATION_WINDOW_DAYS ? REPORT_WORDS.span(dates, inside.length) : dates;
+    windows.unshift({ ...range, days: inside, label });
   }
   return windows;
 }
@@ -47,23 +50,20 @@ export function headacheWindows(source: ReportSource): ReportTable {
       // With one type in the window there is nothing to add up, and its own column holds the count.
       return type === 'any' && used.some(({ threshold }) => threshold) ? '–' : '0';
     });
-    return [window.label, `${affected} of ${recorded}`, ...cells];
+    return [window.label, REPORT_WORDS.share(affected, recorded), ...cells];
   });
-  const thresholds = types.flatMap((row) =>
-    row.threshold ? `${typeWord(row).toLowerCase()} ${row.threshold}` : [],
-  );
+  const thresholds = types.filter(({ threshold }) => threshold);
   const keys = [
-    'Headache days are out of recorded days.',
-    types.length > 0 && 'The other columns are medication days per type.',
-    types.some(({ type }) => type === 'any') &&
-      `“${MEDICATION_DAYS_WORDS.any}” is days with any type to its left, when two or more were used.`,
-    thresholds.length > 0 && `* At or above the ICHD-3 threshold of days a month: ${thresholds.join(', ')}.`,
+    HEADACHE_REPORT_WORDS.daysKey,
+    types.length > 0 && HEADACHE_REPORT_WORDS.typesKey,
+    types.some(({ type }) => type === 'any') && HEADACHE_REPORT_WORDS.anyKey,
+    thresholds.length > 0 && HEADACHE_REPORT_WORDS.thresholdsKey(thresholds),
   ];
   return {
-    title: 'Headache and medication days, by 30 days',
+    title: HEADACHE_REPORT_WORDS.windows,
     look: 'grid',
     columns: [
-      column('Dates', types.length > 5 ? 1.5 : 3),
+      column(REPORT_WORDS.dates, types.length > 5 ? 1.5 : 3),
       centered(COUNT_WORDS.headacheDays),
       ...types.map((row) => centered(typeWord(row), row.type === 'combination' ? 1.25 : 1)),
     ],
@@ -76,15 +76,15 @@ export function vertigoWindows(source: ReportSource): ReportTable {
   const windows = windowsOf(source);
   const titles = ['vertigoDays', 'dizzySpells', 'daysInBed', 'daysOffWork', 'daysNotDriving'] as const;
   return {
-    title: 'By 30 days',
+    title: VERTIGO_REPORT_WORDS.windows,
     look: 'grid',
-    columns: [column('Dates', 2.2), ...titles.map((title) => centered(COUNT_WORDS[title]))],
+    columns: [column(REPORT_WORDS.dates, 2.2), ...titles.map((title) => centered(COUNT_WORDS[title]))],
     // A single window would only repeat the summary.
     rows: (windows.length > 1 ? windows : []).map(({ label, days }) => {
       const { vertigo, inBed, offWork, noDriving } = countDays(days, source.today);
-      const share = `${vertigo.affected} of ${vertigo.recorded}`;
+      const share = REPORT_WORDS.share(vertigo.affected, vertigo.recorded);
       return [label, share, ...[vertigo.episodes, inBed, offWork, noDriving].map(String)];
     }),
-    key: 'Vertigo days are out of recorded days.',
+    key: VERTIGO_REPORT_WORDS.daysKey,
   };
 }

@@ -4,6 +4,8 @@ interface Chip {
   label: string;
   /** Stands for it in the headache report's diary. A chip without one is written out. */
   letter?: string;
+  /** What the report's key says beside the letter. */
+  inKey?: string;
   /** Shown under the chips while it is chosen. */
   caution?: string;
 }
@@ -14,22 +16,23 @@ const CHIPS = {
   Rocking: { label: 'Rocking' },
   Unsteady: { label: 'Unsteady' },
   'Light-headed': { label: 'Light-headed' },
-  Nausea: { label: 'Nausea', letter: 'N' },
-  Vomiting: { label: 'Vomiting', letter: 'V' },
+  Nausea: { label: 'Nausea', letter: 'N', inKey: 'nausea' },
+  Vomiting: { label: 'Vomiting', letter: 'V', inKey: 'vomiting' },
   Sweating: { label: 'Sweating' },
-  'Light sensitivity': { label: 'Light sensitivity', letter: 'L' },
-  'Sound sensitivity': { label: 'Sound sensitivity', letter: 'S' },
-  'Visual aura': { label: 'Visual aura', letter: 'A' },
+  'Light sensitivity': { label: 'Light sensitivity', letter: 'L', inKey: 'light sensitivity' },
+  'Sound sensitivity': { label: 'Sound sensitivity', letter: 'S', inKey: 'sound sensitivity' },
+  'Visual aura': { label: 'Visual aura', letter: 'A', inKey: 'visual aura' },
   Fell: { label: 'Fell' },
   'Drop attack': { label: 'Drop attack' },
-  Throbbing: { label: 'Throbbing', letter: 'T' },
-  Pressing: { label: 'Pressing', letter: 'P' },
-  'Smell sensitivity': { label: 'Smell sensitivity', letter: 'O' },
-  'Worse on moving': { label: 'Worse on moving', letter: 'M' },
-  'Watery eye': { label: 'Watery eye', letter: 'E' },
+  Throbbing: { label: 'Throbbing', letter: 'T', inKey: 'throbbing' },
+  Pressing: { label: 'Pressing', letter: 'P', inKey: 'pressing' },
+  'Smell sensitivity': { label: 'Smell sensitivity', letter: 'O', inKey: 'smell sensitivity' },
+  'Worse on moving': { label: 'Worse on moving', letter: 'M', inKey: 'worse on moving' },
+  'Watery eye': { label: 'Watery eye', letter: 'E', inKey: 'watery eye' },
   'Stiff neck': {
     label: 'Stiff neck',
     letter: 'K',
+    inKey: 'stiff neck',
     caution: 'A stiff neck with fever or a severe headache needs emergency care.',
   },
   'Turning in bed': { label: 'Turning in bed' },

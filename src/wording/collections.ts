@@ -1,11 +1,27 @@
 import type { Collection } from '@/domain/records/records';
+import { counted } from './formats';
 
-export const COLLECTION_WORDS: Record<Collection, { one: string; many: string }> = {
-  episodes: { one: 'episode', many: 'Episodes' },
-  doses: { one: 'dose', many: 'Doses' },
-  medications: { one: 'medicine', many: 'Medicines' },
-  dailyLogs: { one: 'daily log', many: 'Daily logs' },
-  warningSigns: { one: 'warning sign', many: 'Warning signs' },
-  lookBacks: { one: 'look-back', many: 'Look-backs' },
-  appointments: { one: 'appointment', many: 'Appointments' },
+interface CollectionWords {
+  title: string;
+  /** Names a record by its place in a file. */
+  nth: (place: number) => string;
+  count: (count: number) => string;
+}
+
+export const COLLECTION_WORDS: Record<Collection, CollectionWords> = {
+  episodes: { title: 'Episodes', nth: (n) => `Episode ${n}`, count: (n) => counted(n, 'episode') },
+  doses: { title: 'Doses', nth: (n) => `Dose ${n}`, count: (n) => counted(n, 'dose') },
+  medications: { title: 'Medicines', nth: (n) => `Medicine ${n}`, count: (n) => counted(n, 'medicine') },
+  dailyLogs: { title: 'Daily logs', nth: (n) => `Daily log ${n}`, count: (n) => counted(n, 'daily log') },
+  warningSigns: {
+    title: 'Warning signs',
+    nth: (n) => `Warning sign ${n}`,
+    count: (n) => counted(n, 'warning sign'),
+  },
+  lookBacks: { title: 'Look-backs', nth: (n) => `Look-back ${n}`, count: (n) => counted(n, 'look-back') },
+  appointments: {
+    title: 'Appointments',
+    nth: (n) => `Appointment ${n}`,
+    count: (n) => counted(n, 'appointment'),
+  },
 };

@@ -1,7 +1,10 @@
-import { HABITS, IMPACTS, type DayFlag } from '@/domain/logging/dailyLog';
-import { PERIODS, type DailyLog } from '@/domain/records/records';
-import { describeEars } from './ears';
-import { ACTIVITY_WORDS, HEADACHE_LEVEL_WORDS, LEVEL_WORDS, PERIOD_WORDS, SEVERITY_WORDS } from './labels';
+import type { DayFlag } from '@/domain/logging/dailyLog';
+import { PERIODS, type DailyLog, type Period } from '@/domain/records/records';
+import { describeEar } from './ears';
+import { ACTIVITY_TEXT, HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';
+import { detailsOf, type RowFields } from './rowFields';
+
+export const DAILY_LOG = 'Daily log';
 
 export const DAY_FLAG_WORDS: Record<DayFlag, { yes: string; no: string }> = {
   inBed: { yes: 'In bed', no: 'Not in bed' },
@@ -13,27 +16,46 @@ export const DAY_FLAG_WORDS: Record<DayFlag, { yes: string; no: string }> = {
   menstruation: { yes: 'Menstruation', no: 'No menstruation' },
 };
 
-const rated = <T extends string | number>(
-  subject: string,
-  words: Record<T, string>,
-  value: T | undefined,
-): string[] => (value === undefined ? [] : [`${subject}: ${words[value].toLowerCase()}`]);
+const PERIOD_MARKS: Record<Period, (severity: string) => string> = {
+  morning: (severity) => `Morning headache: ${severity}`,
+  afternoon: (severity) => `Afternoon headache: ${severity}`,
+  night: (severity) => `Night headache: ${severity}`,
+};
 
-const flagged = (log: DailyLog, flags: readonly DayFlag[]): string[] =>
-  flags.flatMap((flag) => (log[flag] === undefined ? [] : [DAY_FLAG_WORDS[flag][log[flag] ? 'yes' : 'no']]));
+const flagged =
+  (flag: DayFlag) =>
+  (answer: boolean): string =>
+    DAY_FLAG_WORDS[flag][answer ? 'yes' : 'no'];
 
-/** A few words for each answer, such as "Dizziness: slight" or "No alcohol". What is not answered is left out. */
-export const describeDailyLog = (log: DailyLog): string[] => [
-  ...rated('Dizziness', LEVEL_WORDS, log.dizziness),
-  ...rated('Headache', HEADACHE_LEVEL_WORDS, log.headacheLevel),
-  ...PERIODS.flatMap((period) =>
-    rated(`${PERIOD_WORDS[period]} headache`, SEVERITY_WORDS, log.headachePeriods?.[period]),
-  ),
-  ...rated('Distress', LEVEL_WORDS, log.distress),
-  ...rated('Activity', ACTIVITY_WORDS, log.activity),
-  ...describeEars(log),
-  ...flagged(log, IMPACTS),
-  ...(log.sleepHours === undefined ? [] : [`Sleep: ${log.sleepHours} h`]),
-  ...rated('Stress', LEVEL_WORDS, log.stress),
-  ...flagged(log, HABITS),
-];
+const FIELDS: RowFields<DailyLog> = {
+  date: 'inHeading',
+  dizziness: (level) => `Dizziness: ${LEVEL_TEXT[level]}`,
+  headacheLevel: (level) => `Headache: ${HEADACHE_LEVEL_TEXT[level]}`,
+  headachePeriods: (marks) =>
+    PERIODS.flatMap((period) => {
+      const mark = marks[period];
+      return mark === undefined ? [] : PERIOD_MARKS[period](SEVERITY_TEXT[mark]);
+    }),
+  distress: (level) => `Distress: ${LEVEL_TEXT[level]}`,
+  activity: (level) => `Could do: ${ACTIVITY_TEXT[level]}`,
+  earLeft: (ear) => describeEar('earLeft', ear),
+  earRight: (ear) => describeEar('earRight', ear),
+  inBed: flagged('inBed'),
+  offWork: flagged('offWork'),
+  noDriving: flagged('noDriving'),
+  sleepHours: (hours) => `Sleep: ${hours} h`,
+  stress: (level) => `Stress: ${LEVEL_TEXT[level]}`,
+  skippedMeal: flagged('skippedMeal'),
+  caffeine: flagged('caffeine'),
+  alcohol: flagged('alcohol'),
+  menstruation: flagged('menstruation'),
+  factors: (answers) =>
+    Object.entries(answers).flatMap(([name, answer]) =>
+      answer === undefined ? [] : answer ? `${name}: yes` : `${name}: no`,
+    ),
+  note: (note) => note,
+  updatedAt: 'notShown',
+};
+
+/** A few words for each answer, such as "Dizziness: slight" or "No alcohol". */
+export const describeDailyLog = (log: DailyLog): string[] => detailsOf(FIELDS, log);

@@ -1,11 +1,36 @@
-import { HEADACHE_LEVEL_WORDS, LEVEL_WORDS, PERIOD_WORDS, SEVERITY_WORDS } from './labels';
+import { HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';
 import type { DateKey } from '@/domain/time/dates';
 import { dayStatus, entryCount, type Day } from '@/domain/counts/days';
 import { counted, formatDate, type Conventions } from './formats';
-import { PERIODS, type Kind, type Severity } from '@/domain/records/records';
+import { PERIODS, type Kind, type Period, type Severity } from '@/domain/records/records';
 import type { ShownDay } from '@/domain/access/shownDays';
 
-export const EPISODE_NOUNS: Record<Kind, string> = { vertigo: 'spell', headache: 'episode' };
+/** `days` has its number, and `daysLabel` stands under it. */
+export const CONDITION_COUNTS: Record<
+  Kind,
+  Record<'episodes' | 'days' | 'daysLabel', (count: number) => string>
+> = {
+  vertigo: {
+    episodes: (count) => counted(count, 'spell'),
+    days: (count) => counted(count, 'vertigo day'),
+    daysLabel: (count) => (count === 1 ? 'vertigo day' : 'vertigo days'),
+  },
+  headache: {
+    episodes: (count) => counted(count, 'episode'),
+    days: (count) => counted(count, 'headache day'),
+    daysLabel: (count) => (count === 1 ? 'headache day' : 'headache days'),
+  },
+};
+
+const AFFECTED_WORDS: Record<Kind, (details: string) => string> = {
+  vertigo: (details) => `vertigo: ${details}`,
+  headache: (details) => `headache: ${details}`,
+};
+const PERIOD_MARKS: Record<Period, (severity: string) => string> = {
+  morning: (severity) => `morning ${severity}`,
+  afternoon: (severity) => `afternoon ${severity}`,
+  night: (severity) => `night ${severity}`,
+};
 const FREE_WORDS: Record<Kind, string> = { vertigo: 'no dizziness', headache: 'no headache' };
 
 export const lockedWords = (count: number): string => counted(count, 'locked entry', 'locked entries');
@@ -14,12 +39,12 @@ export const spokenDate = (date: DateKey, conventions: Conventions): string =>
   formatDate(date, conventions, { weekday: true, year: true, long: true });
 
 function ratingWords({ log }: Day, kind: Kind): string[] {
-  if (kind === 'vertigo') return log?.dizziness ? [`dizziness ${LEVEL_WORDS[log.dizziness]}`] : [];
+  if (kind === 'vertigo') return log?.dizziness ? [`dizziness ${LEVEL_TEXT[log.dizziness]}`] : [];
   const periods = PERIODS.flatMap((period) => {
     const mark = log?.headachePeriods?.[period];
-    return mark ? [`${PERIOD_WORDS[period]} ${SEVERITY_WORDS[mark]}`] : [];
+    return mark ? [PERIOD_MARKS[period](SEVERITY_TEXT[mark])] : [];
   });
-  return log?.headacheLevel ? [`day rated ${HEADACHE_LEVEL_WORDS[log.headacheLevel]}`, ...periods] : periods;
+  return log?.headacheLevel ? [`day rated ${HEADACHE_LEVEL_TEXT[log.headacheLevel]}`, ...periods] : periods;
 }
 
 function conditionWords(day: Day, kind: Kind): string | false {
@@ -28,11 +53,11 @@ function conditionWords(day: Day, kind: Kind): string | false {
   const episodes = day.episodes.filter((episode) => episode.kind === kind);
   const worst = Math.max(0, ...episodes.map(({ severity }) => severity ?? 0)) as Severity;
   const parts = [
-    episodes.length > 0 && counted(episodes.length, EPISODE_NOUNS[kind]),
-    worst > 0 && SEVERITY_WORDS[worst],
+    episodes.length > 0 && CONDITION_COUNTS[kind].episodes(episodes.length),
+    worst > 0 && SEVERITY_TEXT[worst],
     ...ratingWords(day, kind),
   ];
-  return `${kind}: ${parts.filter(Boolean).join(', ').toLowerCase()}`;
+  return AFFECTED_WORDS[kind](parts.filter(Boolean).join(', '));
 }
 
 /** All that a calendar cell shows, in words. Empty for a day without entries. */
@@ -41,7 +66,7 @@ export function daySummary(day: ShownDay): string {
   const parts = [
     conditionWords(day, 'vertigo'),
     conditionWords(day, 'headache'),
-    doses.length > 0 && `${counted(doses.length, 'dose')} of medicine`,
+    doses.length > 0 && counted(doses.length, 'dose of medicine', 'doses of medicine'),
     warningSigns.length > 0 && counted(warningSigns.length, 'warning sign'),
     log?.menstruation && 'menstruation',
     locked > 0 && lockedWords(locked),

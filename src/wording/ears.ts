@@ -1,15 +1,35 @@
-import { EARS, EAR_SYMPTOMS, type Ear, type EarSide } from '@/domain/records/records';
-import { EAR_SYMPTOM_WORDS, EAR_WORDS, LEVEL_WORDS } from './labels';
+import { EARS, EAR_SYMPTOMS, type Ear, type EarSide, type EarSymptom } from '@/domain/records/records';
+import { LEVEL_TEXT } from './inSentence';
+import { EAR_WORDS } from './labels';
 
-/** "ringing moderate, fullness none", for what was answered. */
-export function describeEar(ear: Ear | undefined): string {
-  const answers = EAR_SYMPTOMS.flatMap((symptom) => {
+/** What a screen reader calls each scale. "Hearing, strong" would mean the opposite. */
+export const EAR_SUBJECTS: Record<EarSide, Record<EarSymptom, string>> = {
+  earLeft: { ringing: 'Left ear ringing', hearing: 'Left ear hearing loss', fullness: 'Left ear fullness' },
+  earRight: {
+    ringing: 'Right ear ringing',
+    hearing: 'Right ear hearing loss',
+    fullness: 'Right ear fullness',
+  },
+};
+
+const ANSWERS: Record<keyof Ear, (level: string) => string> = {
+  ringing: (level) => `ringing ${level}`,
+  hearing: (level) => `hearing loss ${level}`,
+  fullness: (level) => `fullness ${level}`,
+};
+
+/** "ringing moderate" and the like, for what was answered. */
+export const earAnswers = (ear: Ear | undefined): string[] =>
+  EAR_SYMPTOMS.flatMap((symptom) => {
     const level = ear?.[symptom];
-    return level === undefined ? [] : [`${EAR_SYMPTOM_WORDS[symptom]} ${LEVEL_WORDS[level]}`];
+    return level === undefined ? [] : ANSWERS[symptom](LEVEL_TEXT[level]);
   });
-  return answers.join(', ').toLowerCase();
+
+/** "Left ear: ringing moderate, fullness none", if the ear has an answer. */
+export function describeEar(side: EarSide, ear: Ear | undefined): string[] {
+  const answers = earAnswers(ear);
+  return answers.length > 0 ? [`${EAR_WORDS[side]}: ${answers.join(', ')}`] : [];
 }
 
-/** A line for each ear that has an answer: "Left ear: ringing moderate". */
 export const describeEars = (ears: Partial<Record<EarSide, Ear>>): string[] =>
-  EARS.flatMap((side) => (describeEar(ears[side]) ? [`${EAR_WORDS[side]}: ${describeEar(ears[side])}`] : []));
+  EARS.flatMap((side) => describeEar(side, ears[side]));

@@ -26,6 +26,9 @@ export const SHORT_WEEKDAY_NAMES = weekdayNames('abbreviated');
 
 export const monthName = (month: MonthKey): string => MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
 
+export const shortMonthName = (month: MonthKey): string =>
+  SHORT_MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
+
 export const formatMonth = (month: MonthKey): string => `${monthName(month)} ${month.slice(0, 4)}`;
 
 /** Takes `14:32`, and gives `14:32` or `2:32 PM`. */
@@ -33,6 +36,10 @@ export function formatClock(clock: string, { hour12 }: Conventions): string {
   const hour = Number(clock.slice(0, 2));
   return hour12 ? `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'AM' : 'PM'}` : clock;
 }
+
+/** A whole hour: `14:00` or `2 PM`. */
+export const formatHour = (hour: number, { hour12 }: Conventions): string =>
+  hour12 ? `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}` : `${twoDigits(hour)}:00`;
 
 export const formatTime = (at: Timestamp, conventions: Conventions): string =>
   formatClock(clockOf(at), conventions);
@@ -46,18 +53,17 @@ export interface DateStyle {
 
 /** `10 Mar`, `Wed, Mar 10, 2027`, `Wednesday 10 March` and so on. */
 export function formatDate(date: DateKey, { dateOrder }: Conventions, style: DateStyle = {}): string {
-  const name = (whole = ''): string => (style.long ? whole : whole.slice(0, 3));
   const day = Number(date.slice(8));
-  const month = name(monthName(date));
+  const month = style.long ? monthName(date) : shortMonthName(date);
   const year = style.year ? date.slice(0, 4) : '';
   const body = {
     dmy: `${day} ${month} ${year}`,
     mdy: `${month} ${day}${year && `, ${year}`}`,
     ymd: `${year} ${month} ${day}`,
   }[dateOrder].trim();
-  return style.weekday
-    ? `${name(WEEKDAY_NAMES[weekdayOf(date)])}${dateOrder === 'dmy' ? '' : ','} ${body}`
-    : body;
+  if (!style.weekday) return body;
+  const weekday = (style.long ? WEEKDAY_NAMES : SHORT_WEEKDAY_NAMES)[weekdayOf(date)];
+  return dateOrder === 'dmy' ? `${weekday} ${body}` : `${weekday}, ${body}`;
 }
 
 /** `Today`, or the date with its weekday, and with its year when that is not this one. */
@@ -79,6 +85,10 @@ export function formatAmount(amount: number): string {
 
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
   `${count} ${count === 1 ? noun : plural}`;
+
+/** The first of `total` items: "a, b and 2 more". */
+export const andMore = (shown: readonly string[], total: number): string =>
+  total > shown.length ? `${shown.join(', ')} and ${total - shown.length} more` : shown.join(', ');
 
 /** The running timer: `01:05`, then `1:40:00`. */
 export function formatTimer(seconds: number): string {
@@ -106,5 +116,3 @@ export function formatDurationInUnits(seconds: number, style: 'short' | 'spoken'
 /** For History: `1:05`, and from an hour up `2 h 10 min` or `1 d 8 h`. */
 export const formatDuration = (seconds: number): string =>
   seconds < 3600 ? `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}` : formatDurationInUnits(seconds);
-
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -23,12 +23,14 @@ export const LEVEL_WORDS: Record<Level, string> = {
   3: 'Strong',
   4: 'Extreme',
 };
+/** Its steps answer this title. Under "Activity", the worst of them would read as no trouble. */
+export const ACTIVITY_TITLE = 'How much you could do';
 export const ACTIVITY_WORDS: Record<Level, string> = {
   0: 'As usual',
   1: 'A little less',
   2: 'About half',
   3: 'Very little',
-  4: 'None',
+  4: 'Nothing at all',
 };
 export const SEVERITY_WORDS: Record<Severity, string> = { 0: 'None', 1: 'Mild', 2: 'Moderate', 3: 'Severe' };
 
@@ -83,6 +85,9 @@ export const MEDICATION_TYPE_EXAMPLES: Record<MedicationType, string> = {
   opioid: 'Such as tramadol, oxycodone or codeine alone.',
   other: 'Preventives, anti-sickness and vertigo medicines, and anything else.',
 };
+
+export const YES_OR_NO = { yes: 'Yes', no: 'No' };
+export const NO_CHARGE = 'No charge';
 
 export const DISCLAIMER =
   'This app is a journal, not a medical device. It counts what you record. It never diagnoses or predicts, and it does not replace a doctor.';

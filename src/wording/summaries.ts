@@ -4,15 +4,26 @@ import type { LookBackCount } from '@/domain/counts/lookBack';
 import type { MedicineResult } from '@/domain/medicines/ranking';
 import type { Share } from '@/domain/counts/shares';
 
+const SHARES = {
+  days: { some: ({ count, of }: Share) => `${count} of ${counted(of, 'day')}`, none: 'No days recorded' },
+  doses: { some: ({ count, of }: Share) => `${count} of ${counted(of, 'dose')}`, none: 'No doses recorded' },
+  warningSigns: {
+    some: ({ count, of }: Share) => `${count} of ${counted(of, 'warning sign')}`,
+    none: 'No warning signs recorded',
+  },
+};
+
+export type ShareUnit = keyof typeof SHARES;
+
 /** "3 of 8 days". */
-export const describeShare = ({ count, of }: Share, noun = 'day'): string =>
-  `${count} of ${counted(of, noun)}`;
+export const describeShare = (share: Share, unit: ShareUnit): string =>
+  share.of > 0 ? SHARES[unit].some(share) : SHARES[unit].none;
 
 /** "good after 3 of 8 doses, 2 not rated". With no rating at all, "good after 0" would read as a failure. */
 export const describeResult = ({ good, unrated }: MedicineResult): string =>
   unrated === good.of
     ? `${counted(unrated, 'dose')}, none rated`
-    : `good after ${describeShare(good, 'dose')}, ${unrated} not rated`;
+    : `good after ${describeShare(good, 'doses')}, ${unrated} not rated`;
 
 /** "9 Feb – 10 Mar 2027", with the first date's year too when it is another. */
 export function describeRange({ from, to }: DateRange, conventions: Conventions): string {

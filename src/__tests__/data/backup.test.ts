@@ -1,10 +1,12 @@
 import { restoredSettings } from '@/data/backup/carriedSettings';
-import { DiaryTooLargeError } from '@/data/backup/format';
+import { DiaryTooLargeError, failureOf } from '@/data/backup/format';
 import { readBackup } from '@/data/backup/readBackup';
 import { encodeBackup, writeBackup } from '@/data/backup/writeBackup';
 import { isRunning } from '@/domain/logging/episodes';
 import { noRecords, type Records } from '@/domain/records/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
+import { failureWords } from '@/wording/backup';
+import { UNKNOWN_MEDICINE } from '@/wording/medicines';
 import { backupFile, fixture } from '../support/backups';
 import { NOW, dose, headache, medicine, spell } from '../support/samples';
 
@@ -28,8 +30,20 @@ const restoredWith = (settings: unknown, device = DEVICE) =>
   restoredSettings(device, readBackup(backupFile({ settings })).settings);
 const written = (records: Partial<Records>, settings = DEVICE) =>
   Buffer.from(
-    writeBackup({ records: { ...noRecords(), ...records }, settings, exportedAt: NOW, incomplete: [] }),
+    writeBackup(
+      { records: { ...noRecords(), ...records }, settings, exportedAt: NOW, incomplete: [] },
+      UNKNOWN_MEDICINE,
+    ),
   );
+
+function refusalOf(attempt: () => unknown): string {
+  try {
+    attempt();
+    return 'Not refused';
+  } catch (error) {
+    return failureWords(failureOf(error));
+  }
+}
 
 test.each([
   ['a byte-order mark', `\uFEFF${TEXT}`],
@@ -71,9 +85,17 @@ test.each([
     '“endedAt” is before the start',
   ],
   [backupFile({ episodes: [spell(NOW, { notes: 'x'.repeat(10_001) })] }), 'longer than 10000 characters'],
+  [
+    backupFile({ doses: [dose('a', NOW, { amount: 0 })] }),
+    'Dose 1: “amount” must be a number from 0.01 to 10000.',
+  ],
+  [
+    backupFile({ dailyLogs: [{ date: '2027-03-01', factors: { Salt: 1 } }] }),
+    '“factors.Salt” must be true or false.',
+  ],
   [backupFile({ settings: { mode: 'tinnitus' } }), '“settings.mode” must be one of vertigo, headache'],
 ])('refusal %# names the cause', (bytes, cause) => {
-  expect(() => readBackup(bytes)).toThrow(cause);
+  expect(refusalOf(() => readBackup(bytes))).toContain(cause);
 });
 
 test('of several running spells only the latest runs on', () => {
@@ -144,7 +166,9 @@ test('a diary with a missing medicine or a record stored twice still gives a fil
 });
 
 test('no file is given that would not restore', () => {
-  expect(() => written({ episodes: [spell('yesterday')] })).toThrow('“startedAt” must be a time');
+  expect(refusalOf(() => written({ episodes: [spell('yesterday')] }))).toContain(
+    '“startedAt” must be a time',
+  );
 });
 
 test('the lists and fields that a restore ignores are named once each, and derived ones are not', () => {

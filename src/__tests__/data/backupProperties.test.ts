@@ -1,11 +1,12 @@
 import fc from 'fast-check';
-import { BackupError } from '@/data/backup/format';
+import { BackupError, failureOf } from '@/data/backup/format';
 import { repository } from '@/data/diary/deviceRepository';
 import { countRecords, type Records } from '@/domain/records/records';
 import { csvArchive } from '@/reports/csv';
 import { shareFile } from '@/services/device/files';
 import { saveBackup } from '@/stores/backup/exporting';
 import { openBackup, restore } from '@/stores/backup/replacing';
+import { failureWords } from '@/wording/backup';
 import { anyDiary } from '../support/anyDiary';
 import { fixture, inOrder } from '../support/backups';
 import { recordsIn, type MemoryStorage } from '../support/memoryStorage';
@@ -74,7 +75,7 @@ test('a mutated backup is refused with a cause and changes nothing, or is valid 
     const outcome: unknown = await restoreFrom(bytes).catch((error: unknown) => error);
     if (outcome instanceof BackupError) {
       outcomes.refused++;
-      expect(outcome.message).toMatch(/^[A-Z][^]{15,250}\.$/);
+      expect(failureWords(outcome.problem)).toMatch(/^[A-Z][^]{15,250}\.$/);
       expect(storage.log).toEqual([]);
     } else {
       outcomes.restored++;
@@ -91,7 +92,9 @@ test('a mutated backup is refused with a cause and changes nothing, or is valid 
 
 test('a file over 100 MB is refused unread', async () => {
   const file = { size: 100_000_001, bytes: jest.fn(), release: jest.fn() };
-  await expect(openBackup(file)).rejects.toThrow('over 100 MB');
+  expect(failureWords(failureOf(await openBackup(file).catch((error: unknown) => error)))).toContain(
+    'over 100 MB',
+  );
   expect(file.bytes).not.toHaveBeenCalled();
   expect(file.release).toHaveBeenCalled();
 });

@@ -90,3 +90,16 @@ describe.each(VERSIONS)('version %i', (version, updatedAt) => {
     expect(inOrder(await recordsIn(storage))).toEqual(inOrder(backup().records));
   });
 });
+
+test('the fields that version 2 adds are read from a backup and from storage', async () => {
+  const { records, settings } = readBackup(fixture('backup-v2.json'));
+  expect(inOrder(records)).toMatchObject({
+    episodes: [{}, { headacheType: 'migraine' }, { timeUnknown: true }, {}],
+    doses: [{ amount: 0.5, strength: '50 mg' }, {}],
+    medications: [{ strength: '100 mg' }, { preventiveEnd: '2027-03-08' }, {}],
+    dailyLogs: [{ factors: { 'Salty meal': true, 'Long drive': false }, note: 'Dark room all day' }, {}],
+  });
+  const stored = await repositoryOver(storageOf(2)).read('all');
+  for (const read of [settings, stored.settings])
+    expect(read?.customFactors).toEqual(['Salty meal', 'Long drive']);
+});

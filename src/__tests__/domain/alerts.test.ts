@@ -4,6 +4,7 @@ import type { Forecast } from '@/domain/weather/forecast';
 import { planNotifications, type AlertLog, type Situation } from '@/domain/weather/notifications';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
 import { timestampAt } from '@/domain/time/timestamps';
+import { worded } from '@/wording/notifications';
 import {
   START,
   fall,
@@ -22,13 +23,17 @@ const plan = (forecast: Forecast | undefined, { settings, ...more }: Changes = {
   planNotifications({
     now: hoursAfter(0),
     zone: ZONE,
-    conventions: { hour12: false, dateOrder: 'dmy', firstWeekday: 1 },
     settings: { ...DEFAULT_SETTINGS, entitlement: 'pro', ...settings },
     forecast,
     log: [],
     loggedDates: [],
     ...more,
-  });
+  }).map((planned) =>
+    worded(planned, {
+      zone: more.zone ?? ZONE,
+      conventions: { hour12: false, dateOrder: 'dmy', firstWeekday: 1 },
+    }),
+  );
 const of = (pressure: (hour: number) => number, shape?: Shape) => forecastOf(series(pressure, shape));
 const hoursOf = (...given: Parameters<typeof plan>) =>
   plan(...given).map(({ time }) => (time - hoursAfter(0)) / 3_600_000);

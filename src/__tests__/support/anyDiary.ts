@@ -2,9 +2,12 @@ import fc from 'fast-check';
 import {
   EFFECTS,
   HEADACHE_LEVELS,
+  HEADACHE_TYPES,
   KINDS,
+  LEAST_AMOUNT,
   LEVELS,
   MEDICATION_TYPES,
+  MOST_AMOUNT,
   SEVERITIES,
   keyOf,
   type Collection,
@@ -22,6 +25,8 @@ const text = fc.oneof(
   oneOf(['=1+1, "a"\r\n日本語 <b>', '\ud800', '\uFEFF', '__proto__', ' ']),
 );
 const texts = fc.array(text, { maxLength: 3 });
+/** Validation drops a key that could reach an object's prototype. */
+const factorName = text.filter((name) => name !== '__proto__');
 const id = fc.oneof(fc.uuid(), text.filter(Boolean));
 const at = fc
   .tuple(fc.integer({ min: Date.UTC(2025, 0), max: Date.UTC(2028, 0) }), oneOf(ZONES))
@@ -37,6 +42,8 @@ const episode = fc
     kind: oneOf(KINDS),
     startedAt: at,
     length: maybe(fc.nat()),
+    timeUnknown: flag,
+    headacheType: maybe(oneOf(HEADACHE_TYPES)),
     severity,
     symptoms: texts,
     painSites: texts,
@@ -73,6 +80,8 @@ const dailyLog = fc.record({
   caffeine: flag,
   alcohol: flag,
   menstruation: flag,
+  factors: maybe(fc.dictionary(factorName, fc.boolean(), { maxKeys: 3, noNullPrototype: true })),
+  note: maybe(text),
   updatedAt,
 });
 
@@ -81,7 +90,9 @@ const medication = fc.record({
   name: text,
   type: oneOf(MEDICATION_TYPES),
   isPreventive: fc.boolean(),
+  strength: maybe(text),
   preventiveStart: maybe(date),
+  preventiveEnd: maybe(date),
   archived: fc.boolean(),
   updatedAt,
 });
@@ -101,6 +112,8 @@ export const anyDiary: fc.Arbitrary<Records> = several(medication, 1).chain((med
         episodeId: maybe(id),
         medicationId: oneOf(medications.map(keyOf)),
         takenAt: at,
+        amount: maybe(fc.double({ min: LEAST_AMOUNT, max: MOST_AMOUNT, noNaN: true })),
+        strength: maybe(text),
         effect: maybe(oneOf(EFFECTS)),
         updatedAt,
       }),

@@ -43,7 +43,7 @@ export function CountsTable({ current, backup }: { current?: Records; backup: Re
     <Column gap="xs">
       <Line counts={['Now', 'Backup']} />
       {COLLECTIONS.map((collection) => {
-        const name = COLLECTION_WORDS[collection].many;
+        const name = COLLECTION_WORDS[collection].title;
         const [before, after] = [current?.[collection].length, backup[collection].length];
         return (
           <Line

@@ -6,6 +6,7 @@ import { logFailure } from '@/services/failureLog';
 import { deleteAllData } from '@/stores/backup/replacing';
 import { showToast } from '@/stores/toast';
 import { failureWords } from '@/wording/backup';
+import { failureOf } from '@/data/backup/format';
 
 export function DeleteAllRow(): ReactElement {
   const [step, setStep] = useState<'closed' | 'asking' | 'sure' | 'deleting'>('closed');
@@ -19,7 +20,7 @@ export function DeleteAllRow(): ReactElement {
       () => showToast('All data deleted'),
       (error: unknown) => {
         logFailure('deleting all data', error);
-        showToast(`Not everything could be deleted. ${failureWords(error)}`);
+        showToast(`Not everything could be deleted. ${failureWords(failureOf(error))}`);
       },
     );
     setStep('closed');

@@ -1,8 +1,9 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Note } from '@/components/common/Note';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { describeParts, type PartName } from '@/data/diary/parts';
+import type { PartName } from '@/data/diary/parts';
 import { useAttempt } from '@/hooks/useAttempt';
+import { describeParts } from '@/wording/parts';
 
 interface Props extends Pick<ComponentProps<typeof SettingsRow>, 'icon' | 'title' | 'subtitle'> {
   /** Makes and shares the file, and resolves to the parts of the diary that it lacks. */

@@ -3,12 +3,13 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Note } from '@/components/common/Note';
-import { describeParts } from '@/data/diary/parts';
 import { formatMoment } from '@/wording/formats';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { Restoring } from './useRestore';
 import { CountsTable } from './CountsTable';
 import { failureWords, ignoredWords } from '@/wording/backup';
+import { failureOf } from '@/data/backup/format';
+import { describeParts } from '@/wording/parts';
 
 const UNREADABLE = 'The file could not be opened. Copy it to this device, and choose it again.';
 
@@ -23,7 +24,10 @@ export function RestoreDialog({ comparison, refusal, confirm, close }: Restoring
       >
         <Note
           tone="error"
-          text={failureWords(refusal.error, refusal.during === 'checking' ? UNREADABLE : undefined)}
+          text={failureWords(
+            failureOf(refusal.error),
+            refusal.during === 'checking' ? UNREADABLE : undefined,
+          )}
         />
         <AppText muted>Nothing was changed.</AppText>
         <Button look="outline" label="Close" onPress={close} />

@@ -6,8 +6,10 @@ import { accents } from '@/constants/colors';
 import { useStack } from '@/hooks/useScreen';
 import { EPISODE_WORDS } from '@/wording/labels';
 import type { DateKey } from '@/domain/time/dates';
-import { KINDS } from '@/domain/records/records';
+import { KINDS, type Kind } from '@/domain/records/records';
 import { openSheet } from '@/stores/logging/sheets';
+
+const ADD_EPISODE: Record<Kind, string> = { vertigo: 'Add dizzy spell', headache: 'Add headache' };
 
 /** `hasLog` is for a log that is on screen, and is opened from there. */
 export function AddEntryCard({ date, hasLog }: { date: DateKey; hasLog: boolean }): ReactElement {
@@ -15,18 +17,31 @@ export function AddEntryCard({ date, hasLog }: { date: DateKey; hasLog: boolean 
   const choices = [
     ...KINDS.map((kind) => ({
       label: EPISODE_WORDS[kind],
+      spoken: ADD_EPISODE[kind],
       accent: accents[kind],
       onPress: () => navigation.navigate('NewEpisode', { date, kind }),
     })),
-    { label: 'Dose', onPress: () => openSheet({ name: 'dose', date }) },
-    { label: 'Warning sign', onPress: () => openSheet({ name: 'warningSign', date }) },
-    ...(hasLog ? [] : [{ label: 'Daily log', onPress: () => navigation.navigate('DailyLog', { date }) }]),
+    { label: 'Dose', spoken: 'Add dose', onPress: () => openSheet({ name: 'dose', date }) },
+    {
+      label: 'Warning sign',
+      spoken: 'Add warning sign',
+      onPress: () => openSheet({ name: 'warningSign', date }),
+    },
+    ...(hasLog
+      ? []
+      : [
+          {
+            label: 'Daily log',
+            spoken: 'Add daily log',
+            onPress: () => navigation.navigate('DailyLog', { date }),
+          },
+        ]),
   ];
   return (
     <Card title="Add to this day">
       <Row wrap>
         {choices.map((choice) => (
-          <Chip key={choice.label} icon="add" spoken={`Add ${choice.label.toLowerCase()}`} {...choice} />
+          <Chip key={choice.label} icon="add" {...choice} />
         ))}
       </Row>
     </Card>

@@ -11,13 +11,13 @@ import { countDays, episodesStartedOn, type ConditionCounts, type Day } from '@/
 import { counted, formatDurationInUnits } from '@/wording/formats';
 import { KINDS, type Kind } from '@/domain/records/records';
 import { useTextScale } from '@/services/device/textScale';
-import { EPISODE_NOUNS } from '@/wording/days';
+import { CONDITION_COUNTS } from '@/wording/days';
 
 const OTHER_COUNTS = [
-  { name: 'medication', shown: 'Medicine', spoken: 'with medicine' },
-  { name: 'inBed', shown: 'In bed', spoken: 'in bed' },
-  { name: 'offWork', shown: 'Off work', spoken: 'off work' },
-  { name: 'noDriving', shown: 'Not driving', spoken: 'not driving' },
+  { name: 'medication', shown: 'Medicine', spoken: (days: string) => `${days} with medicine` },
+  { name: 'inBed', shown: 'In bed', spoken: (days: string) => `${days} in bed` },
+  { name: 'offWork', shown: 'Off work', spoken: (days: string) => `${days} off work` },
+  { name: 'noDriving', shown: 'Not driving', spoken: (days: string) => `${days} not driving` },
 ] as const;
 
 /** The narrowest that a column may be at the usual text size, before it takes a row of its own. */
@@ -32,12 +32,17 @@ interface ConditionProps {
 
 function Condition({ kind, counts, untimed, scale }: ConditionProps): ReactElement {
   const { affected, free, unrecorded, episodes, seconds } = counts;
+  const words = CONDITION_COUNTS[kind];
+  const total = {
+    short: formatDurationInUnits(seconds),
+    spoken: `${formatDurationInUnits(seconds, 'spoken')} in all`,
+  };
   const lines = (style: 'short' | 'spoken'): string[] =>
     [
       [`${free} free`, `${unrecorded} not recorded`],
       [
-        episodes > 0 && counted(episodes, EPISODE_NOUNS[kind]),
-        episodes > untimed && formatDurationInUnits(seconds, style) + (style === 'spoken' ? ' in all' : ''),
+        episodes > 0 && words.episodes(episodes),
+        episodes > untimed && total[style],
         untimed > 0 && episodes > untimed && `${untimed} not timed`,
       ],
     ].map((parts) =>
@@ -51,7 +56,7 @@ function Condition({ kind, counts, untimed, scale }: ConditionProps): ReactEleme
       gap="xs"
       accessible
       role="group"
-      aria-label={[counted(affected, `${kind} day`), ...lines('spoken')].filter(Boolean).join(', ')}
+      aria-label={[words.days(affected), ...lines('spoken')].filter(Boolean).join(', ')}
       style={{ flexGrow: 1, flexShrink: 1, flexBasis: COLUMN.condition * scale }}
     >
       <Row>
@@ -60,7 +65,7 @@ function Condition({ kind, counts, untimed, scale }: ConditionProps): ReactEleme
           {affected}
         </AppText>
       </Row>
-      <AppText variant="label">{affected === 1 ? `${kind} day` : `${kind} days`}</AppText>
+      <AppText variant="label">{words.daysLabel(affected)}</AppText>
       <View style={styles.bar}>
         <View style={{ flex: affected, backgroundColor: accents[kind].fill }} />
         <View style={{ flex: free, backgroundColor: colors.outline }} />
@@ -104,7 +109,7 @@ export const CountsCard = memo(function CountsCard({ period, days, today }: Prop
             key={name}
             accessible
             role="group"
-            aria-label={`${counted(counts[name], 'day')} ${spoken}`}
+            aria-label={spoken(counted(counts[name], 'day'))}
             style={{ flexGrow: 1, flexBasis: COLUMN.other * scale }}
           >
             <AppText variant="cardTitle" digits>

@@ -3,7 +3,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
 import { useStack } from '@/hooks/useScreen';
-import { describeDailyLog } from '@/wording/dailyLog';
+import { DAILY_LOG, describeDailyLog } from '@/wording/dailyLog';
 import type { DailyLog } from '@/domain/records/records';
 import { RowFrame } from './RowFrame';
 
@@ -18,11 +18,11 @@ export const DailyLogRow = memo(function DailyLogRow({ log, whole }: Props): Rea
   const answers = describeDailyLog(log);
   return (
     <RowFrame
-      label={['Daily log', ...answers].join(', ')}
+      label={[DAILY_LOG, ...answers].join(', ')}
       mark={<Icon name="reader-outline" color={colors.secondary} size="small" />}
       onPress={() => navigation.navigate('DailyLog', { date: log.date })}
     >
-      <AppText>Daily log</AppText>
+      <AppText>{DAILY_LOG}</AppText>
       <AppText variant="small" muted numberOfLines={whole ? undefined : 2}>
         {answers.join(' · ')}
       </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { DateKey } from '@/domain/time/dates';
-import { WEEKDAY_NAMES } from '@/wording/formats';
+import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
 import type { ShownDay } from '@/domain/access/shownDays';
 import { WEEK_DAYS, inWeeks } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -26,9 +26,9 @@ export function DayGrid({ days, complete, selected, onOpen, keys }: Props): Reac
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
-        {WEEKDAY_NAMES.map((_, column) => (
+        {SHORT_WEEKDAY_NAMES.map((_, column) => (
           <AppText key={column} variant="caption" muted center maxScale={1.2} style={styles.place}>
-            {WEEKDAY_NAMES[(column + conventions.firstWeekday) % WEEK_DAYS]?.slice(0, 3)}
+            {SHORT_WEEKDAY_NAMES[(column + conventions.firstWeekday) % WEEK_DAYS]}
           </AppText>
         ))}
       </View>

@@ -5,12 +5,10 @@ import { KindMark } from '@/components/common/KindMark';
 import { colors } from '@/constants/colors';
 import type { DateKey } from '@/domain/time/dates';
 import type { Entry } from '@/domain/history/entries';
-import { formatMoment, formatTime } from '@/wording/formats';
-import { dateOf } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
-import { entryWords } from '@/wording/entries';
+import { entryTime, entryWords } from '@/wording/entries';
 import { markSize } from './markScale';
 import { RowFrame } from './RowFrame';
 import { SignMark } from './SignMark';
@@ -31,10 +29,7 @@ export const EntryRow = memo(function EntryRow({ entry, date, whole }: Props): R
   const { today, conventions } = useCalendar();
   const open = useOpenEntry();
   const { title, length, details, bare } = entryWords(entry, useMedicineNames());
-  const time =
-    dateOf(entry.at) === date
-      ? formatTime(entry.at, conventions)
-      : formatMoment(entry.at, today, conventions);
+  const time = entryTime(entry, date, today, conventions);
   const spoken = [title, time, length?.spoken, details, bare && 'add details'].filter(Boolean).join(', ');
   const mark =
     entry.type === 'episode' ? (

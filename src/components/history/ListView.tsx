@@ -57,7 +57,7 @@ export function ListView({ search, onSearch }: Props): ReactElement {
     <EmptyState
       icon="search-outline"
       title="No entries found"
-      hint="Search looks in notes, symptoms, triggers, warning signs and the names of medicines."
+      hint="Search looks in what each entry shows, such as notes, symptoms, triggers, medicines and daily answers."
       action={{ label: 'Show all entries', onPress: () => onSearch(EVERY_ENTRY) }}
     />
   ) : (

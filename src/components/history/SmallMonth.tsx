@@ -9,11 +9,12 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { countDays, type Day } from '@/domain/counts/days';
-import { counted, formatMonth, monthName } from '@/wording/formats';
+import { formatMonth, shortMonthName } from '@/wording/formats';
 import { KINDS } from '@/domain/records/records';
 import { holdsEntries, type ShownDay } from '@/domain/access/shownDays';
 import { WEEK_DAYS } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
+import { CONDITION_COUNTS } from '@/wording/days';
 import { markSize } from './markScale';
 import { DAY_SIDE, monthPaths } from './yearShapes';
 
@@ -31,7 +32,7 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
   const { today, conventions } = useCalendar();
   const counts = countable && days.some(holdsEntries) ? countDays(countable, today) : undefined;
   const summary = counts
-    ? KINDS.map((kind) => counted(counts[kind].affected, `${kind} day`)).join(', ')
+    ? KINDS.map((kind) => CONDITION_COUNTS[kind].days(counts[kind].affected)).join(', ')
     : countable
       ? 'nothing recorded'
       : 'not read yet';
@@ -43,7 +44,7 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
       style={[styles.month, current && styles.current]}
     >
       <AppText variant="label" color={current ? colors.goldText : colors.text} maxScale={1.4}>
-        {monthName(month).slice(0, 3)}
+        {shortMonthName(month)}
       </AppText>
       <View aria-hidden style={styles.drawing}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WEEK_DAYS * DAY_SIDE} ${MOST_WEEKS * DAY_SIDE}`}>

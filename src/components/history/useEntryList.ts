@@ -4,6 +4,7 @@ import { narrows, searchRecords, type EntrySearch } from '@/domain/history/entry
 import { listedDays, shownDay, type ShownDay } from '@/domain/access/shownDays';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useAllRecords, useStoredMonths, type ReadState } from '@/hooks/useRecords';
+import { ROW_TEXTS } from '@/wording/entries';
 
 const MONTHS_PER_PAGE = 3;
 const ALL_DATES = { from: '1900-01-01', to: '2999-12-31' };
@@ -32,7 +33,7 @@ export function useEntryList(search: EntrySearch): EntryList {
 
   const days = useMemo(() => {
     if (waiting) return [];
-    const found = daysWithEntries(searchRecords(records, search), { ...ALL_DATES, from });
+    const found = daysWithEntries(searchRecords(records, search, ROW_TEXTS), { ...ALL_DATES, from });
     const shown = found.map((day) => shownDay(day, firstOpen));
     // Even the number of locked matches would tell what a locked day holds.
     return listedDays(narrowed ? shown.map((day) => ({ ...day, locked: 0 })) : shown);

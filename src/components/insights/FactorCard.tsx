@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
 import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
-import { KIND_WORDS, LEVEL_WORDS } from '@/wording/labels';
 import { monthOf, shiftMonth } from '@/domain/time/dates';
 import type { Day } from '@/domain/counts/days';
 import { HIGH_STRESS, SHORT_SLEEP_HOURS, factorSummaries, type Factor } from '@/domain/counts/factors';
@@ -12,13 +11,15 @@ import { affectedShare } from '@/domain/counts/shares';
 import { useCalendar } from '@/hooks/useCalendar';
 import { ShareBar } from './ShareBar';
 import { Stepper } from '@/components/common/Stepper';
+import { LEVEL_TEXT } from '@/wording/inSentence';
+import { INSIGHT_WORDS } from '@/wording/insights';
 import { Hint, Topic } from './Topic';
 
 const FACTOR_WORDS: Record<Factor, { yes: string; no: string }> = {
   ...DAY_FLAG_WORDS,
   shortSleep: { yes: `Slept under ${SHORT_SLEEP_HOURS} h`, no: `Slept ${SHORT_SLEEP_HOURS} h or more` },
   highStress: {
-    yes: `Stress ${HIGH_STRESS} (${LEVEL_WORDS[HIGH_STRESS].toLowerCase()}) or more`,
+    yes: `Stress ${HIGH_STRESS} (${LEVEL_TEXT[HIGH_STRESS]}) or more`,
     no: `Stress under ${HIGH_STRESS}`,
   },
 };
@@ -29,6 +30,7 @@ export function FactorCard({ days, kind }: { days: readonly Day[]; kind: Kind })
   const month = stepped ?? monthOf(today);
   const monthDays = days.filter(({ date }) => monthOf(date) === month);
   const summaries = factorSummaries(monthDays, kind);
+  const words = INSIGHT_WORDS[kind];
   const color = accents[kind].fill;
   return (
     <Card title="Monthly summary">
@@ -39,12 +41,8 @@ export function FactorCard({ days, kind }: { days: readonly Day[]; kind: Kind })
         atLast={month >= monthOf(days.at(-1)?.date ?? today)}
         onStep={(by) => setStepped(shiftMonth(month, by))}
       />
-      <ShareBar label={`${KIND_WORDS[kind]} days`} share={affectedShare(monthDays, kind)} color={color} />
-      <Hint>
-        {summaries.length > 0
-          ? `Below, ${kind} days out of the recorded days with each answer. A day without the answer is in neither line.`
-          : `In the daily log, rate your ${kind === 'vertigo' ? 'dizziness' : 'headache'} and answer sleep, stress, meals, caffeine, alcohol or menstruation, on good days too. Days with and without each are then counted here.`}
-      </Hint>
+      <ShareBar label={words.days} share={affectedShare(monthDays, kind)} color={color} />
+      <Hint>{summaries.length > 0 ? words.factorsKey : words.noFactors}</Hint>
       {summaries.map(({ factor, present, absent }) => (
         <Topic key={factor}>
           <ShareBar label={FACTOR_WORDS[factor].yes} share={present} color={color} />

@@ -1,30 +1,32 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
-import { KIND_WORDS, PERIOD_WORDS } from '@/wording/labels';
+import { PERIOD_WORDS } from '@/wording/labels';
 import type { Day } from '@/domain/counts/days';
 import { WEEKDAY_NAMES, formatDate } from '@/wording/formats';
 import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/counts/patterns';
 import { PERIOD_HOURS } from '@/domain/counts/periodMarks';
 import type { Kind } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
+import { INSIGHT_WORDS } from '@/wording/insights';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';
 
 export function PatternsCard({ days, kind }: { days: readonly Day[]; kind: Kind }): ReactElement {
   const { today, conventions } = useCalendar();
+  const words = INSIGHT_WORDS[kind];
   const color = accents[kind].fill;
   const weekdays = byWeekday(days, kind, conventions.firstWeekday);
   const periods = byPeriod(days, kind);
   return (
     <Card title="Patterns" aside={`Since ${formatDate(days[0]?.date ?? today, conventions, { year: true })}`}>
-      <Topic title={`${KIND_WORDS[kind]} days by weekday`}>
+      <Topic title={words.byWeekday}>
         {weekdays.some(({ share }) => share.of > 0) ? (
           weekdays.map(({ weekday, share }) => (
             <ShareBar key={weekday} label={WEEKDAY_NAMES[weekday] ?? ''} share={share} color={color} />
           ))
         ) : (
-          <Hint>Rate each day on Home, the good ones too, to count {kind} days by weekday.</Hint>
+          <Hint>{words.noWeekdays}</Hint>
         )}
       </Topic>
       <Topic title="By time of day">
@@ -38,7 +40,7 @@ export function PatternsCard({ days, kind }: { days: readonly Day[]; kind: Kind 
                 color={color}
               />
             ))}
-            <Hint>Out of the {kind} days that have a time. One day can count in several.</Hint>
+            <Hint>{words.periodsKey}</Hint>
           </>
         ) : (
           <Hint>Use the log button on Home when it starts, to count the times of day.</Hint>
@@ -48,7 +50,7 @@ export function PatternsCard({ days, kind }: { days: readonly Day[]; kind: Kind 
         <ShareBar
           label="Warning sign, then a headache within 24 h"
           share={signsFollowedByHeadache(days)}
-          noun="warning sign"
+          unit="warningSigns"
           color={colors.secondary}
         />
         <ShareBar

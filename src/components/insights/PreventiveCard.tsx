@@ -6,7 +6,7 @@ import { accents, colors } from '@/constants/colors';
 import { useStack } from '@/hooks/useScreen';
 import { describeRange } from '@/wording/summaries';
 import type { Day } from '@/domain/counts/days';
-import { counted, formatDate } from '@/wording/formats';
+import { formatDate } from '@/wording/formats';
 import {
   FEW_RECORDED_DAYS,
   PREVENTIVE_WINDOW_DAYS,
@@ -17,6 +17,8 @@ import {
 } from '@/domain/medicines/preventives';
 import type { Kind, Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
+import { INSIGHT_WORDS } from '@/wording/insights';
+import { CONDITION_COUNTS } from '@/wording/days';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';
 
@@ -36,7 +38,7 @@ function Side({ name, side, kind }: { name: string; side: PreventiveSide; kind: 
   const average =
     side.average === undefined
       ? 'no average'
-      : `${counted(Number(side.average.toFixed(1)), `${kind} day`)} per ${PREVENTIVE_WINDOW_DAYS} days`;
+      : `${CONDITION_COUNTS[kind].days(Number(side.average.toFixed(1)))} per ${PREVENTIVE_WINDOW_DAYS} days`;
   return (
     <Topic title={`${name}: ${average}`}>
       {side.windows.map((window) => (
@@ -81,13 +83,10 @@ export function PreventiveCard({ days, kind, medications }: Props): ReactElement
         );
       })}
       {started.length > 0 ? (
-        <Hint>Each bar is {kind} days out of recorded days.</Hint>
+        <Hint>{INSIGHT_WORDS[kind].preventiveKey}</Hint>
       ) : (
         <>
-          <Hint>
-            Mark a medicine as a preventive and give its start date, to count your {kind} days in the 90 days
-            before and after.
-          </Hint>
+          <Hint>{INSIGHT_WORDS[kind].noPreventive}</Hint>
           <Button look="outline" label="Open medicines" onPress={() => navigation.navigate('Medicines')} />
         </>
       )}

@@ -20,7 +20,7 @@ export function RankingCard({ records }: { records: Records }): ReactElement {
           key={medication.id}
           label={medication.name}
           share={good}
-          noun="dose"
+          unit="doses"
           color={colors.secondary}
           remark={`${unrated} not rated`}
         />

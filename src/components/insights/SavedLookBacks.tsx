@@ -5,13 +5,12 @@ import { Button } from '@/components/common/Button';
 import { FoldCard } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
 import { describeRange } from '@/wording/summaries';
-import { capitalised } from '@/wording/formats';
 import { newestFirst } from '@/domain/counts/lookBack';
 import type { LookBack } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { deleteWithUndo } from '@/stores/diary/undo';
 import { LookBackCounts } from './LookBackCounts';
-import { LOOK_BACK_QUESTIONS } from '@/wording/lookBack';
+import { LOOK_BACK_QUESTIONS, trendWords } from '@/wording/lookBack';
 import { Hint } from './Topic';
 
 export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }): ReactElement | null {
@@ -21,7 +20,7 @@ export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }
     <Section title="Your look-backs">
       {newestFirst(lookBacks).map((lookBack) => {
         const [trend = '', ...texts] = lookBack.answers;
-        const answers = [capitalised(trend), ...texts];
+        const answers = [trendWords(trend), ...texts];
         return (
           <FoldCard
             key={lookBack.id}

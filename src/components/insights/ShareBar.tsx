@@ -4,21 +4,21 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { describeShare } from '@/wording/summaries';
+import { describeShare, type ShareUnit } from '@/wording/summaries';
 import type { Share } from '@/domain/counts/shares';
 
 interface Props {
   label: string;
   share: Share;
   color: string;
-  noun?: string;
+  unit?: ShareUnit;
   /** Under the bar. */
   remark?: string;
 }
 
 /** A bar with both of its numbers. A screen reader gets it as one line. */
-export function ShareBar({ label, share, color, noun = 'day', remark }: Props): ReactElement {
-  const numbers = share.of > 0 ? describeShare(share, noun) : `No ${noun}s recorded`;
+export function ShareBar({ label, share, color, unit = 'days', remark }: Props): ReactElement {
+  const numbers = describeShare(share, unit);
   return (
     <Column
       gap="xs"

@@ -11,13 +11,14 @@ import {
   type EarSymptom,
   type Level,
 } from '@/domain/records/records';
+import { EAR_SUBJECTS } from '@/wording/ears';
 
 interface Props {
   ears: Partial<Record<EarSide, Ear>>;
   onChange: (side: EarSide, symptom: EarSymptom, level: Level | undefined) => void;
 }
 
-/** Ringing, hearing and fullness, for each ear. */
+/** Ringing, hearing loss and fullness, for each ear. */
 export function EarScales({ ears, onChange }: Props): ReactElement {
   return (
     <Column gap="xl">
@@ -28,7 +29,7 @@ export function EarScales({ ears, onChange }: Props): ReactElement {
             <Scale
               key={symptom}
               title={EAR_SYMPTOM_WORDS[symptom]}
-              subject={`${EAR_WORDS[side]} ${symptom}`}
+              subject={EAR_SUBJECTS[side][symptom]}
               value={ears[side]?.[symptom]}
               onChange={(level) => onChange(side, symptom, level)}
             />

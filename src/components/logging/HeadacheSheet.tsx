@@ -13,7 +13,7 @@ import { size } from '@/constants/layout';
 import { doseFor } from '@/domain/medicines/doses';
 import { patch, put } from '@/domain/records/edits';
 import { startDate } from '@/domain/logging/episodes';
-import { medicineName, type Episode, type Medication } from '@/domain/records/records';
+import type { Episode, Medication } from '@/domain/records/records';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { useDosesOf } from '@/hooks/useStoredRecord';
 import { newId } from '@/services/device/ids';
@@ -24,6 +24,7 @@ import { closeSheet } from '@/stores/logging/sheets';
 import { deleteWithUndo } from '@/stores/diary/undo';
 import { ChipPicker } from './ChipPicker';
 import { MedicineChips } from '@/components/medicines/MedicineChips';
+import { medicineName } from '@/wording/medicines';
 import { SeverityChoice } from './SeverityChoice';
 
 /** Follows a Hurts now tap. Each answer is stored as it is tapped, so dismissing it loses nothing. */

@@ -8,7 +8,7 @@ import { FUTURE_TIME } from '@/wording/problems';
 import type { DateKey } from '@/domain/time/dates';
 import { doseAt } from '@/domain/medicines/doses';
 import { patch, put, remove } from '@/domain/records/edits';
-import { medicineName, type Dose, type Medication } from '@/domain/records/records';
+import type { Dose, Medication } from '@/domain/records/records';
 import { dateOf, isFuture, suggestedTime, type Timestamp } from '@/domain/time/timestamps';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
@@ -23,6 +23,7 @@ import { EntrySheet } from '@/components/logging/EntrySheet';
 import { LockedDateNote } from '@/components/access/LockedDateNote';
 import { MedicineChips } from './MedicineChips';
 import { PastTimeField } from '@/components/logging/PastTimeField';
+import { medicineName } from '@/wording/medicines';
 
 /** A tap on a medicine is all it takes. Until a time is picked it is now, however long the sheet has been open. */
 export function NewDoseSheet({ date }: { date?: DateKey }): ReactElement {

@@ -8,7 +8,7 @@ import { accents, colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { doseFor } from '@/domain/medicines/doses';
 import { patch, put, remove } from '@/domain/records/edits';
-import { medicineName, type Medication } from '@/domain/records/records';
+import type { Medication } from '@/domain/records/records';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { newId } from '@/services/device/ids';
 import { now } from '@/stores/clock';
@@ -17,6 +17,7 @@ import { EffectChoice } from './EffectChoice';
 import type { EpisodeForm } from '@/components/logging/episodeForm';
 import { MedicineChips } from './MedicineChips';
 import { PastTimeField } from '@/components/logging/PastTimeField';
+import { medicineName } from '@/wording/medicines';
 
 /** The doses stand under the chips, so that adding one moves no chip. */
 export function EpisodeDoses({

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { failureWords } from '@/wording/backup';
+import { DIARY_RESTORED, failureWords } from '@/wording/backup';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { FieldError, Note } from '@/components/common/Note';
 import { COLLECTION_WORDS } from '@/wording/collections';
-import { describeParts } from '@/data/diary/parts';
 import type { FoundCopy } from '@/data/diary/secondCopy/foundCopy';
-import { counted } from '@/wording/formats';
 import { COLLECTIONS } from '@/domain/records/records';
 import { logFailure } from '@/services/failureLog';
 import { PartsAtRiskError, bringBack } from '@/stores/recovery/secondCopy';
 import { showToast } from '@/stores/toast';
+import { failureOf } from '@/data/backup/format';
+import { describeParts } from '@/wording/parts';
 
 interface Props {
   found: FoundCopy;
@@ -37,24 +37,20 @@ export function CopyOffer({ found, onDone }: Props): ReactElement {
       const why =
         cause instanceof PartsAtRiskError
           ? `First see to ${describeParts(cause.parts)}, which could not be read in full.`
-          : failureWords(cause);
+          : failureWords(failureOf(cause));
       setProblem(`${failed} ${why}`);
       setBusy(false);
     }
   }
   const restore = (): Promise<void> =>
-    attempt(() => bringBack(found), 'Diary restored', 'The copy could not be restored. It is still there.');
+    attempt(() => bringBack(found), DIARY_RESTORED, 'The copy could not be restored. It is still there.');
   const discard = (): Promise<void> =>
     attempt(found.removeAll, 'Copy deleted', 'The copy could not be deleted.');
   const counts = (
     <Column gap="xs">
       {COLLECTIONS.filter((name) => records[name].length > 0).map((name) => (
         <AppText key={name} variant="cardTitle">
-          {counted(
-            records[name].length,
-            COLLECTION_WORDS[name].one,
-            COLLECTION_WORDS[name].many.toLowerCase(),
-          )}
+          {COLLECTION_WORDS[name].count(records[name].length)}
         </AppText>
       ))}
     </Column>

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { FieldError, Note } from '@/components/common/Note';
-import { SETTINGS, describeParts, type PartName } from '@/data/diary/parts';
+import { SETTINGS, type PartName } from '@/data/diary/parts';
 import { useSetting } from '@/hooks/useSetting';
 import { dismissDamage } from '@/stores/recovery/damage';
 import { ExportAsItIs } from './ExportAsItIs';
 import { useAttempt } from '@/hooks/useAttempt';
+import { describeParts } from '@/wording/parts';
 
 const SETTINGS_DAMAGED =
   'Your settings are damaged, and some may be back at their defaults. Check your emergency number, reminder and alerts in Settings.';

@@ -2,13 +2,14 @@ import { useEffect, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/common/Button';
 import { FieldError, Note } from '@/components/common/Note';
-import { SETTINGS, describeParts } from '@/data/diary/parts';
+import { SETTINGS } from '@/data/diary/parts';
 import { dismissMended, followHealth, useMended } from '@/stores/recovery/damage';
 import { useDiary } from '@/stores/diary/diary';
 import { useSettings } from '@/stores/diary/settings';
 import { DamageNote } from './DamageNote';
 import { ExportAsItIs } from './ExportAsItIs';
 import { useAttempt } from '@/hooks/useAttempt';
+import { describeParts } from '@/wording/parts';
 
 function MendedNote(): ReactElement | null {
   const names = useMended((state) => state.names);

@@ -6,11 +6,14 @@ import { AmbiguousDiaryError } from '@/data/diary/storedDiary';
 import { KINDS } from '@/domain/records/records';
 import { useLogAction } from '@/hooks/useLogAction';
 import { openDiary, useDiary } from '@/stores/diary/diary';
+import { NewerVersionError } from '@/data/diary/migrations';
+import { newerFormatWords } from '@/wording/parts';
 import { Trouble } from './Trouble';
 
 function causeWords(cause: unknown): string {
   if (cause instanceof AmbiguousDiaryError)
     return ' Two diaries are stored, and the note of which is in use is damaged.';
+  if (cause instanceof NewerVersionError) return ` (${newerFormatWords(cause.version)})`;
   return cause instanceof Error ? ` (${cause.message})` : '';
 }
 

@@ -5,9 +5,10 @@ import { useCalendar } from '@/hooks/useCalendar';
 import type { PagedReport } from './useReport';
 import { reportHtml } from '@/reports/reportHtml';
 import { logFailure } from '@/services/failureLog';
-import { PDF_ACTION, sharePdf } from '@/services/reports/print';
+import { PDF_DELIVERY, sharePdf } from '@/services/reports/print';
 import { countFeature } from '@/stores/usage';
 
+const ACTIONS = { share: 'Share PDF', print: 'Print or save PDF' };
 const FAILED = 'The PDF could not be made or shared. Check that there is free space, and try again.';
 
 export function SharePdfButton({ report, pages, paper }: PagedReport): ReactElement {
@@ -17,7 +18,7 @@ export function SharePdfButton({ report, pages, paper }: PagedReport): ReactElem
   async function share(): Promise<void> {
     setStep('making');
     try {
-      const name = `${report.title} ${today}`.toLowerCase().replaceAll(' ', '-');
+      const name = `${report.kind}-report-${today}`;
       await sharePdf({ name, html: reportHtml(report, pages, paper), paper });
       countFeature('report');
       setStep('ready');
@@ -32,7 +33,7 @@ export function SharePdfButton({ report, pages, paper }: PagedReport): ReactElem
       <FieldError message={step === 'failed' ? FAILED : undefined} />
       <Button
         icon="share-outline"
-        label={step === 'making' ? 'Making the PDF…' : PDF_ACTION}
+        label={step === 'making' ? 'Making the PDF…' : ACTIONS[PDF_DELIVERY]}
         maxScale={1.4}
         disabled={step === 'making'}
         onPress={() => void share()}

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { countryAt } from '@/data/bundled/emergencyNumbers';
-import { describeParts } from '@/data/diary/parts';
 import { windowEndingToday, type DateRange } from '@/domain/time/dates';
 import { daysOf, entryCount } from '@/domain/counts/days';
 import { daysSince } from '@/domain/counts/diarySpan';
@@ -12,6 +11,7 @@ import type { Report } from '@/reports/report';
 import { useClock } from '@/stores/clock';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useRecords, type LoadedRecords } from '@/hooks/useRecords';
+import { describeParts } from '@/wording/parts';
 
 export interface PagedReport {
   report: Report;

@@ -5,10 +5,10 @@ import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { TextField } from '@/components/common/TextField';
-import { CITIES_CREDIT, loadCities } from '@/data/bundled/cityList';
+import { loadCities } from '@/data/bundled/cityList';
 import { searchCities, type City } from '@/domain/weather/cities';
-import { formatCoordinates } from '@/domain/weather/place';
 import { logged } from '@/services/failureLog';
+import { CITIES_CREDIT, formatCoordinates } from '@/wording/weather';
 
 export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactElement {
   const [cities, setCities] = useState<City[] | 'failed'>();

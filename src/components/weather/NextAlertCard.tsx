@@ -54,7 +54,7 @@ export function NextAlertCard({ now }: { now: number }): ReactElement {
           {wanted ? 'No alert is due.' : 'Alerts are switched off in Settings.'}
         </AppText>
       )}
-      {wanted && <PermissionNote subject="Alerts" />}
+      {wanted && <PermissionNote subject="alerts" />}
     </Card>
   );
 }

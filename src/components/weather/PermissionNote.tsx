@@ -5,18 +5,19 @@ import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { logged } from '@/services/failureLog';
 import { askToNotify, rebuildNotifications, useNotifications } from '@/stores/weather/notifications';
+import { PERMISSION_WORDS } from '@/wording/notifications';
 
 /** What stands between a planned notification and its being shown, and the way past that. */
-export function PermissionNote({ subject }: { subject: 'Alerts' | 'Reminders' }): ReactElement | null {
+export function PermissionNote({ subject }: { subject: keyof typeof PERMISSION_WORDS }): ReactElement | null {
   const permission = useNotifications((state) => state.permission);
   const failed = useNotifications((state) => state.failed);
   const inBrowser = Platform.OS === 'web';
-  const pageOnly = `In a browser, ${subject.toLowerCase()} come only while this page is open.`;
+  const words = PERMISSION_WORDS[subject];
   const muted = { tone: 'amber', icon: 'notifications-off-outline' } as const;
 
   if (failed) {
     return (
-      <Note tone="error" text={`${subject} could not be scheduled.`}>
+      <Note tone="error" text={words.failed}>
         <Button look="outline" label="Try again" onPress={() => void rebuildNotifications()} />
       </Note>
     );
@@ -24,33 +25,22 @@ export function PermissionNote({ subject }: { subject: 'Alerts' | 'Reminders' })
   switch (permission) {
     case undefined:
     case 'granted':
-      return inBrowser ? <Note text={pageOnly} /> : null;
+      return inBrowser ? <Note text={words.pageOnly} /> : null;
     case 'unsupported':
-      return (
-        <Note
-          {...muted}
-          text={`${subject} will not show: this browser has no notifications for open pages.`}
-        />
-      );
+      return <Note {...muted} text={words.unsupported} />;
     case 'undecided':
       return (
-        <Note
-          icon={muted.icon}
-          text={`${subject} will not show until you allow notifications.${inBrowser ? ` ${pageOnly}` : ''}`}
-        >
+        <Note icon={muted.icon} text={inBrowser ? `${words.undecided} ${words.pageOnly}` : words.undecided}>
           <Button look="outline" label="Allow notifications" onPress={() => void askToNotify()} />
         </Note>
       );
     case 'denied':
       return inBrowser ? (
-        <Note
-          {...muted}
-          text={`${subject} will not show until you allow notifications in the browser’s settings for this site. ${pageOnly}`}
-        >
+        <Note {...muted} text={`${words.deniedInBrowser} ${words.pageOnly}`}>
           <Button look="outline" label="Check again" onPress={() => void rebuildNotifications()} />
         </Note>
       ) : (
-        <Note {...muted} text={`${subject} will not show: notifications are off for this app.`}>
+        <Note {...muted} text={words.denied}>
           <Button
             look="outline"
             role="link"

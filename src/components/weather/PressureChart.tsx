@@ -8,10 +8,11 @@ import { typeStyles } from '@/constants/typography';
 import type { Drop } from '@/domain/weather/drops';
 import type { Hour } from '@/domain/weather/forecast';
 import { HOUR_MS, clockOf, timestampAt } from '@/domain/time/timestamps';
-import { clockAt, describeHours, weekdayAt, type Local } from '@/wording/weather';
+import { describeHours, shortClockAt, weekdayAt, type Local } from '@/wording/weather';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useWidth } from '@/hooks/useWidth';
 import { useTextScale } from '@/services/device/textScale';
+import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
 import { pressureScale } from './pressureScale';
 
 const HEIGHT = 168;
@@ -33,7 +34,7 @@ function ticksOf(hours: readonly Hour[], oneDay: boolean, local: Local): Tick[] 
     )
     .map(({ at }) => ({
       at,
-      label: oneDay ? clockAt(at, local).replace(':00 ', ' ') : weekdayAt(at, local).slice(0, 3),
+      label: oneDay ? shortClockAt(at, local) : weekdayAt(at, local, SHORT_WEEKDAY_NAMES),
     }));
 }
 

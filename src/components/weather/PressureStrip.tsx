@@ -8,14 +8,14 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { hoursFrom } from '@/domain/weather/forecast';
-import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST, formatHpa, trendOf, type Trend } from '@/wording/weather';
+import { hoursFrom, trendOf, type PressureTrend } from '@/domain/weather/forecast';
+import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST, formatHpa, PRESSURE_TREND_WORDS } from '@/wording/weather';
 import { useForecast } from './useForecast';
 
-const TREND_ICONS: Record<Trend, IconName> = {
-  Rising: 'arrow-up',
-  Steady: 'arrow-forward',
-  Falling: 'arrow-down',
+const TREND_ICONS: Record<PressureTrend, IconName> = {
+  rising: 'arrow-up',
+  steady: 'arrow-forward',
+  falling: 'arrow-down',
 };
 
 /** The strip's height is fixed, so that the log button never moves. Pressure has the same at full size. */
@@ -41,7 +41,11 @@ export function PressureStrip(): ReactElement {
 
   return (
     <Tap
-      label={current ? `Air pressure ${title}, ${trend.toLowerCase()}. ${detail}` : `${title}. ${detail}`}
+      label={
+        current
+          ? `Air pressure ${title}, ${PRESSURE_TREND_WORDS[trend].inSentence}. ${detail}`
+          : `${title}. ${detail}`
+      }
       onPress={() => navigation.navigate('Tabs', { screen: 'Pressure' })}
       style={styles.strip}
     >
@@ -55,7 +59,7 @@ export function PressureStrip(): ReactElement {
             <>
               <Icon name={TREND_ICONS[trend]} size="small" />
               <AppText variant="small" color={colors.goldText} {...LINE} style={styles.trend}>
-                {trend}
+                {PRESSURE_TREND_WORDS[trend].label}
               </AppText>
               <Sparkline hours={hours} height={space.xl + space.xs} />
             </>

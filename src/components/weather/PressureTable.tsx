@@ -8,6 +8,7 @@ import type { Drop } from '@/domain/weather/drops';
 import type { Hour } from '@/domain/weather/forecast';
 import { CONDITION_WORDS, clockAt, formatCelsius, formatHpa, weekdayAt } from '@/wording/weather';
 import { useCalendar } from '@/hooks/useCalendar';
+import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
 
 const MOST_ROWS = 28;
 
@@ -31,7 +32,7 @@ export function PressureTable({
             <Row key={at} accessible role="listitem" spread wrap style={styles.row}>
               <Column gap="none">
                 <AppText variant="label" digits>
-                  {weekdayAt(at, local).slice(0, 3)} {clockAt(at, local)}
+                  {weekdayAt(at, local, SHORT_WEEKDAY_NAMES)} {clockAt(at, local)}
                 </AppText>
                 <AppText variant="caption" muted>
                   {CONDITION_WORDS[conditions]}, {formatCelsius(tempC)}

@@ -70,7 +70,7 @@ export function WeatherRows(): ReactElement {
       {inUse && forecast?.sample && (
         <Note icon="flask-outline" text={`${SAMPLE_FORECAST}: alerts are not about real weather.`} />
       )}
-      {inUse && <PermissionNote subject="Alerts" />}
+      {inUse && <PermissionNote subject="alerts" />}
     </>
   );
 }

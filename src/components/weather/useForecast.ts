@@ -1,7 +1,6 @@
 import { isStale, usableForecast, type Forecast } from '@/domain/weather/forecast';
-import { placeLabel } from '@/domain/weather/place';
 import { instantOf } from '@/domain/time/timestamps';
-import { formatAge } from '@/wording/weather';
+import { formatAge, placeLabel } from '@/wording/weather';
 import { useClock } from '@/stores/clock';
 import { useForecastCache } from '@/stores/weather/forecast';
 import { useSettings } from '@/stores/diary/settings';

@@ -1,11 +1,13 @@
 import type { PartName } from '@/data/diary/parts';
-import type { Records } from '@/domain/records/records';
+import { writeFailureOf, type WriteFailure } from '@/data/diary/writeFailure';
+import type { Rule } from '@/domain/records/fields';
+import type { Collection, Records } from '@/domain/records/records';
 import type { Timestamp } from '@/domain/time/timestamps';
 import type { CarriedSettings } from './carriedSettings';
 
 export const FORMAT = 'vertigo-headache-diary';
 
-export const MAX_MEGABYTES = 100;
+const MAX_MEGABYTES = 100;
 export const MAX_BYTES = MAX_MEGABYTES * 1_000_000;
 
 export interface Backup {
@@ -26,10 +28,40 @@ export class DiaryTooLargeError extends Error {
   override name = 'DiaryTooLargeError';
 }
 
-/** Its message names the cause, in words for the user. */
-export class BackupError extends Error {}
+/** Where a value is in the file. Without a record, `field` is a path from the top. */
+export interface Position {
+  record?: { collection: Collection; index: number };
+  field?: string;
+}
+
+/** Why a file is refused. */
+export type BackupProblem =
+  | { code: 'empty' | 'notUtf8' | 'notJson' | 'foreign' }
+  | { code: 'fileTooLarge'; megabytes: number }
+  | { code: 'newerFormat'; version: number }
+  | { code: 'invalidValue'; at: Position; rule: Rule }
+  | { code: 'repeatedId' | 'repeatedDate' | 'unknownMedicine'; at: Position; value: string };
+
+export class BackupError extends Error {
+  override name = 'BackupError';
+  readonly problem: BackupProblem;
+
+  constructor(problem: BackupProblem, options?: ErrorOptions) {
+    super(problem.code, options);
+    this.problem = problem;
+  }
+}
 
 export function checkSize(bytes: number): void {
-  if (bytes > MAX_BYTES)
-    throw new BackupError(`The file is over ${MAX_MEGABYTES} MB, which is the most that a backup can be.`);
+  if (bytes > MAX_BYTES) throw new BackupError({ code: 'fileTooLarge', megabytes: MAX_MEGABYTES });
+}
+
+/** Why a restore, an export or a deletion failed. */
+export type DataFailure =
+  BackupProblem | { code: 'diaryTooLarge'; megabytes: number } | { code: WriteFailure };
+
+export function failureOf(error: unknown): DataFailure {
+  if (error instanceof BackupError) return error.problem;
+  if (error instanceof DiaryTooLargeError) return { code: 'diaryTooLarge', megabytes: MAX_MEGABYTES };
+  return { code: writeFailureOf(error) };
 }

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
-import { COLLECTION_WORDS } from '@/wording/collections';
 import { NewerVersionError, upgrade, type Document } from '@/data/diary/migrations';
 import { withOneRunningSpell } from '@/domain/records/combining';
-import { answer, droppedFields, texts, timestamp } from '@/domain/records/fields';
-import { capitalised } from '@/wording/formats';
+import { answer, brokenRule, droppedFields, rule, texts, timestamp } from '@/domain/records/fields';
 import {
   COLLECTIONS,
   RECORD_SCHEMAS,
@@ -14,15 +12,13 @@ import {
   type Records,
 } from '@/domain/records/records';
 import { CARRIED_SETTINGS } from './carriedSettings';
-import { BackupError, FORMAT, checkSize, type ReadBackup } from './format';
+import { BackupError, FORMAT, checkSize, type Position, type ReadBackup } from './format';
 
-const FOREIGN = 'The file is not a backup from this app.';
-const QUOTED_AT_MOST = 40;
 /** These are in no result, yet nothing is lost with them. */
 const NOT_DATA = ['format', 'schemaVersion', 'episodes.durationSec', 'doses.date'];
 
 const OURS = v.looseObject({ format: v.literal(FORMAT) });
-const WHOLE = 'must be a whole number from 1 up';
+const WHOLE = rule('version');
 const VERSION = v.object({ schemaVersion: v.pipe(v.number(WHOLE), v.integer(WHOLE), v.minValue(1, WHOLE)) });
 const BESIDE_RECORDS = v.object({
   exportedAt: answer(timestamp),
@@ -30,35 +26,25 @@ const BESIDE_RECORDS = v.object({
   incomplete: texts,
 });
 const SCHEMAS: { [C in Collection]: v.GenericSchema<unknown, RecordOf<C>> } = RECORD_SCHEMAS;
-const LIST = v.nullish(v.array(v.unknown(), 'must be a list'), () => []);
+const LIST = v.nullish(v.array(v.unknown(), rule('list')), () => []);
 const PARSING: v.Config<v.BaseIssue<unknown>> = {
   abortEarly: true,
-  message: ({ input }) => (input === undefined ? 'is missing' : 'has the wrong form'),
+  message: ({ input }) => rule(input === undefined ? 'present' : 'form'),
 };
 
-const quoted = (text: string): string =>
-  `“${text.slice(0, QUOTED_AT_MOST)}${text.length > QUOTED_AT_MOST ? '…' : ''}”`;
-
-const nth = (collection: Collection, index: number): string =>
-  `${capitalised(COLLECTION_WORDS[collection].one)} ${index + 1}`;
-
-/** `subject` says where the value is in the file, such as "Episode 3". */
-function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, subject: string): T {
+function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, at: Position = {}): T {
   const result = v.safeParse(schema, value, PARSING);
   if (result.success) return result.output;
   const [issue] = result.issues;
-  const field = v.getDotPath(issue);
-  throw new BackupError(`${subject}${field ? `: ${quoted(field)}` : ''} ${issue.message}.`);
+  const field = v.getDotPath(issue) ?? at.field;
+  throw new BackupError({ code: 'invalidValue', at: { ...at, field }, rule: brokenRule(issue) });
 }
 
 function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
-    throw new BackupError(
-      'The file is not UTF-8 text: it is not a backup from this app, or it is cut off, or an editor changed its encoding. In that case, save it again as UTF-8.',
-      { cause },
-    );
+    throw new BackupError({ code: 'notUtf8' }, { cause });
   }
 }
 
@@ -66,34 +52,31 @@ function jsonOf(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    if (!/\S/.test(text)) throw new BackupError('The file is empty. Copy or download it again.', { cause });
-    throw new BackupError(
-      /^\s*\{/.test(text) || text.includes(`"${FORMAT}"`)
-        ? 'The file is cut off or damaged: it is not valid JSON. Copy or download it again.'
-        : FOREIGN,
-      { cause },
-    );
+    if (!/\S/.test(text)) throw new BackupError({ code: 'empty' }, { cause });
+    const looksOurs = /^\s*\{/.test(text) || text.includes(`"${FORMAT}"`);
+    throw new BackupError({ code: looksOurs ? 'notJson' : 'foreign' }, { cause });
   }
 }
 
 function documentOf(json: unknown): Document {
-  if (!v.is(OURS, json)) throw new BackupError(FOREIGN);
+  if (!v.is(OURS, json)) throw new BackupError({ code: 'foreign' });
   try {
-    return upgrade(json, checked(VERSION, json, 'The file').schemaVersion);
+    return upgrade(json, checked(VERSION, json).schemaVersion);
   } catch (error) {
-    throw error instanceof NewerVersionError ? new BackupError(error.message, { cause: error }) : error;
+    throw error instanceof NewerVersionError
+      ? new BackupError({ code: 'newerFormat', version: error.version }, { cause: error })
+      : error;
   }
 }
 
 function listOf<C extends Collection>(document: Document, collection: C): RecordOf<C>[] {
   const seen = new Set<string>();
-  return checked(LIST, document[collection], `The file: ${quoted(collection)}`).map((item, index) => {
-    const record = checked(SCHEMAS[collection], item, nth(collection, index));
+  return checked(LIST, document[collection], { field: collection }).map((item, index) => {
+    const at = { record: { collection, index } };
+    const record = checked(SCHEMAS[collection], item, at);
     const key = keyOf(record);
     if (seen.has(key))
-      throw new BackupError(
-        `${nth(collection, index)} repeats the ${'id' in record ? 'id' : 'date'} ${quoted(key)}.`,
-      );
+      throw new BackupError({ code: 'id' in record ? 'repeatedId' : 'repeatedDate', at, value: key });
     seen.add(key);
     return record;
   });
@@ -103,7 +86,11 @@ function checkMedicines({ doses, medications }: Records): void {
   const known = new Set(medications.map(keyOf));
   doses.forEach(({ medicationId }, index) => {
     if (!known.has(medicationId))
-      throw new BackupError(`${nth('doses', index)} is of an unknown medicine, ${quoted(medicationId)}.`);
+      throw new BackupError({
+        code: 'unknownMedicine',
+        at: { record: { collection: 'doses', index } },
+        value: medicationId,
+      });
   });
 }
 
@@ -125,6 +112,6 @@ export function readBackup(bytes: Uint8Array): ReadBackup {
   const document = documentOf(jsonOf(textOf(bytes)));
   const records = mapCollections((collection) => listOf(document, collection));
   checkMedicines(records);
-  const beside = checked(BESIDE_RECORDS, document, 'The file');
+  const beside = checked(BESIDE_RECORDS, document);
   return { ...beside, records: withOneRunningSpell(records), ignored: ignoredIn(document, beside, records) };
 }

@@ -1,26 +1,19 @@
 import { SCHEMA_VERSION } from '@/data/diary/migrations';
 import { durationSec } from '@/domain/logging/episodes';
-import {
-  COLLECTIONS,
-  doseDate,
-  keyOf,
-  mapCollections,
-  medicineName,
-  type Records,
-} from '@/domain/records/records';
+import { COLLECTIONS, doseDate, keyOf, mapCollections, type Records } from '@/domain/records/records';
 import { carriedOf } from './carriedSettings';
 import { DiaryTooLargeError, FORMAT, MAX_BYTES, type Backup } from './format';
 import { readBackup } from './readBackup';
 
 /** Damage can leave a record in two parts, or a dose without its medicine. Neither may keep the file from restoring. */
-function restorable(records: Records): Records {
+function restorable(records: Records, placeholderName: string): Records {
   const missing = new Set(records.doses.map(({ medicationId }) => medicationId));
   for (const { id } of records.medications) missing.delete(id);
   const placeholders = records.doses
     .filter(({ medicationId }) => missing.has(medicationId))
     .map((dose) => ({
       id: dose.medicationId,
-      name: medicineName([], dose),
+      name: placeholderName,
       type: 'other' as const,
       isPreventive: false,
       archived: true,
@@ -46,8 +39,11 @@ const tightLists = (records: Records): object =>
   Object.fromEntries(COLLECTIONS.map((name) => [name, records[name].map(withoutEmptyLists)]));
 
 /** Indented and with the derived fields where that fits, and otherwise with only what a restore needs. */
-export function encodeBackup({ exportedAt, records, settings, incomplete }: Backup): Uint8Array<ArrayBuffer> {
-  const whole = restorable(records);
+export function encodeBackup(
+  { exportedAt, records, settings, incomplete }: Backup,
+  placeholderName = '',
+): Uint8Array<ArrayBuffer> {
+  const whole = restorable(records, placeholderName);
   for (const [listsOf, indent] of [
     [readableLists, 1],
     [tightLists, 0],
@@ -66,9 +62,9 @@ export function encodeBackup({ exportedAt, records, settings, incomplete }: Back
   throw new DiaryTooLargeError();
 }
 
-/** Gives a file only after reading it back as a restore would. */
-export function writeBackup(backup: Required<Backup>): Uint8Array<ArrayBuffer> {
-  const bytes = encodeBackup(backup);
+/** Gives a file only after reading it back as a restore would. A missing medicine gets `placeholderName`. */
+export function writeBackup(backup: Required<Backup>, placeholderName: string): Uint8Array<ArrayBuffer> {
+  const bytes = encodeBackup(backup, placeholderName);
   readBackup(bytes);
   return bytes;
 }

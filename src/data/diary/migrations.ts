@@ -15,8 +15,12 @@ const MIGRATIONS: readonly Migration[] = [
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 
 export class NewerVersionError extends Error {
+  override name = 'NewerVersionError';
+  readonly version: number;
+
   constructor(version: number) {
-    super(`It was written by a newer version of the app (format ${version}). Update the app to open it.`);
+    super(`schemaVersion ${version}`);
+    this.version = version;
   }
 }
 

@@ -1,7 +1,6 @@
-import { daysBetween, monthOf, monthsIn, shiftDate, type DateRange } from '@/domain/time/dates';
+import { daysBetween, isMonthKey, monthOf, monthsIn, shiftDate, type DateRange } from '@/domain/time/dates';
 import { besideRunningSpell, type Edit } from '@/domain/records/edits';
 import { coveredDates, isRunning } from '@/domain/logging/episodes';
-import { formatMonth } from '@/wording/formats';
 import {
   COLLECTIONS,
   doseDate,
@@ -28,7 +27,9 @@ export const UNDATED_PARTS: readonly PartName[] = [ONGOING, 'medications', 'appo
 /** Stored beside the parts, and named like one where something is wrong with it. */
 export const SETTINGS = 'settings';
 
-export const isMonthPart = (name: PartName): boolean => /^\d{4}-\d\d$/.test(name);
+export type UndatedName = typeof ONGOING | 'medications' | 'appointments' | typeof SETTINGS;
+
+export const isMonthPart: (name: PartName) => boolean = isMonthKey;
 
 const PLACES: { [C in Collection]: (record: RecordOf<C>) => PartName } = {
   episodes(episode) {
@@ -120,20 +121,3 @@ export const withEdits = (parts: Parts, edits: readonly Edit[]): Parts =>
     (before, edit) => ({ ...before, ...changedParts(before, edit, outcomeOf(before, edit)) }),
     parts,
   );
-
-const PART_WORDS: Record<PartName, string> = {
-  [ONGOING]: 'running and very long episodes',
-  medications: 'your medicines',
-  appointments: 'your appointments',
-  [SETTINGS]: 'your settings',
-};
-const NAMED_AT_MOST = 3;
-
-/** Names parts for a message: "the records of March 2027, your medicines and 2 more". */
-export function describeParts(names: readonly PartName[]): string {
-  const words = names.map((name) =>
-    isMonthPart(name) ? `the records of ${formatMonth(name)}` : (PART_WORDS[name] ?? 'the diary'),
-  );
-  const more = words.length - NAMED_AT_MOST;
-  return words.slice(0, NAMED_AT_MOST).join(', ') + (more > 0 ? ` and ${more} more` : '');
-}

@@ -6,23 +6,26 @@ const HOUR = 3600;
 
 /** A duration on a boundary belongs to the longer band. */
 const BANDS = [
-  { name: 'Under 1 min', below: MINUTE },
-  { name: '1–5 min', below: 5 * MINUTE },
-  { name: '5–20 min', below: 20 * MINUTE },
-  { name: '20 min–12 h', below: 12 * HOUR },
-  { name: '12–24 h', below: 24 * HOUR },
-  { name: '24–72 h', below: 72 * HOUR },
-  { name: 'Longer', below: Infinity },
-];
-export const NOT_TIMED = 'Not timed';
+  { band: 'under1Min', below: MINUTE },
+  { band: 'under5Min', below: 5 * MINUTE },
+  { band: 'under20Min', below: 20 * MINUTE },
+  { band: 'under12H', below: 12 * HOUR },
+  { band: 'under24H', below: 24 * HOUR },
+  { band: 'under72H', below: 72 * HOUR },
+  { band: 'longer', below: Infinity },
+] as const;
 
-export function durationBands(episodes: readonly Episode[]): { name: string; count: number }[] {
-  const names = episodes
+export type DurationBand = (typeof BANDS)[number]['band'] | 'notTimed';
+
+export function durationBands(episodes: readonly Episode[]): { band: DurationBand; count: number }[] {
+  const found = episodes
     .map(durationSec)
-    .map((seconds) => BANDS.find(({ below }) => seconds !== undefined && seconds < below)?.name ?? NOT_TIMED);
-  return [...BANDS.map(({ name }) => name), NOT_TIMED].map((name) => ({
-    name,
-    count: names.filter((other) => other === name).length,
+    .map(
+      (seconds) => BANDS.find(({ below }) => seconds !== undefined && seconds < below)?.band ?? 'notTimed',
+    );
+  return [...BANDS.map(({ band }) => band), 'notTimed' as const].map((band) => ({
+    band,
+    count: found.filter((other) => other === band).length,
   }));
 }
 

@@ -29,7 +29,9 @@ export function byPeriod(days: readonly Day[], kind: Kind): { period: Period; sh
 
 /** Warning signs after which a headache began within 24 hours, out of all warning signs. */
 export function signsFollowedByHeadache(days: readonly Day[]): Share {
-  const onsets = episodesStartedOn(days, 'headache').map(({ startedAt }) => instantOf(startedAt));
+  const onsets = episodesStartedOn(days, 'headache')
+    .filter(({ timeUnknown }) => !timeUnknown)
+    .map(({ startedAt }) => instantOf(startedAt));
   return shareOf(
     days.flatMap(({ warningSigns }) => warningSigns.map(({ at }) => instantOf(at))),
     (sign) => onsets.some((onset) => onset >= sign && onset - sign <= DAY_MS),

@@ -7,29 +7,51 @@ export const MAX_TEXT = 10_000;
 /** The longest name or chip that a form lets one type. */
 export const MAX_LABEL = 80;
 
-export const text = v.pipe(
-  v.string('must be text'),
-  v.maxLength(MAX_TEXT, `is longer than ${MAX_TEXT} characters`),
-);
-export const id = v.pipe(text, v.nonEmpty('must not be empty'));
-export const flag = v.boolean('must be true or false');
-export const date = v.pipe(v.string('must be text'), v.check(isDateKey, 'must be a date such as 2027-03-10'));
+/** What a value must be. */
+export type Rule =
+  | 'present'
+  | 'form'
+  | 'text'
+  | 'shortEnough'
+  | 'notEmpty'
+  | 'flag'
+  | 'date'
+  | 'timestamp'
+  | 'clock'
+  | 'phoneNumber'
+  | 'list'
+  | 'version'
+  | 'notBeforeStart'
+  | 'threeAnswers'
+  | { min: number; max: number }
+  | { options: readonly (string | number)[] };
+
+/** A schema can only report a text, so the rule that was broken travels as one. */
+export const rule = (broken: Rule): string => JSON.stringify(broken);
+export const brokenRule = ({ message }: v.BaseIssue<unknown>): Rule => JSON.parse(message) as Rule;
+
+const anyText = v.string(rule('text'));
+
+export const text = v.pipe(anyText, v.maxLength(MAX_TEXT, rule('shortEnough')));
+export const id = v.pipe(text, v.nonEmpty(rule('notEmpty')));
+export const flag = v.boolean(rule('flag'));
+export const date = v.pipe(anyText, v.check(isDateKey, rule('date')));
 export const timestamp = v.pipe(
-  v.string('must be text'),
+  anyText,
   // RFC 3339 allows a space in the place of the T, and databases write one.
   v.transform((at) => at.replace(' ', 'T')),
-  v.check(isTimestamp, 'must be a time with its UTC offset, such as 2027-03-10T08:00:00+01:00'),
+  v.check(isTimestamp, rule('timestamp')),
 );
 export const note = v.nullish(text, '');
-export const texts = v.nullish(v.array(text, 'must be a list'), () => []);
+export const texts = v.nullish(v.array(text, rule('list')), () => []);
 
 export function between(min: number, max: number): v.GenericSchema<number> {
-  const message = `must be a number from ${min} to ${max}`;
+  const message = rule({ min, max });
   return v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message));
 }
 
 export function oneOf<const T extends readonly (string | number)[]>(options: T): v.GenericSchema<T[number]> {
-  return v.picklist(options, `must be one of ${options.join(', ')}`);
+  return v.picklist(options, rule({ options }));
 }
 
 /** An answer that may be missing. Left out and null both mean "not answered". */

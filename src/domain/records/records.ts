@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { answer, between, date, flag, id, note, oneOf, text, texts, timestamp } from './fields';
+import { answer, between, date, flag, id, note, oneOf, rule, text, texts, timestamp } from './fields';
 import { dateOf, msBetween } from '@/domain/time/timestamps';
 
 export const KINDS = ['vertigo', 'headache'] as const;
@@ -66,7 +66,7 @@ const episode = v.pipe(
   v.forward(
     v.check(
       ({ startedAt, endedAt }) => !(endedAt && msBetween(startedAt, endedAt) < 0),
-      'is before the start',
+      rule('notBeforeStart'),
     ),
     ['endedAt'],
   ),
@@ -134,7 +134,7 @@ const lookBack = v.object({
   periodStart: date,
   periodEnd: date,
   counts: v.nullish(counts, () => ({})),
-  answers: v.nullish(v.pipe(v.array(note), v.maxLength(3, 'must hold at most three answers')), () => []),
+  answers: v.nullish(v.pipe(v.array(note), v.maxLength(3, rule('threeAnswers'))), () => []),
   createdAt: timestamp,
   updatedAt,
 });
@@ -172,9 +172,6 @@ export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
 export const keyOf = (record: RecordOf<Collection>): string => ('id' in record ? record.id : record.date);
 
 export const doseDate = ({ takenAt }: Dose): string => dateOf(takenAt);
-
-export const medicineName = (medications: readonly Medication[], { medicationId }: Dose): string =>
-  medications.find(({ id }) => id === medicationId)?.name ?? 'Unknown medicine';
 
 /** Builds a value for every collection. */
 export function mapCollections(build: <C extends Collection>(collection: C) => RecordOf<C>[]): Records {

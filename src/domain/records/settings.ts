@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { answer, between, flag, id, oneOf, text, texts, timestamp } from './fields';
+import { answer, between, flag, id, oneOf, rule, text, texts, timestamp } from './fields';
 import { KINDS } from './records';
 
 export const EMERGENCY_NUMBER = /^\+?\d{2,15}$/;
@@ -13,14 +13,14 @@ export const SETTINGS_SCHEMA = v.object({
   /** Pre-drop alerts. */
   alertsOn: v.nullish(flag, true),
   eveningAlertsOn: v.nullish(flag, true),
-  reminderTime: answer(v.pipe(text, v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time such as 20:30'))),
+  reminderTime: answer(v.pipe(text, v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, rule('clock')))),
   usageOptIn: v.nullish(flag, false),
   /** The last entitlement that a receipt showed. */
   entitlement: v.nullish(oneOf(['free', 'pro']), 'free'),
   /** When a subscription lapses; missing for a one-time purchase. */
   proUntil: answer(timestamp),
   /** Stored only when the user edits it, with the country where it applies. */
-  emergencyNumber: answer(v.pipe(text, v.regex(EMERGENCY_NUMBER, 'must be a phone number'))),
+  emergencyNumber: answer(v.pipe(text, v.regex(EMERGENCY_NUMBER, rule('phoneNumber')))),
   emergencyCountry: answer(text),
   timerDimmed: v.nullish(flag, false),
   /** When the user last touched the app while this spell ran. */

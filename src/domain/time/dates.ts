@@ -39,6 +39,8 @@ export const daysBetween = (from: DateKey, to: DateKey): number =>
 /** 0 is Sunday. */
 export const weekdayOf = (date: DateKey): number => toDate(date).getDay();
 
+export const isMonthKey = (text: string): boolean => /^\d{4}-\d\d$/.test(text);
+
 export const monthOf = (date: DateKey): MonthKey => date.slice(0, 7);
 
 export const shiftMonth = (month: MonthKey, months: number): MonthKey =>

@@ -64,3 +64,16 @@ export const usableForecast = (
 /** A clock that was set back makes the age unknown, so that is stale too. */
 export const isStale = ({ fetchedAt }: Forecast, now: number): boolean =>
   now < fetchedAt || now - fetchedAt >= HOUR_MS;
+
+export type PressureTrend = 'rising' | 'steady' | 'falling';
+
+const TREND_HOURS = 3;
+const TREND_HPA = 1;
+
+/** Where the first hours of a series are heading. */
+export function trendOf(hours: readonly Hour[]): PressureTrend {
+  const ahead = hours.slice(0, TREND_HOURS + 1);
+  const change = difference(ahead.at(-1)?.pressureHpa ?? 0, ahead[0]?.pressureHpa ?? 0);
+  if (Math.abs(change) < TREND_HPA) return 'steady';
+  return change > 0 ? 'rising' : 'falling';
+}

@@ -1,13 +1,11 @@
 import * as v from 'valibot';
 import { accessEnd } from '@/domain/access/access';
 import { DAY_MS, datesIn, shiftDate, type DateKey } from '@/domain/time/dates';
-import { findDrops } from './drops';
+import { findDrops, type Drop } from './drops';
 import { EVENING_CLOCK, findEvenings, instantOn } from './evenings';
-import type { Forecast } from './forecast';
-import { formatDate } from '@/wording/formats';
+import type { Evening, Forecast } from './forecast';
 import type { Settings } from '@/domain/records/settings';
 import { HOUR_MS, dateOf, timestampAt } from '@/domain/time/timestamps';
-import { SAMPLE_FORECAST, describeDrop, describeEvening, type Local } from '@/wording/weather';
 
 export const LEAD_HOURS = 3;
 const SAME_DROP_MS = 6 * HOUR_MS;
@@ -26,21 +24,21 @@ export const ALERT_LOG = v.array(
 export type AlertLog = v.InferOutput<typeof ALERT_LOG>;
 export type NotificationKind = AlertLog[number]['kind'] | 'reminder';
 
-/** An alert or a reminder. */
-export interface PlannedNotification {
+/** An alert or a reminder. `sample` marks an alert that comes from a sample forecast. */
+export type PlannedNotification = {
   id: string;
-  kind: NotificationKind;
   /** When to show it. */
   time: number;
   /** When the weather that it announces comes. */
   targetTime: number;
-  title: string;
-  body: string;
-  /** The date that a reminder is for. */
-  date?: DateKey;
-}
+} & (
+  | { kind: 'preDrop'; drop: Drop; sample: boolean }
+  | { kind: 'eveningChange'; evening: Evening; sample: boolean }
+  | { kind: 'reminder'; date: DateKey }
+);
 
-export interface Situation extends Local {
+export interface Situation {
+  zone: string;
   now: number;
   settings: Settings;
   forecast?: Forecast;
@@ -59,7 +57,7 @@ export const withAlert = (log: AlertLog, { id, kind, time, targetTime }: Planned
     ? log
     : [...log.filter((entry) => entry.id !== id), { id, kind, targetTime, firedAt: time }];
 
-function preDropAlerts(forecast: Forecast, { now, log, ...local }: Situation): PlannedNotification[] {
+function preDropAlerts(forecast: Forecast, { now, log }: Situation): PlannedNotification[] {
   const isNew = (start: number): boolean =>
     !log.some(({ kind, targetTime }) => kind === 'preDrop' && Math.abs(targetTime - start) <= SAME_DROP_MS);
   return findDrops(forecast.points)
@@ -70,20 +68,20 @@ function preDropAlerts(forecast: Forecast, { now, log, ...local }: Situation): P
       kind: 'preDrop',
       time: Math.max(now, drop.start - LEAD_HOURS * HOUR_MS),
       targetTime: drop.start,
-      title: 'Pressure drop ahead',
-      body: describeDrop(drop, local),
+      drop,
+      sample: forecast.sample,
     }));
 }
 
-function eveningAlerts(forecast: Forecast, { now, log, ...local }: Situation): PlannedNotification[] {
-  return findEvenings(forecast, local.zone)
+function eveningAlerts(forecast: Forecast, { now, log, zone }: Situation): PlannedNotification[] {
+  return findEvenings(forecast, zone)
     .map((evening): PlannedNotification => ({
       id: `eveningChange/${evening.date}`,
       kind: 'eveningChange',
-      time: instantOn(evening.date, EVENING_CLOCK, local.zone),
+      time: instantOn(evening.date, EVENING_CLOCK, zone),
       targetTime: (evening.low ?? evening.swing)?.at ?? now,
-      title: 'Weather change tomorrow',
-      body: describeEvening(evening, local),
+      evening,
+      sample: forecast.sample,
     }))
     .filter(({ id, time }) => time > now && !log.some((entry) => entry.id === id));
 }
@@ -94,35 +92,18 @@ function alerts(situation: Situation): PlannedNotification[] {
   return [
     ...(settings.alertsOn ? preDropAlerts(forecast, situation) : []),
     ...(settings.eveningAlertsOn ? eveningAlerts(forecast, situation) : []),
-  ]
-    .filter(({ time }) => time < accessEnd('alerts', settings))
-    .map((alert) => (forecast.sample ? { ...alert, title: `${SAMPLE_FORECAST}: ${alert.title}` } : alert));
+  ].filter(({ time }) => time < accessEnd('alerts', settings));
 }
 
 /** One for each date, where a repeating one could neither skip a logged day nor know its own date. */
-function reminders({
-  now,
-  zone,
-  conventions,
-  settings: { reminderTime },
-  loggedDates,
-}: Situation): PlannedNotification[] {
+function reminders({ now, zone, settings: { reminderTime }, loggedDates }: Situation): PlannedNotification[] {
   if (!reminderTime) return [];
   const today = dateOf(timestampAt(now, zone));
   return datesIn({ from: today, to: shiftDate(today, REMINDER_DAYS - 1) })
     .filter((date) => !loggedDates.includes(date))
     .map((date): PlannedNotification => {
       const time = instantOn(date, reminderTime, zone);
-      const body = `Add your log for ${formatDate(date, conventions, { weekday: true, long: true })}.`;
-      return {
-        id: `reminder/${date}`,
-        kind: 'reminder',
-        time,
-        targetTime: time,
-        title: 'How was your day?',
-        body,
-        date,
-      };
+      return { id: `reminder/${date}`, kind: 'reminder', time, targetTime: time, date };
     })
     .filter(({ time }) => time > now);
 }

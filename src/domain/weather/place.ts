@@ -22,11 +22,3 @@ export const placeOf = ({ locationLat: lat, locationLon: lon }: PlaceSettings): 
 
 export const samePlace = (a: Coordinates | undefined, b: Coordinates | undefined): boolean =>
   a?.lat === b?.lat && a?.lon === b?.lon;
-
-export const formatCoordinates = ({ lat, lon }: Coordinates): string =>
-  `${Math.abs(lat).toFixed(1)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(1)}° ${lon < 0 ? 'W' : 'E'}`;
-
-export function placeLabel(settings: PlaceSettings): string | undefined {
-  const place = placeOf(settings);
-  return place && (settings.placeName || formatCoordinates(place));
-}

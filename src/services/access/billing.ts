@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { DAY_MS } from '@/domain/time/dates';
 import { logged } from '@/services/failureLog';
 import { readSecret, writeSecret } from '@/services/device/secrets';
+import { NO_CHARGE } from '@/wording/labels';
 
 /** From the shortest term to the longest. */
 export const PRODUCT_IDS = ['monthly', 'yearly', 'oneTime'] as const;
@@ -46,11 +47,11 @@ export const billing: Billing = {
   products: async () => [
     {
       id: 'monthly',
-      price: 'No charge',
+      price: NO_CHARGE,
       trialDays: (await readReceipt().catch(logged('reading the receipt'))) ? undefined : MONTHLY_TRIAL_DAYS,
     },
-    { id: 'yearly', price: 'No charge' },
-    { id: 'oneTime', price: 'No charge' },
+    { id: 'yearly', price: NO_CHARGE },
+    { id: 'oneTime', price: NO_CHARGE },
   ],
   async purchase(id) {
     const trialDays = (await billing.products()).find((product) => product.id === id)?.trialDays ?? 0;

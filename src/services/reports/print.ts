@@ -9,7 +9,7 @@ export interface Printable {
   paper: Paper;
 }
 
-export const PDF_ACTION: string = 'Share PDF';
+export const PDF_DELIVERY: 'share' | 'print' = 'share';
 
 /** Android would otherwise enlarge the text by the user's font size, and pages would overflow. */
 const TEXT_ZOOM = 100;

@@ -1,6 +1,6 @@
 import type { Printable } from './print';
 
-export const PDF_ACTION = 'Print or save PDF';
+export const PDF_DELIVERY = 'print';
 
 const FRAME_ID = 'report';
 

@@ -1,13 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { NotificationKind } from '@/domain/weather/notifications';
+import { CHANNEL_NAMES } from '@/wording/notifications';
 import type { Notifier } from './notifierTypes';
-
-const CHANNEL_NAMES: Record<NotificationKind, string> = {
-  preDrop: 'Pressure drop alerts',
-  eveningChange: 'Evening weather alerts',
-  reminder: 'Daily reminder',
-};
 
 async function makeChannel(kind: NotificationKind): Promise<void> {
   if (Platform.OS !== 'android') return;

@@ -1,8 +1,14 @@
-import type { PlannedNotification, NotificationKind } from '@/domain/weather/notifications';
+import type { DateKey } from '@/domain/time/dates';
+import type { NotificationKind } from '@/domain/weather/notifications';
+import type { NotificationWords } from '@/wording/notifications';
 
 export type Permission = 'granted' | 'undecided' | 'denied' | 'unsupported';
 
-export type Message = Pick<PlannedNotification, 'id' | 'title' | 'body' | 'date'>;
+export interface Message extends NotificationWords {
+  id: string;
+  /** The date that a reminder is for. */
+  date?: DateKey;
+}
 
 /** Local notifications. Nothing is pushed. */
 export interface Notifier {

@@ -13,6 +13,7 @@ import { updateDiary, useDiary } from '@/stores/diary/diary';
 import { betweenSaves } from '@/stores/diary/saving';
 import { changeSettings, currentSettings, useSettings } from '@/stores/diary/settings';
 import { countFeature } from '@/stores/usage';
+import { UNKNOWN_MEDICINE } from '@/wording/medicines';
 
 export interface WholeDiary {
   records: Records;
@@ -44,7 +45,7 @@ export async function saveBackup(): Promise<PartName[]> {
   await shareFile({
     name: `${FORMAT}-backup-${dateOf(exportedAt)}.json`,
     mimeType: 'application/json',
-    content: writeBackup({ ...diary, incomplete, exportedAt, settings: currentSettings() }),
+    content: writeBackup({ ...diary, incomplete, exportedAt, settings: currentSettings() }, UNKNOWN_MEDICINE),
   });
   countFeature('backup');
   await changeSettings({ lastBackupAt: exportedAt });

@@ -16,6 +16,7 @@ import { betweenSaves } from '@/stores/diary/saving';
 import { currentSettings } from '@/stores/diary/settings';
 import { showToast } from '@/stores/toast';
 import { countFeature } from '@/stores/usage';
+import { DIARY_RESTORED } from '@/wording/backup';
 
 /** A restored diary's `firstLaunchAt` waits here until this device's own first launch is over. */
 const RESTORED_START = 'restoredStart';
@@ -67,7 +68,7 @@ export async function restore(
     await repository
       .writeDeviceValue(RESTORED_START, settings.firstLaunchAt)
       .catch(logged('storing a restored start'));
-  showToast('Diary restored');
+  showToast(DIARY_RESTORED);
   countFeature('restore');
 }
 

@@ -1,8 +1,9 @@
 import { EPISODE_WORDS } from '@/wording/labels';
 import { formatDate, formatTime } from '@/wording/formats';
-import { medicineName, type Collection, type RecordOf } from '@/domain/records/records';
+import type { Collection, RecordOf } from '@/domain/records/records';
 import type { Timestamp } from '@/domain/time/timestamps';
 import { useClock } from '@/stores/clock';
+import { medicineName } from '@/wording/medicines';
 import { recentRecords } from './diary';
 
 export const clockTime = (at: Timestamp): string => formatTime(at, useClock.getState().conventions);

@@ -16,12 +16,13 @@ import { useClock } from '@/stores/clock';
 import { recentRecords } from '@/stores/diary/diary';
 import { forecastAt, readForecastCache } from './forecast';
 import { currentSettings } from '@/stores/diary/settings';
+import { worded, type NotificationWords } from '@/wording/notifications';
 
 const LOG = 'alertLog';
 
 interface NotificationState {
   /** What is to come, whether or not notifications are allowed. Undefined until the first plan is made. */
-  plan?: PlannedNotification[];
+  plan?: (PlannedNotification & NotificationWords)[];
   permission?: Permission;
   /** The last rebuild did not finish. */
   failed: boolean;
@@ -55,7 +56,9 @@ async function rebuild(): Promise<void> {
   const { zone, conventions } = useClock.getState();
   const loggedDates = recentRecords().dailyLogs.map(({ date }) => date);
   const forecast = forecastAt(now);
-  const plan = planNotifications({ now, zone, conventions, settings, log: known, loggedDates, forecast });
+  const plan = planNotifications({ now, zone, settings, log: known, loggedDates, forecast }).map((planned) =>
+    worded(planned, { zone, conventions }),
+  );
   const wanted = permission === 'granted' ? plan : [];
   const isWanted = (id: string): boolean => wanted.some((notification) => notification.id === id);
   const log = known.filter((entry) => wasAnnounced(entry, now) || isWanted(entry.id));

@@ -8,7 +8,7 @@ import { EarScales } from '@/components/logging/EarScales';
 import { accents } from '@/constants/colors';
 import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
 import { size, space } from '@/constants/layout';
-import { ACTIVITY_WORDS, PERIOD_WORDS, SEVERITY_WORDS } from '@/wording/labels';
+import { ACTIVITY_TITLE, ACTIVITY_WORDS, PERIOD_WORDS, SEVERITY_WORDS } from '@/wording/labels';
 import { HABITS, noToTheRest, type DayFlag } from '@/domain/logging/dailyLog';
 import { PERIODS, SEVERITIES, type DailyLog, type Period } from '@/domain/records/records';
 import { hapticTick } from '@/services/device/haptics';
@@ -40,7 +40,7 @@ export function VertigoQuestions({ log, onAnswer }: QuestionProps): ReactElement
       <Scale title="Dizziness" value={log.dizziness} onChange={setting(onAnswer, 'dizziness')} />
       <Scale title="Distress" value={log.distress} onChange={setting(onAnswer, 'distress')} />
       <Scale
-        title="Activity"
+        title={ACTIVITY_TITLE}
         words={ACTIVITY_WORDS}
         value={log.activity}
         onChange={setting(onAnswer, 'activity')}

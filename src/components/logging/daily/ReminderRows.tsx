@@ -35,7 +35,7 @@ export function ReminderRows(): ReactElement {
             value={time}
             onChange={(reminderTime) => void changeSettings({ reminderTime })}
           />
-          <PermissionNote subject="Reminders" />
+          <PermissionNote subject="reminders" />
         </Card>
       )}
     </>
