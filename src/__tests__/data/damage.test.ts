@@ -173,9 +173,9 @@ describe('versions', () => {
       cause: expect.any(NewerVersionError),
     });
     const before = new Map(storage.values.set(SETTINGS_KEY, NEWER));
-    await expect(repository.commit([put('episodes', TODAY)])).rejects.toThrow('Update the app');
-    await expect(repository.changeSettings((settings) => settings)).rejects.toThrow('Update the app');
-    await expect(repository.tidy()).rejects.toThrow('Update the app');
+    await expect(repository.commit([put('episodes', TODAY)])).rejects.toThrow(NewerVersionError);
+    await expect(repository.changeSettings((settings) => settings)).rejects.toThrow(NewerVersionError);
+    await expect(repository.tidy()).rejects.toThrow(NewerVersionError);
     expect(storage.values).toEqual(before);
   });
 

@@ -4,6 +4,7 @@ import { journaled } from '@/data/diary/storage/journaled';
 import { windowEndingToday } from '@/domain/time/dates';
 import { answerDay, change, logEpisode, put, remove } from '@/domain/records/edits';
 import type { Episode } from '@/domain/records/records';
+import { rule } from '@/domain/records/fields';
 import { generateDiary } from '../support/generateDiary';
 import { MemoryStorage, recordsIn, storageWith } from '../support/memoryStorage';
 import { NOW, headache, spell } from '../support/samples';
@@ -72,7 +73,7 @@ test('an invalid record is refused along with the edits beside it', async () => 
   const { storage, repository } = await storageWith({});
   const backwards = headache(NOW, { endedAt: JANUARY });
   await expect(repository.commit([put('episodes', MARCH), put('episodes', backwards)])).rejects.toThrow(
-    'is before the start',
+    rule('notBeforeStart'),
   );
   expect((await recordsIn(storage)).episodes).toEqual([]);
 });

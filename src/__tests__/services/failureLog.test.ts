@@ -49,7 +49,7 @@ test('a refused backup leaves no name in the log', () => {
   const file = Buffer.from(
     JSON.stringify({ ...JSON.parse(String(backupFile())), doses: [dose('Aspirin', NOW)] }),
   );
-  expect(causeFrom(() => readBackup(file))).toMatch(/unknown medicine, …$/);
+  expect(causeFrom(() => readBackup(file))).toBe('BackupError: unknownMedicine');
 });
 
 test('repeats are one entry, which changes at most once an hour, and the log stays small', () => {

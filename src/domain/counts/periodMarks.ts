@@ -11,7 +11,7 @@ export const PERIOD_HOURS: Record<Period, readonly [from: string, until: string]
   night: ['18', '24'],
 };
 
-/** By the clock on the wall. An episode with no end touches only the period in which it began, and one with no time none. */
+/** By the clock on the wall. With no end, an episode touches only the period in which it began; with no time, none. */
 function overlapping({ date, episodes }: Day, period: Period, kind: Kind): Episode[] {
   const [from = '', until = ''] = PERIOD_HOURS[period].map((hour) => `${date}T${hour}:00:00`);
   return episodes.filter((episode) => {
