@@ -27,7 +27,8 @@ export function useRestore(): Restoring {
   const [state, setState] = useState<Pick<Restoring, 'checking' | 'comparison' | 'refusal'>>({});
 
   function refuse(during: 'checking' | 'storing', error: unknown): void {
-    logFailure(`${during} a backup`, error);
+    // A wrong file is no fault of the app, and the dialog names its cause.
+    if (!(error instanceof BackupError)) logFailure(`${during} a backup`, error);
     setState({ refusal: { during, error } });
   }
 
