@@ -6,7 +6,7 @@ import { generateDiary } from '@/__tests__/support/generateDiary';
 import { readBackup } from '@/data/backup/readBackup';
 import { countRecords } from '@/domain/records/records';
 import { expectAccessible } from './support/access';
-import { button, launch, stored, tap } from './support/app';
+import { button, launch, stored, tap, touch } from './support/app';
 
 const records = generateDiary({ today: '2027-03-10', days: 120 });
 
@@ -44,7 +44,7 @@ test('CSV downloads, all data is deleted, and only a whole backup brings it back
   const file = await download(page, 'Save backup');
 
   await tap(page, 'Delete all data');
-  await page.getByRole('switch', { name: 'I am sure' }).click();
+  await touch(page.getByRole('switch', { name: 'I am sure' }));
   await tap(page, 'Delete everything');
   await expect(button(page, 'I understand')).toBeVisible();
   await choose(page, file.subarray(0, 5000));
