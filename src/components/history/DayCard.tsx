@@ -55,7 +55,7 @@ export const DayCard = memo(function DayCard({
         .map((entry) => (
           <EntryRow key={`${entry.type} ${entry.record.id}`} entry={entry} date={date} whole={whole} />
         ))}
-      {log && <DailyLogRow log={log} />}
+      {log && <DailyLogRow log={log} whole={whole} />}
     </Card>
   );
 });
