@@ -16,7 +16,7 @@ import type { Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUndatedRecords } from '@/hooks/useRecords';
 import { save } from '@/stores/diary/saving';
-import { medicineWords } from '@/wording/logging';
+import { medicineWords } from '@/wording/medicines';
 
 function Archive({ medications }: { medications: readonly Medication[] }): ReactElement | null {
   const archived = medications.filter((medicine) => medicine.archived);

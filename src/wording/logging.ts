@@ -2,13 +2,12 @@ import type { EntryGroup } from '@/domain/history/entryGroups';
 import type { Details } from '@/domain/logging/details';
 import { lengthOf, type Times } from '@/domain/logging/episodeTimes';
 import type { OwnList } from '@/domain/logging/ownChips';
-import type { Dose, Episode, Kind, Medication, Period } from '@/domain/records/records';
+import type { Episode, Kind, Period } from '@/domain/records/records';
 import { shiftDate, type DateKey } from '@/domain/time/dates';
 import { dateOf, instantOf, type Timestamp } from '@/domain/time/timestamps';
 import { chipLabel } from './chips';
 import { describeEars } from './ears';
 import {
-  formatAmount,
   formatDate,
   formatDay,
   formatDurationInUnits,
@@ -16,7 +15,7 @@ import {
   formatTime,
   type Conventions,
 } from './formats';
-import { HEADACHE_TYPE_WORDS, MEDICATION_TYPE_WORDS, SEVERITY_WORDS } from './labels';
+import { HEADACHE_TYPE_WORDS, SEVERITY_WORDS } from './labels';
 
 interface Calendar {
   today: DateKey;
@@ -29,12 +28,6 @@ const DAY_SECONDS = 86_400;
 export function lengthLabel(seconds: number): string {
   if (seconds === 0 || seconds % DAY_SECONDS > 0) return formatDurationInUnits(seconds);
   return seconds === DAY_SECONDS ? '1 day' : `${seconds / DAY_SECONDS} days`;
-}
-
-/** Takes `16:00`, and gives that or `4 PM`. */
-export function hourLabel(clock: string, { hour12 }: Conventions): string {
-  const hour = Number(clock.slice(0, 2));
-  return hour12 ? `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}` : clock;
 }
 
 /** Within a sentence: `14:32`, `yesterday 14:32`, or with its date. */
@@ -63,29 +56,6 @@ export function endWords(times: Times, { today, conventions }: Calendar): string
     ? formatMoment(times.endedAt, today, conventions)
     : `After ${lengthLabel(length)}`;
 }
-
-/** "Sumatriptan 50 mg × ½". */
-export const doseWords = (name: string, { strength, amount = 1 }: Dose): string =>
-  `${strength ? `${name} ${strength}` : name}${amount === 1 ? '' : ` × ${formatAmount(amount)}`}`;
-
-function courseWords({ preventiveStart, preventiveEnd }: Medication, conventions: Conventions): string {
-  const [from, to] = [preventiveStart, preventiveEnd].map(
-    (date) => date && formatDate(date, conventions, { year: true }),
-  );
-  if (from && to) return `Preventive from ${from} to ${to}`;
-  if (to) return `Preventive until ${to}`;
-  return from ? `Preventive since ${from}` : 'Preventive';
-}
-
-/** "50 mg · Triptan", with a preventive's dates. */
-export const medicineWords = (medicine: Medication, conventions: Conventions): string =>
-  [
-    medicine.strength,
-    MEDICATION_TYPE_WORDS[medicine.type],
-    medicine.isPreventive && courseWords(medicine, conventions),
-  ]
-    .filter(Boolean)
-    .join(' · ');
 
 export const detailsWords = (details: Details): string =>
   [

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { daysInMonth, type DateKey } from '@/domain/time/dates';
-import { SHORT_MONTH_NAMES } from '@/wording/formats';
-import { hourLabel } from '@/wording/logging';
+import { SHORT_MONTH_NAMES, formatHour } from '@/wording/formats';
 import { twoDigits } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { Row } from './Box';
@@ -97,7 +96,7 @@ export function ClockPicker({ subject, value, onChange }: Props<string>): ReactE
   const { conventions } = useCalendar();
   const fields = value.split(':');
   const hours = numbers(0, 23, (hour) =>
-    conventions.hour12 ? hourLabel(`${twoDigits(hour)}:00`, conventions) : twoDigits(hour),
+    conventions.hour12 ? formatHour(hour, conventions) : twoDigits(hour),
   );
   return (
     <Row wrap>

@@ -5,8 +5,7 @@ import { shiftDate, type DateKey } from '@/domain/time/dates';
 import { clockOf, twoDigits } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useClock } from '@/stores/clock';
-import { formatClock, formatDate } from '@/wording/formats';
-import { hourLabel } from '@/wording/logging';
+import { formatClock, formatDate, formatHour } from '@/wording/formats';
 import { ButtonGrid, type GridButton } from './ButtonGrid';
 import { ClockPicker, DatePicker, UNCHOSEN } from './TimePickers';
 
@@ -94,8 +93,8 @@ export function HourButtons({
   const [exact, setExact] = useState(false);
   const [begun, setBegun] = useState(`${UNCHOSEN}:${UNCHOSEN}:${seconds}`);
   const clock = value ?? begun;
-  const hours = HOURS.map((hour) => ({
-    label: hourLabel(hour, conventions),
+  const hours = HOURS.map((hour, index) => ({
+    label: formatHour(index, conventions),
     spoken: nameIn(naming, formatClock(hour, conventions)),
     selected: value?.slice(0, 2) === hour.slice(0, 2),
     disabled: date === today && hour > clockOf(now),

@@ -1,10 +1,11 @@
+import { doseName, medicineName } from '@/wording/medicines';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { DayRating } from '@/components/logging/daily/DayRating';
 import { EffectChoice } from '@/components/medicines/EffectChoice';
 import { nextQuestion } from '@/domain/logging/questions';
 import { answerDay, patch } from '@/domain/records/edits';
-import { medicineName, type Dose } from '@/domain/records/records';
+import { type Dose } from '@/domain/records/records';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { useSetting } from '@/hooks/useSetting';
@@ -12,7 +13,7 @@ import { useClock } from '@/stores/clock';
 import { changeSettings } from '@/stores/diary/settings';
 import { saveWithUndo } from '@/stores/diary/undo';
 import { formatDate } from '@/wording/formats';
-import { doseWords, sinceWords, whenInSentence } from '@/wording/logging';
+import { sinceWords, whenInSentence } from '@/wording/logging';
 import { OpenHeadache } from './OpenHeadache';
 import { QuestionCard } from './QuestionCard';
 
@@ -33,7 +34,7 @@ export function HomeQuestion(): ReactElement | null {
     void changeSettings({ dismissedQuestions: [...dismissed, ...question.subjects].slice(-DISMISSALS_KEPT) });
   const nameOf = (dose: Dose): string => medicineName(records.medications, dose);
   const takenWords = (dose: Dose): string =>
-    `${doseWords(nameOf(dose), dose)}, ${whenInSentence(dose.takenAt, clock)}`;
+    `${doseName(records.medications, dose)}, ${whenInSentence(dose.takenAt, clock)}`;
   const effects = (dose: Dose): ReactElement => (
     <EffectChoice
       medicine={nameOf(dose)}

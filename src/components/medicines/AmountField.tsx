@@ -40,7 +40,7 @@ function TypedAmount({ value, onChange }: Omit<Props, 'medicine'>): ReactElement
 export function AmountField({ medicine, value, onChange }: Props): ReactElement {
   const [typing, setTyping] = useState(false);
   const usual = USUAL.map((amount) => ({
-    label: `× ${formatAmount(amount)}`,
+    label: `${formatAmount(amount)} ×`,
     spoken: `Amount of ${medicine}, ${formatAmount(amount)}`,
     selected: amount === value,
     onPress: () => onChange(amount === value ? undefined : amount),

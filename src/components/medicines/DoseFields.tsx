@@ -1,3 +1,4 @@
+import { medicineName } from '@/wording/medicines';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -5,7 +6,7 @@ import { Column } from '@/components/common/Box';
 import { PastTimeField } from '@/components/logging/PastTimeField';
 import { colors } from '@/constants/colors';
 import { patch, type Edit } from '@/domain/records/edits';
-import { medicineName, type Dose } from '@/domain/records/records';
+import { type Dose } from '@/domain/records/records';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { deleteWithUndo } from '@/stores/diary/undo';
 import { AmountField } from './AmountField';

@@ -1,11 +1,12 @@
+import { doseName, medicineName } from '@/wording/medicines';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
 import { IconButton } from '@/components/common/Button';
-import { medicineName, type Dose } from '@/domain/records/records';
+import { type Dose } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
-import { doseWords, whenInSentence } from '@/wording/logging';
+import { whenInSentence } from '@/wording/logging';
 
 interface Props {
   dose: Dose;
@@ -16,11 +17,12 @@ interface Props {
 
 export function DoseLine({ dose, untimed, onRemove }: Props): ReactElement {
   const calendar = useCalendar();
-  const name = medicineName(useMedicineNames(), dose);
+  const medications = useMedicineNames();
+  const name = medicineName(medications, dose);
   return (
     <Row>
       <Row fill wrap spread gap="xs">
-        <AppText variant="cardTitle">{doseWords(name, dose)}</AppText>
+        <AppText variant="cardTitle">{doseName(medications, dose)}</AppText>
         {!untimed && (
           <AppText variant="small" muted digits>
             {whenInSentence(dose.takenAt, calendar)}

@@ -1,3 +1,4 @@
+import { medicineName } from '@/wording/medicines';
 import { useState, type ReactElement } from 'react';
 import { LockedDateNote } from '@/components/access/LockedDateNote';
 import { AppText } from '@/components/common/AppText';
@@ -6,7 +7,7 @@ import { Select } from '@/components/common/Select';
 import { Sheet } from '@/components/common/Sheet';
 import { EntrySheet } from '@/components/logging/EntrySheet';
 import { patch, remove } from '@/domain/records/edits';
-import { medicineName, type Dose, type Medication } from '@/domain/records/records';
+import { type Dose, type Medication } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { dateOf, isFuture, suggestedTime, type Timestamp } from '@/domain/time/timestamps';
 import { useEditSession } from '@/hooks/useEditSession';
