@@ -1,3 +1,4 @@
 #!/usr/bin/env node
-// The server as scripts/prepare.mjs bundles it for a package. In a checkout, use `npm start`.
-require('../.cache/server.js');
+// The installed command. In a checkout, `npm start` installs and builds first.
+require('tsx/cjs');
+require('../server/main.ts');

@@ -8,6 +8,7 @@ import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { chromium } from '@playwright/test';
+import { touch } from '../e2e/support/app';
 
 const NAME = 'vertigo-headache-diary';
 const PORT = process.env.PORT ?? '4175';
@@ -26,10 +27,10 @@ const env = {
   PORT,
 } as Partial<NodeJS.ProcessEnv> as NodeJS.ProcessEnv;
 
-const run = (cwd: string, program: string, ...args: string[]) =>
+const run = (cwd: string, program: string, ...args: string[]): string =>
   execFileSync(program, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' }).trim();
 
-async function tryTheApp() {
+async function tryTheApp(): Promise<void> {
   const forecast = await fetch(`${address}/forecast?lat=52.5&lon=13.4`);
   assert.ok((await forecast.json()).length > 168, 'The forecast covers a week.');
   const event = { screen: 'home', feature: 'open', appVersion: '1', installId: 'check' };
@@ -48,14 +49,14 @@ async function tryTheApp() {
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
     await page.goto(address);
     for (const name of ['I understand', "Don't send", 'Skip', 'Vertigo', 'Dizzy now', 'Stop'])
-      await page.getByRole('button', { name }).first().click();
+      await touch(page.getByRole('button', { name }).first());
     assert.deepEqual(faults, []);
   } finally {
     await browser.close();
   }
 }
 
-async function check(source: string, spec: string, where: 'local' | 'global') {
+async function check(source: string, spec: string, where: 'local' | 'global'): Promise<void> {
   const home = join(scratch, `${source}-${where}`);
   mkdirSync(home);
   writeFileSync(join(home, 'package.json'), '{}');
@@ -74,7 +75,7 @@ async function check(source: string, spec: string, where: 'local' | 'global') {
   console.log(`Works: ${source}, ${where}, ${run(home, 'du', '-sm', '.').split('\t')[0]} MB`);
 }
 
-async function main() {
+async function main(): Promise<void> {
   const clone = join(scratch, 'clone');
   run(scratch, 'git', 'clone', checkout, clone);
   const tarball = join(clone, run(clone, 'npm', 'pack', '--silent'));

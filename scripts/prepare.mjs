@@ -27,6 +27,6 @@ if (isGlobal && !askedFromHere && here.includes(join('_cacache', 'tmp'))) {
 
 if (!askedFromHere || isGlobal || isPacking) {
   // Output goes to stderr, because scripts read the tarball's name from the stdout of `npm pack`.
-  const tasks = ['scripts/run.mjs', 'build-if-stale', 'bundle-server'];
-  process.exit(spawnSync(process.execPath, tasks, { stdio: ['ignore', 2, 2] }).status ?? 1);
+  const { status } = spawnSync(process.execPath, ['scripts/run.mjs', 'build'], { stdio: ['ignore', 2, 2] });
+  process.exit(status ?? 1);
 }

@@ -22,6 +22,10 @@ beforeAll(() => {
 
 afterAll(() => rmSync(scratch, { recursive: true }));
 
+test('prebuild leaves package.json as it is', () => {
+  expect(generated('package.json')).toBe(readFileSync(join(project, 'package.json'), 'utf8'));
+});
+
 test('records stay out of cloud backups', () => {
   expect(manifest()).toContain('android:allowBackup="false"');
   expect(infoPlist()).not.toContain('RCTAsyncStorageExcludeFromBackup');
