@@ -1,21 +1,75 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 
-/** A folder may import from its own row and the rows below it. */
-const LAYERS = [['components'], ['hooks'], ['stores'], ['data', 'services', 'reports'], ['domain']];
+const ROOT = fileURLToPath(new URL('.', import.meta.url));
 
-const STORAGE_LIBRARIES = {
-  group: ['@react-native-async-storage/*', 'idb-keyval', '@/data/diary/storage/*'],
-  message: 'The repository is the only door to storage.',
+const BELOW_STORES = ['data', 'services', 'reports', 'wording', 'domain', 'constants'];
+const EVERY_LAYER = ['components', 'hooks', 'stores', ...BELOW_STORES];
+
+/** What each folder of src/ may import besides itself. A folder that is not named here is closed to all. */
+const MAY_IMPORT = {
+  components: ['hooks', 'stores', ...BELOW_STORES],
+  hooks: ['stores', ...BELOW_STORES],
+  stores: BELOW_STORES,
+  data: ['services', 'reports', 'domain', 'constants'],
+  services: ['data', 'reports', 'wording', 'domain', 'constants'],
+  reports: ['wording', 'domain', 'constants'],
+  // It words the codes of any layer, so it needs their types. ONLY_TYPES_FROM_ABOVE keeps their values out.
+  wording: ['components', 'hooks', 'stores', 'data', 'services', 'reports', 'domain', 'constants'],
+  domain: [],
+  constants: ['domain'],
 };
-const REACT = {
-  group: ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'],
-  message: 'This folder is pure: no React and no I/O.',
+
+/**
+ * Closes the whole project to `target`, but for the packages and the `open` paths.
+ * @param {string} target
+ * @param {string[]} open
+ * @param {string} message
+ */
+const zone = (target, open, message) => ({ target, from: '.', except: ['node_modules', ...open], message });
+
+/** These are checked on the file that an import resolves to, however its path is spelt. */
+const ZONES = [
+  zone(
+    'app',
+    ['app', 'assets', ...EVERY_LAYER.map((layer) => `src/${layer}`)],
+    'A screen imports only the layers of src/.',
+  ),
+  ...Object.entries(MAY_IMPORT).map(([folder, open]) =>
+    zone(
+      `src/${folder}`,
+      [folder, ...open].map((layer) => `src/${layer}`),
+      `MAY_IMPORT in eslint.config.mjs says what ${folder} may import.`,
+    ),
+  ),
+  zone('server', ['server', 'src/domain/wire.ts'], 'The server shares only the wire types.'),
+  zone('src/domain/wire.ts', [], 'The installed command has no other file of src/.'),
+  {
+    target: ['index.ts', 'app', ...EVERY_LAYER.flatMap((layer) => (layer === 'data' ? [] : `src/${layer}`))],
+    from: ['src/data/diary/storage', 'node_modules/@react-native-async-storage', 'node_modules/idb-keyval'],
+    message: 'The repository is the only door to storage.',
+  },
+];
+
+const IMPURE = {
+  regex: '^(node:|@?(react|expo)([-/]|$)|(axios|zustand)(/|$))',
+  message: 'This folder is pure: no React, no state and no I/O.',
 };
+/** The patterns that follow read a path as it is written, so it may not climb. */
 const PARENT = {
-  group: ['../*'],
-  message: 'Name another folder with @/, so that the layers can be checked.',
+  regex: '(^|/)\\.\\.(/|$)',
+  message: 'Name another folder with @/.',
 };
+const ONLY_TYPES_FROM_ABOVE = {
+  regex: '^@/(?!(domain|wording)/)',
+  allowTypeImports: true,
+  message: 'Wording takes values only from domain.',
+};
+const ONLY_DOMAIN_TYPES = [{ regex: '^(?!@/domain/)' }, { regex: '^@/domain/', allowTypeImports: true }].map(
+  (pattern) => ({ ...pattern, message: 'Constants are plain values, and import only types from domain.' }),
+);
+
 const WHOLE_LIBRARIES = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
   name,
   message: 'Import the one part that is needed; the whole library slows the launch.',
@@ -33,24 +87,21 @@ const PLAIN_NAVIGATION = {
 
 const restrict = (files, patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { paths: [...WHOLE_LIBRARIES, RAW_CONTROLS, PLAIN_NAVIGATION], patterns }] },
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { paths: [...WHOLE_LIBRARIES, RAW_CONTROLS, PLAIN_NAVIGATION], patterns },
+    ],
+  },
 });
 
-const layerRules = LAYERS.flatMap((row, index) =>
-  row.map((folder) => {
-    const above = LAYERS.slice(0, index).flat();
-    const pure = folder === 'domain' || folder === 'reports';
-    return restrict(
-      [`src/${folder}/**`],
-      [
-        PARENT,
-        ...above.map((name) => ({ group: [`@/${name}/*`], message: `${folder} sits below ${name}.` })),
-        ...(folder === 'data' ? [] : [STORAGE_LIBRARIES]),
-        ...(pure ? [REACT, { group: ['@/data/*', '@/services/*'], message: REACT.message }] : []),
-      ],
-    );
-  }),
-);
+const DROPPED_ERRORS = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  'CallExpression[callee.property.name="then"] > :function[params.length=0]:nth-child(2)',
+].map((selector) => ({ selector, message: 'Do not drop an error: use it, or pass it to logFailure.' }));
+/** no-restricted-imports does not see import(). */
+const LATE_IMPORT = { selector: 'ImportExpression', message: 'This folder is pure: it loads no code later.' };
 
 export default defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage'] },
@@ -65,24 +116,22 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  restrict(['app/**'], [STORAGE_LIBRARIES]),
-  ...layerRules,
+  { rules: { 'import/no-restricted-paths': ['error', { basePath: ROOT, zones: ZONES }] } },
   {
-    files: ['server/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(@/|(\\.\\./)+src/(?!domain/wire$))',
-              message: 'The server shares only the wire types.',
-            },
-          ],
-        },
-      ],
-    },
+    // A production install has no devDependencies.
+    files: ['index.ts', '{app,src,server,plugins,bin}/**'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
+  restrict(['app/**'], []),
+  restrict(['src/{components,hooks,stores,data,services}/**'], [PARENT]),
+  restrict(['src/{reports,domain}/**'], [PARENT, IMPURE]),
+  restrict(['src/wording/**'], [PARENT, IMPURE, ONLY_TYPES_FROM_ABOVE]),
+  restrict(['src/constants/**'], [PARENT, ...ONLY_DOMAIN_TYPES]),
+  restrict(
+    ['server/**'],
+    [{ regex: '^@/', message: 'The installed command has no tsconfig.json to explain @/.' }],
+  ),
   {
     files: ['app/**', 'src/**'],
     ignores: ['**/*.web.{ts,tsx}', '**/__tests__/**'],
@@ -102,19 +151,11 @@ export default defineConfig([
   {
     files: ['app/**', 'src/**'],
     ignores: ['**/__tests__/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          'CatchClause[param=null]',
-          'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
-          'CallExpression[callee.property.name="then"] > :function[params.length=0]:nth-child(2)',
-        ].map((selector) => ({
-          selector,
-          message: 'Do not drop an error: use it, or pass it to logFailure.',
-        })),
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS] },
+  },
+  {
+    files: ['src/{reports,wording,domain,constants}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS, LATE_IMPORT] },
   },
   {
     files: ['**/__tests__/**', 'e2e/**', 'bench/**'],
