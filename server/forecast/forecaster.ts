@@ -15,8 +15,8 @@ export interface Forecast {
 export type Forecaster = (place: Place, now: number) => Forecast | 'noCurrentRun' | 'outsideGrid';
 
 export const HOUR = 3_600_000;
-export const HOURS_BACK = 24;
-export const HOURS_AHEAD = 7 * 24;
+const HOURS_BACK = 24;
+const HOURS_AHEAD = 7 * 24;
 
 export const startOfHour = (time: number): number => Math.floor(time / HOUR) * HOUR;
 
