@@ -12,6 +12,8 @@ const isPacking = ['pack', 'publish', 'link'].includes(env.npm_command ?? '');
 
 // For a git URL, npm runs `npm install` in a temporary clone and then packs that. It hands --global down, so the
 // inner install links the destination to the clone, and the package would be unpacked into a folder about to be deleted.
+// That link also sweeps away any dependency that the outer install is unpacking meanwhile. npm unpacks a package that
+// has `bundleDependencies` before its dependencies, which is the only reason why package.json bundles one small library.
 if (isGlobal && !askedFromHere && here.includes(join('_cacache', 'tmp'))) {
   const modules = join(
     env.npm_config_global_prefix ?? '',
