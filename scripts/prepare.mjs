@@ -12,6 +12,8 @@ const isPacking = ['pack', 'publish', 'link'].includes(env.npm_command ?? '');
 
 // For a git URL, npm runs `npm install` in a temporary clone and then packs that. It hands --global down, so the
 // inner install links the destination to the clone, and the package would be unpacked into a folder about to be deleted.
+// That link also sweeps away any dependency that the outer install is unpacking meanwhile. npm unpacks a package that
+// has `bundleDependencies` before its dependencies, which is the only reason why package.json bundles one small library.
 if (isGlobal && !askedFromHere && here.includes(join('_cacache', 'tmp'))) {
   const modules = join(
     env.npm_config_global_prefix ?? '',
@@ -27,6 +29,6 @@ if (isGlobal && !askedFromHere && here.includes(join('_cacache', 'tmp'))) {
 
 if (!askedFromHere || isGlobal || isPacking) {
   // Output goes to stderr, because scripts read the tarball's name from the stdout of `npm pack`.
-  const tasks = ['scripts/run.mjs', 'build-if-stale', 'bundle-server'];
-  process.exit(spawnSync(process.execPath, tasks, { stdio: ['ignore', 2, 2] }).status ?? 1);
+  const { status } = spawnSync(process.execPath, ['scripts/run.mjs', 'build'], { stdio: ['ignore', 2, 2] });
+  process.exit(status ?? 1);
 }
