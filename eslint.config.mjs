@@ -118,6 +118,20 @@ export default defineConfig([
   },
   { rules: { 'import/no-restricted-paths': ['error', { basePath: ROOT, zones: ZONES }] } },
   {
+    files: ['{app,src,e2e,bench}/**/*.{ts,tsx}'],
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     // A production install has no devDependencies.
     files: ['index.ts', '{app,src,server,plugins,bin}/**'],
     ignores: ['**/__tests__/**'],

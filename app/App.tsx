@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
-import { TouchGuard } from '@/components/common/TouchGuard';
 import { SwitcherCover } from '@/components/common/SwitcherCover';
+import { TouchGuard } from '@/components/common/TouchGuard';
 import { colors } from '@/constants/colors';
 import { followOtherTabs, useDiary } from '@/stores/diary/diary';
-import { keepFailureLog } from '@/stores/recovery/failures';
-import { watchSpell } from '@/stores/logging/spellWatch';
 import { guardUnstored } from '@/stores/diary/typing';
-import { crashScreen } from './navigation/crashScreen';
+import { watchSpell } from '@/stores/logging/spellWatch';
+import { keepFailureLog } from '@/stores/recovery/failures';
 import { useFontsReady } from './launch';
+import { crashScreen } from './navigation/crashScreen';
 import { Navigation } from './navigation/Navigation';
 
 export function App(): ReactElement {

@@ -1,17 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { ProFeatures } from '@/components/access/ProFeatures';
+import { usePlan } from '@/components/access/usePlan';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { Section, SettingsRow } from '@/components/common/SettingsRow';
-import { ProFeatures } from '@/components/access/ProFeatures';
-import { usePlan } from '@/components/access/usePlan';
+import { useStack } from '@/hooks/useScreen';
 import { billing, type Product, type ProductId } from '@/services/access/billing';
 import { logFailure } from '@/services/failureLog';
 import { buy, restorePurchases, type StoreOutcome } from '@/stores/access/entitlement';
 import { showToast } from '@/stores/toast';
 import { countFeature } from '@/stores/usage';
-import { useStack } from '@/hooks/useScreen';
 
 const PRODUCTS = {
   monthly: { title: 'Monthly', term: 'A month at a time', icon: 'today-outline' },

@@ -3,8 +3,8 @@ import { NotFound } from '@/components/common/NotFound';
 import { Screen } from '@/components/common/Screen';
 import { DayView } from '@/components/history/DayView';
 import { isDateKey, type DateKey } from '@/domain/time/dates';
-import { formatMonth } from '@/wording/formats';
 import { useParams, useStack } from '@/hooks/useScreen';
+import { formatMonth } from '@/wording/formats';
 
 export function DayScreen(): ReactElement {
   const navigation = useStack();

@@ -7,8 +7,8 @@ import { ListView } from '@/components/history/ListView';
 import { MonthView } from '@/components/history/MonthView';
 import { YearView } from '@/components/history/YearView';
 import { space } from '@/constants/layout';
-import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { EVERY_ENTRY } from '@/domain/history/entrySearch';
+import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 
 const VIEWS = [

@@ -4,14 +4,14 @@ import { ProGate } from '@/components/access/ProGate';
 import { Screen } from '@/components/common/Screen';
 import { Section, SettingsRow } from '@/components/common/SettingsRow';
 import { Summaries } from '@/components/insights/Summaries';
+import { useLookBackDue } from '@/components/insights/useLookBackDue';
 import { VisitRow } from '@/components/reports/VisitRow';
-import { formatDay } from '@/wording/formats';
 import type { Kind } from '@/domain/records/records';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useLookBackDue } from '@/components/insights/useLookBackDue';
-import { useSetting } from '@/hooks/useSetting';
 import { useStack } from '@/hooks/useScreen';
+import { useSetting } from '@/hooks/useSetting';
+import { formatDay } from '@/wording/formats';
 
 export function InsightsScreen(): ReactElement {
   const navigation = useStack();

@@ -3,23 +3,23 @@ import * as v from 'valibot';
 import { Button } from '@/components/common/Button';
 import { DraftNote } from '@/components/common/DraftNote';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { Screen } from '@/components/common/Screen';
 import { lengthError } from '@/components/common/TextField';
 import { LookBackForm } from '@/components/insights/LookBackForm';
 import { SavedLookBacks } from '@/components/insights/SavedLookBacks';
-import { shiftDate, windowEndingToday } from '@/domain/time/dates';
+import { useLookBackDue } from '@/components/insights/useLookBackDue';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
+import { LOOK_BACK_DAYS, lookBackOver } from '@/domain/counts/lookBack';
 import { put } from '@/domain/records/edits';
 import { answer, date } from '@/domain/records/fields';
-import { formatDay } from '@/wording/formats';
-import { LOOK_BACK_DAYS, lookBackOver } from '@/domain/counts/lookBack';
+import { shiftDate, windowEndingToday } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDraft } from '@/hooks/useDraft';
-import { useLookBackDue } from '@/components/insights/useLookBackDue';
 import { useAllRecords, useRecords } from '@/hooks/useRecords';
 import { newId } from '@/services/device/ids';
 import { now } from '@/stores/clock';
 import { saveWithUndo } from '@/stores/diary/undo';
+import { formatDay } from '@/wording/formats';
 
 const DRAFT = v.object({ answers: v.array(v.string()), begunOn: answer(date) });
 

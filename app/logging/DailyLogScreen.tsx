@@ -3,19 +3,19 @@ import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button, IconButton } from '@/components/common/Button';
 import { NotFound } from '@/components/common/NotFound';
-import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { Screen } from '@/components/common/Screen';
 import { DailyLogForm } from '@/components/logging/daily/DailyLogForm';
 import { LockedDailyLog } from '@/components/logging/daily/LockedDailyLog';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { colors } from '@/constants/colors';
-import { isDateKey, monthOf, type DateKey } from '@/domain/time/dates';
 import { answerDay, remove } from '@/domain/records/edits';
-import { formatDate } from '@/wording/formats';
+import { isDateKey, monthOf, type DateKey } from '@/domain/time/dates';
 import { useIsLocked } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useRecords } from '@/hooks/useRecords';
 import { useParams, useStack } from '@/hooks/useScreen';
+import { formatDate } from '@/wording/formats';
 
 function DailyLogOf({ date }: { date: DateKey }): ReactElement {
   const navigation = useStack();

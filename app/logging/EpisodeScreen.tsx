@@ -1,22 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { UnlockPrompt } from '@/components/access/ProGate';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { NotFound } from '@/components/common/NotFound';
-import { UnlockPrompt } from '@/components/access/ProGate';
-import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { Screen } from '@/components/common/Screen';
 import { EpisodeEditor } from '@/components/logging/EpisodeEditor';
-import { LOCKED_HINT } from '@/wording/labels';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { isEpisodeUnlocked } from '@/domain/access/access';
-import { isDateKey } from '@/domain/time/dates';
-import { remove } from '@/domain/records/edits';
 import { startDate } from '@/domain/logging/episodes';
+import { remove } from '@/domain/records/edits';
 import type { Episode } from '@/domain/records/records';
+import { isDateKey } from '@/domain/time/dates';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useAllRecords, useRecords } from '@/hooks/useRecords';
-import { useDosesOf, useStoredRecord } from '@/hooks/useStoredRecord';
 import { useParams, useStack, type Routes } from '@/hooks/useScreen';
+import { useDosesOf, useStoredRecord } from '@/hooks/useStoredRecord';
+import { LOCKED_HINT } from '@/wording/labels';
 
 const MISSING = 'This entry was deleted or moved to another date. Look for it in History.';
 

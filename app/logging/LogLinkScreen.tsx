@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useStack } from '@/hooks/useScreen';
 import { dizzyNow, hurtsNow } from '@/stores/logging/episodes';
 import { closeSheet } from '@/stores/logging/sheets';
-import { useStack } from '@/hooks/useScreen';
 
 /** `/log/dizzy` and `/log/headache` log at once, then give up their route, so that a reload logs nothing. */
 export function LogLinkScreen(): null {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
 import { Section, SettingsRow } from '@/components/common/SettingsRow';
 import { OwnChipDialog } from '@/components/logging/OwnChipDialog';
 import type { OwnList } from '@/domain/logging/ownChips';

@@ -10,15 +10,15 @@ import { isInDoubt } from '@/domain/logging/forgottenSpell';
 import type { Episode } from '@/domain/records/records';
 import { isTimestamp, type Timestamp } from '@/domain/time/timestamps';
 import { useRunningSpell, useSecondHand } from '@/hooks/useRunningSpell';
+import { useParams, useStack } from '@/hooks/useScreen';
 import { useSetting } from '@/hooks/useSetting';
 import { hapticConfirm } from '@/services/device/haptics';
 import { now } from '@/stores/clock';
 import { useDiary } from '@/stores/diary/diary';
+import { deleteWithUndo } from '@/stores/diary/undo';
 import { endSpell } from '@/stores/logging/episodes';
 import { confirmSpell } from '@/stores/logging/spellWatch';
-import { deleteWithUndo } from '@/stores/diary/undo';
 import { laterPart } from '../navigation/later';
-import { useParams, useStack } from '@/hooks/useScreen';
 
 const EndQuestion = laterPart((code) => code.EndQuestion);
 const SpellMedicines = laterPart((code) => code.SpellMedicines);

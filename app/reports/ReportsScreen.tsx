@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Note } from '@/components/common/Note';
 import { UnlockPrompt } from '@/components/access/ProGate';
-import { ReadProblems } from '@/components/recovery/ReadProblems';
-import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/EmptyState';
 import { ModeSwitch } from '@/components/common/ModeSwitch';
+import { Note } from '@/components/common/Note';
+import { Screen } from '@/components/common/Screen';
 import { Hint } from '@/components/insights/Topic';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { RangeChoice, USUAL_SPAN, spanError, type Span } from '@/components/reports/RangeChoice';
 import { ReportPreview } from '@/components/reports/ReportPreview';
 import { SharePdfButton } from '@/components/reports/SharePdfButton';
+import { useReport } from '@/components/reports/useReport';
 import { VisitRow } from '@/components/reports/VisitRow';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useReport } from '@/components/reports/useReport';
 import { useSetting } from '@/hooks/useSetting';
 
 function ReportMaker(): ReactElement {

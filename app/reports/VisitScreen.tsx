@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
+import { ProGate } from '@/components/access/ProGate';
 import { IconButton } from '@/components/common/Button';
 import { DraftNote } from '@/components/common/DraftNote';
 import { Form, SaveButton } from '@/components/common/Form';
-import { ProGate } from '@/components/access/ProGate';
-import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { Screen } from '@/components/common/Screen';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { AppointmentFields } from '@/components/reports/AppointmentFields';
 import { OtherAppointments } from '@/components/reports/OtherAppointments';
 import { colors } from '@/constants/colors';
+import { remove, type Edit } from '@/domain/records/edits';
 import { nextAppointment } from '@/domain/reports/appointments';
 import { shiftDate } from '@/domain/time/dates';
-import { remove, type Edit } from '@/domain/records/edits';
 import { fromWallTime } from '@/domain/time/timestamps';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useRecordsDraft } from '@/hooks/useDraft';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useUndatedRecords, type LoadedRecords } from '@/hooks/useRecords';
-import { newId } from '@/services/device/ids';
 import { useStack } from '@/hooks/useScreen';
+import { newId } from '@/services/device/ids';
 
 const TITLE = 'Visit Prep';
 

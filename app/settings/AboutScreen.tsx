@@ -5,9 +5,9 @@ import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { WebLink } from '@/components/common/WebLink';
 import { FailureLogCard } from '@/components/recovery/FailureLogCard';
-import { DISCLAIMER, NO_ACCOUNT } from '@/wording/labels';
 import { TIP_SOURCES } from '@/data/bundled/dailyTip';
 import { APP_VERSION } from '@/services/device/appVersion';
+import { DISCLAIMER, NO_ACCOUNT } from '@/wording/labels';
 
 const CREDITS = {
   Tips: `Restated from pages by ${TIP_SOURCES.join(', ')}. They have not reviewed this app.`,

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
+import { usePlan } from '@/components/access/usePlan';
+import { DataRows } from '@/components/backup/DataRows';
 import { AppText } from '@/components/common/AppText';
+import { ModeSwitch } from '@/components/common/ModeSwitch';
 import { Screen } from '@/components/common/Screen';
 import { Section, SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
-import { ModeSwitch } from '@/components/common/ModeSwitch';
-import { DataRows } from '@/components/backup/DataRows';
 import { EmergencyNumberRow } from '@/components/emergency/EmergencyNumberRow';
 import { ReminderRows } from '@/components/logging/daily/ReminderRows';
 import { WeatherRows } from '@/components/weather/WeatherRows';
-import { DISCLAIMER, USAGE_EXPLANATION } from '@/wording/labels';
-import { usePlan } from '@/components/access/usePlan';
+import { useStack } from '@/hooks/useScreen';
 import { useSetting } from '@/hooks/useSetting';
 import { changeSettings } from '@/stores/diary/settings';
-import { useStack } from '@/hooks/useScreen';
+import { DISCLAIMER, USAGE_EXPLANATION } from '@/wording/labels';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useStack();

@@ -5,8 +5,8 @@ import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { PlaceChooser } from '@/components/weather/PlaceChooser';
 import { usePlaceLabel } from '@/components/weather/useForecast';
-import { changeSettings } from '@/stores/diary/settings';
 import { useStack } from '@/hooks/useScreen';
+import { changeSettings } from '@/stores/diary/settings';
 
 const NO_PLACE = { locationLat: undefined, locationLon: undefined, placeName: undefined };
 

@@ -8,12 +8,12 @@ import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { ForecastView, type Range } from '@/components/weather/ForecastView';
 import { NextAlertCard } from '@/components/weather/NextAlertCard';
-import { colors } from '@/constants/colors';
-import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST } from '@/wording/weather';
-import { useMay } from '@/hooks/useAccess';
 import { useForecast } from '@/components/weather/useForecast';
-import { refreshForecast } from '@/stores/weather/updates';
+import { colors } from '@/constants/colors';
+import { useMay } from '@/hooks/useAccess';
 import { useStack } from '@/hooks/useScreen';
+import { refreshForecast } from '@/stores/weather/updates';
+import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST } from '@/wording/weather';
 
 const FREE_RANGE: Range = { label: '24h', hours: 24, step: 1 };
 const RANGES: Range[] = [

@@ -2,8 +2,8 @@
 import { expect, test } from '@playwright/test';
 import { BERLIN } from '@/__tests__/support/forecasts';
 import { generateDiary } from '@/__tests__/support/generateDiary';
-import { timestampAt } from '@/domain/time/timestamps';
 import { ZONE } from '@/__tests__/support/samples';
+import { timestampAt } from '@/domain/time/timestamps';
 import { sampleForecaster } from '../../server/forecast/sample';
 import { button, launch, setTime, tab, tap, touch } from '../support/app';
 

@@ -77,7 +77,7 @@ function goBack(tab?: string | null) {
   (shown('[aria-label=Back]') ?? shown(`[role=tab][aria-label="${tab}"]`))?.click();
 }
 
-export const look = (page: Page, quietMs: number, wanted?: Control) =>
+const look = (page: Page, quietMs: number, wanted?: Control) =>
   page.evaluate(survey, { selector: CONTROLS, quietMs, wanted });
 
 /** All that a tap may have changed. The forecast and the log of failures change by themselves, and are left out. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { failureOf } from '@/data/backup/format';
 import { logFailure } from '@/services/failureLog';
 import { failureWords } from '@/wording/backup';
-import { failureOf } from '@/data/backup/format';
 
 interface Attempt {
   busy?: boolean;

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import type { DateKey } from '@/domain/time/dates';
-import type { Conventions } from '@/wording/formats';
 import { useClock } from '@/stores/clock';
+import type { Conventions } from '@/wording/formats';
 
 /** Today's date, and what is needed to write dates and times as the device does. */
 export const useCalendar = (): { today: DateKey; zone: string; conventions: Conventions } =>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDiary } from '@/stores/diary/diary';
-import { useToasts, type Toast } from '@/stores/toast';
 import { isCurrent } from '@/stores/diary/undo';
+import { useToasts, type Toast } from '@/stores/toast';
 
 /** The messages to show, newest first: none that an Undo already says, and no Undo with nothing left to take back. */
 export function useCurrentToasts(): Toast[] {

@@ -1,7 +1,7 @@
 import type { Kind } from '@/domain/records/records';
-import { useStack } from './useScreen';
 import { dizzyNow, hurtsNow } from '@/stores/logging/episodes';
 import { closeSheet } from '@/stores/logging/sheets';
+import { useStack } from './useScreen';
 
 /** What a tap on a log button does. */
 export function useLogAction(): (kind: Kind) => void {

@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/history/entries';
 import { isRunning, startDate } from '@/domain/logging/episodes';
-import { useStack } from './useScreen';
 import { openSheet } from '@/stores/logging/sheets';
+import { useStack } from './useScreen';
 
 /** Opens an entry to edit or delete it. */
 export function useOpenEntry(): (entry: Entry) => void {

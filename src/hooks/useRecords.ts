@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { UNDATED_PARTS, partsCovering, type PartName } from '@/data/diary/parts';
-import type { DateRange, MonthKey } from '@/domain/time/dates';
 import { mergeRecords, type Records } from '@/domain/records/records';
+import type { DateRange, MonthKey } from '@/domain/time/dates';
 import { logFailure } from '@/services/failureLog';
 import { useClock } from '@/stores/clock';
 import { loadParts, recentRange, storedMonths, useDiary } from '@/stores/diary/diary';

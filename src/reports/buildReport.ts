@@ -1,10 +1,10 @@
-import { describeRange } from '@/wording/summaries';
-import { nextAppointment } from '@/domain/reports/appointments';
 import { episodesStartedOn } from '@/domain/counts/days';
-import { formatDate, formatTime } from '@/wording/formats';
 import type { Appointment, Kind } from '@/domain/records/records';
+import { nextAppointment } from '@/domain/reports/appointments';
 import { dateOf, msBetween } from '@/domain/time/timestamps';
+import { formatDate, formatTime } from '@/wording/formats';
 import { REPORT_WORDS } from '@/wording/reports';
+import { describeRange } from '@/wording/summaries';
 import { headacheReport } from './headacheReport';
 import { column, factsTable, type Fact, type Report, type ReportSource, type ReportTable } from './report';
 import { reportMoment } from './reportDates';

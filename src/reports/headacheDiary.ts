@@ -1,15 +1,15 @@
-import { describeRange } from '@/wording/summaries';
-import { HEADACHE_LEVEL_WORDS, PERIOD_WORDS, YES_OR_NO } from '@/wording/labels';
 import type { Day } from '@/domain/counts/days';
-import { formatDate } from '@/wording/formats';
 import { PERIOD_HOURS, periodMark, type PeriodMark } from '@/domain/counts/periodMarks';
-import { PERIODS, type Dose, type Episode, type Medication } from '@/domain/records/records';
 import { tally } from '@/domain/counts/shares';
+import { PERIODS, type Dose, type Episode, type Medication } from '@/domain/records/records';
 import { msBetween } from '@/domain/time/timestamps';
+import { SYMPTOM_CHIPS, chipLabel, chipOf } from '@/wording/chips';
+import { formatDate } from '@/wording/formats';
+import { HEADACHE_REPORT_WORDS as WORDS, describeDoses } from '@/wording/headacheReport';
+import { HEADACHE_LEVEL_WORDS, PERIOD_WORDS, YES_OR_NO } from '@/wording/labels';
 import { doseName } from '@/wording/medicines';
 import { REPORT_WORDS } from '@/wording/reports';
-import { HEADACHE_REPORT_WORDS as WORDS, describeDoses } from '@/wording/headacheReport';
-import { SYMPTOM_CHIPS, chipLabel, chipOf } from '@/wording/chips';
+import { describeRange } from '@/wording/summaries';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 
 const DAYS_A_PAGE = 28;

@@ -1,9 +1,9 @@
-import { COUNT_WORDS } from '@/wording/summaries';
-import { HEADACHE_LEVEL_WORDS } from '@/wording/labels';
 import { countDays, episodesStartedOn } from '@/domain/counts/days';
 import { HEADACHE_LEVELS } from '@/domain/records/records';
-import { REPORT_WORDS } from '@/wording/reports';
 import { HEADACHE_REPORT_WORDS as WORDS } from '@/wording/headacheReport';
+import { HEADACHE_LEVEL_WORDS } from '@/wording/labels';
+import { REPORT_WORDS } from '@/wording/reports';
+import { COUNT_WORDS } from '@/wording/summaries';
 import { headacheDiary } from './headacheDiary';
 import { factsTable, figuresTable, type ReportParts, type ReportSource } from './report';
 import { dayFigures, episodeFacts, listCounts, medicineFacts, mostNoted } from './summaryFacts';

@@ -1,7 +1,7 @@
-import type { DateKey } from '@/domain/time/dates';
 import type { Day } from '@/domain/counts/days';
-import type { Conventions } from '@/wording/formats';
 import type { Kind, Records } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
+import type { Conventions } from '@/wording/formats';
 
 export interface ReportColumn {
   title: string;

@@ -1,6 +1,6 @@
 import type { DateKey } from '@/domain/time/dates';
-import { formatDate, formatTime } from '@/wording/formats';
 import { dateOf, type Timestamp } from '@/domain/time/timestamps';
+import { formatDate, formatTime } from '@/wording/formats';
 import type { ReportSource } from './report';
 
 /** A row's date has its year when the report spans more than one, and otherwise its weekday. */

@@ -1,13 +1,13 @@
-import { COUNT_WORDS, describeResult } from '@/wording/summaries';
 import type { DayCounts } from '@/domain/counts/days';
 import { durationFigures } from '@/domain/counts/durations';
-import { SEVERITY_WORDS } from '@/wording/labels';
-import { andMore } from '@/wording/formats';
+import { tally } from '@/domain/counts/shares';
 import { medicineResults } from '@/domain/medicines/ranking';
 import { SEVERITIES, type Episode, type Kind } from '@/domain/records/records';
-import { tally } from '@/domain/counts/shares';
-import { REPORT_WORDS, describeDurations, describePreventive } from '@/wording/reports';
 import { chipLabel } from '@/wording/chips';
+import { andMore } from '@/wording/formats';
+import { SEVERITY_WORDS } from '@/wording/labels';
+import { REPORT_WORDS, describeDurations, describePreventive } from '@/wording/reports';
+import { COUNT_WORDS, describeResult } from '@/wording/summaries';
 import type { Fact, ReportSource } from './report';
 
 const MOST_NOTED = 6;

@@ -1,12 +1,8 @@
-import { earAnswers } from '@/wording/ears';
-import { COUNT_WORDS } from '@/wording/summaries';
-import { EAR_WORDS, SEVERITY_WORDS } from '@/wording/labels';
-import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
-import { IMPACTS } from '@/domain/logging/dailyLog';
 import { countDays, episodesStartedOn } from '@/domain/counts/days';
 import { durationBands } from '@/domain/counts/durations';
+import { shareOf } from '@/domain/counts/shares';
+import { IMPACTS } from '@/domain/logging/dailyLog';
 import { durationSec, isRunning } from '@/domain/logging/episodes';
-import { formatDurationInUnits } from '@/wording/formats';
 import {
   EARS,
   EAR_SYMPTOMS,
@@ -15,11 +11,14 @@ import {
   type Episode,
   type Level,
 } from '@/domain/records/records';
-import { shareOf } from '@/domain/counts/shares';
-import { REPORT_WORDS } from '@/wording/reports';
-import { BAND_WORDS, VERTIGO_REPORT_WORDS as WORDS, describeEarShares } from '@/wording/vertigoReport';
 import { chipLabel } from '@/wording/chips';
-import { reportDate, reportMoment } from './reportDates';
+import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
+import { earAnswers } from '@/wording/ears';
+import { formatDurationInUnits } from '@/wording/formats';
+import { EAR_WORDS, SEVERITY_WORDS } from '@/wording/labels';
+import { REPORT_WORDS } from '@/wording/reports';
+import { COUNT_WORDS } from '@/wording/summaries';
+import { BAND_WORDS, VERTIGO_REPORT_WORDS as WORDS, describeEarShares } from '@/wording/vertigoReport';
 import {
   centered,
   column,
@@ -30,6 +29,7 @@ import {
   type ReportSource,
   type ReportTable,
 } from './report';
+import { reportDate, reportMoment } from './reportDates';
 import { dayFigures, episodeFacts, medicineFacts } from './summaryFacts';
 import { vertigoWindows } from './windowTables';
 

@@ -1,6 +1,3 @@
-import { COUNT_WORDS, describeRange } from '@/wording/summaries';
-import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
-import type { DateRange } from '@/domain/time/dates';
 import { countDays, type Day } from '@/domain/counts/days';
 import {
   MEDICATION_WINDOW_DAYS,
@@ -8,8 +5,11 @@ import {
   reachesThreshold,
   type MedicationDays,
 } from '@/domain/medicines/medicationDays';
-import { REPORT_WORDS } from '@/wording/reports';
+import type { DateRange } from '@/domain/time/dates';
 import { HEADACHE_REPORT_WORDS } from '@/wording/headacheReport';
+import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
+import { REPORT_WORDS } from '@/wording/reports';
+import { COUNT_WORDS, describeRange } from '@/wording/summaries';
 import { VERTIGO_REPORT_WORDS } from '@/wording/vertigoReport';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 import { keyOf, type Collection } from '@/domain/records/records';
 import type { USAGE_FEATURES, USAGE_SCREENS, UsageEvent } from '@/domain/wire';
-import { APP_VERSION } from '@/services/device/appVersion';
 import { backend, hasBackend } from '@/services/backend';
-import { logged } from '@/services/failureLog';
+import { APP_VERSION } from '@/services/device/appVersion';
 import { newId } from '@/services/device/ids';
 import { readSecret, writeSecret } from '@/services/device/secrets';
+import { logged } from '@/services/failureLog';
 import { onSave } from './diary/saving';
 import { currentSettings } from './diary/settings';
 

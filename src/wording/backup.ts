@@ -1,8 +1,8 @@
 import type { DataFailure, Position } from '@/data/backup/format';
 import { MAX_TEXT, type Rule } from '@/domain/records/fields';
 import { COLLECTION_WORDS } from './collections';
-import { newerFormatWords } from './parts';
 import { andMore } from './formats';
+import { newerFormatWords } from './parts';
 
 export const DIARY_RESTORED = 'Diary restored';
 

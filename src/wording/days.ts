@@ -1,9 +1,9 @@
-import { HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';
-import type { DateKey } from '@/domain/time/dates';
-import { dayStatus, entryCount, type Day } from '@/domain/counts/days';
-import { counted, formatDate, type Conventions } from './formats';
-import { PERIODS, type Kind, type Period, type Severity } from '@/domain/records/records';
 import type { ShownDay } from '@/domain/access/shownDays';
+import { dayStatus, entryCount, type Day } from '@/domain/counts/days';
+import { PERIODS, type Kind, type Period, type Severity } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
+import { counted, formatDate, type Conventions } from './formats';
+import { HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';
 
 /** `days` has its number, and `daysLabel` stands under it. */
 export const CONDITION_COUNTS: Record<

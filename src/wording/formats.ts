@@ -18,7 +18,7 @@ const monthNames = (width: Width): string[] =>
 const weekdayNames = (width: Width): string[] =>
   Array.from({ length: 7 }, (_, weekday) => enUS.localize.day(weekday as Day, { width }));
 
-export const MONTH_NAMES = monthNames('wide');
+const MONTH_NAMES = monthNames('wide');
 export const SHORT_MONTH_NAMES = monthNames('abbreviated');
 /** From Sunday. */
 export const WEEKDAY_NAMES = weekdayNames('wide');

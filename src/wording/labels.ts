@@ -40,12 +40,6 @@ export const HEADACHE_LEVEL_WORDS: Record<HeadacheLevel, string> = {
   half: 'Half',
   lyingDown: 'Lying down',
 };
-export const HEADACHE_LEVEL_MEANINGS: Record<HeadacheLevel, string> = {
-  none: 'No headache',
-  mild: 'Managed the day as usual',
-  half: 'Managed half of the usual or less',
-  lyingDown: 'Had to lie down',
-};
 
 export const HEADACHE_TYPE_WORDS: Record<HeadacheType, string> = {
   migraine: 'Migraine',

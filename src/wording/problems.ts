@@ -1,7 +1,7 @@
 import type { WriteFailure } from '@/data/diary/writeFailure';
 import type { TimeProblem } from '@/domain/logging/episodeTimes';
-import { MAX_LABEL } from '@/domain/records/fields';
 import type { NameProblem } from '@/domain/medicines/medicines';
+import { MAX_LABEL } from '@/domain/records/fields';
 
 export const FUTURE_TIME = 'This time is in the future.';
 export const NO_END_CHOSEN = 'Choose when it ended.';

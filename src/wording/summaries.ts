@@ -1,8 +1,8 @@
+import type { LookBackCount } from '@/domain/counts/lookBack';
+import type { Share } from '@/domain/counts/shares';
+import type { MedicineResult } from '@/domain/medicines/ranking';
 import type { DateRange } from '@/domain/time/dates';
 import { counted, formatDate, type Conventions } from './formats';
-import type { LookBackCount } from '@/domain/counts/lookBack';
-import type { MedicineResult } from '@/domain/medicines/ranking';
-import type { Share } from '@/domain/counts/shares';
 
 const SHARES = {
   days: { some: ({ count, of }: Share) => `${count} of ${counted(of, 'day')}`, none: 'No days recorded' },

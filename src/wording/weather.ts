@@ -1,10 +1,10 @@
 import { weekdayOf } from '@/domain/time/dates';
+import { HOUR_MS, MINUTE_MS, clockOf, dateOf, timestampAt } from '@/domain/time/timestamps';
 import { highestOf, lowestOf, type Drop } from '@/domain/weather/drops';
 import { trendOf, type Evening, type Hour, type PressureTrend } from '@/domain/weather/forecast';
-import { WEEKDAY_NAMES, formatDurationInUnits, formatHour, formatTime, type Conventions } from './formats';
-import { HOUR_MS, MINUTE_MS, clockOf, dateOf, timestampAt } from '@/domain/time/timestamps';
-import type { Conditions } from '@/domain/wire';
 import { placeOf, type Coordinates, type PlaceSettings } from '@/domain/weather/place';
+import type { Conditions } from '@/domain/wire';
+import { WEEKDAY_NAMES, formatDurationInUnits, formatHour, formatTime, type Conventions } from './formats';
 
 export interface Local {
   zone: string;

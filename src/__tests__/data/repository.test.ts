@@ -1,10 +1,10 @@
 import { partsCovering } from '@/data/diary/parts';
 import { createRepository } from '@/data/diary/repository';
 import { journaled } from '@/data/diary/storage/journaled';
-import { windowEndingToday } from '@/domain/time/dates';
 import { answerDay, change, logEpisode, put, remove } from '@/domain/records/edits';
-import type { Episode } from '@/domain/records/records';
 import { rule } from '@/domain/records/fields';
+import type { Episode } from '@/domain/records/records';
+import { windowEndingToday } from '@/domain/time/dates';
 import { generateDiary } from '../support/generateDiary';
 import { MemoryStorage, recordsIn, storageWith } from '../support/memoryStorage';
 import { NOW, headache, spell } from '../support/samples';

@@ -1,9 +1,9 @@
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
+import { timestampAt } from '@/domain/time/timestamps';
 import { findDrops } from '@/domain/weather/drops';
 import { findEvenings } from '@/domain/weather/evenings';
 import type { Forecast } from '@/domain/weather/forecast';
 import { planNotifications, type AlertLog, type Situation } from '@/domain/weather/notifications';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
-import { timestampAt } from '@/domain/time/timestamps';
 import { worded } from '@/wording/notifications';
 import {
   START,

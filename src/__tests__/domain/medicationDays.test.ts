@@ -1,6 +1,6 @@
-import { windowEndingToday } from '@/domain/time/dates';
 import { medicationDays, reachesThreshold } from '@/domain/medicines/medicationDays';
 import { MEDICATION_TYPES, type Dose } from '@/domain/records/records';
+import { windowEndingToday } from '@/domain/time/dates';
 import { dose, medicine } from '../support/samples';
 
 const medications = MEDICATION_TYPES.map((type) =>

@@ -1,4 +1,3 @@
-import { datesIn } from '@/domain/time/dates';
 import { daysOf } from '@/domain/counts/days';
 import { daysSince, wholeDiary } from '@/domain/counts/diarySpan';
 import { durationBands, durationFigures } from '@/domain/counts/durations';
@@ -9,6 +8,7 @@ import { periodMark } from '@/domain/counts/periodMarks';
 import { beforeAndAfter } from '@/domain/medicines/preventives';
 import { rankMedicines } from '@/domain/medicines/ranking';
 import { PERIODS, noRecords, type DailyLog, type Effect, type Records } from '@/domain/records/records';
+import { datesIn } from '@/domain/time/dates';
 import { timestampAt } from '@/domain/time/timestamps';
 import { dose, headache, medicine, spell } from '../support/samples';
 

@@ -1,12 +1,5 @@
-import { isDateKey, monthsIn, shiftDate } from '@/domain/time/dates';
 import { coveredDates, durationSec } from '@/domain/logging/episodes';
-import {
-  formatClock,
-  formatDate,
-  formatDuration,
-  formatDurationInUnits,
-  formatTimer,
-} from '@/wording/formats';
+import { isDateKey, monthsIn, shiftDate } from '@/domain/time/dates';
 import {
   fromWallTime,
   isTimestamp,
@@ -14,6 +7,13 @@ import {
   timestampAt,
   withWallTime,
 } from '@/domain/time/timestamps';
+import {
+  formatClock,
+  formatDate,
+  formatDuration,
+  formatDurationInUnits,
+  formatTimer,
+} from '@/wording/formats';
 import { headache } from '../support/samples';
 
 const british = { hour12: false, dateOrder: 'dmy', firstWeekday: 1 } as const;

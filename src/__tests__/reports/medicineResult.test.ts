@@ -1,5 +1,5 @@
-import { describeResult } from '@/wording/summaries';
 import type { MedicineResult } from '@/domain/medicines/ranking';
+import { describeResult } from '@/wording/summaries';
 
 const described = (count: number, of: number, unrated: number) =>
   describeResult({ good: { count, of }, unrated } as MedicineResult);

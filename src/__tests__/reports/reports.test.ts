@@ -1,5 +1,5 @@
-import { datesIn } from '@/domain/time/dates';
 import { KINDS, noRecords } from '@/domain/records/records';
+import { datesIn } from '@/domain/time/dates';
 import { paginate } from '@/reports/pages';
 import { A4, LETTER } from '@/reports/paper';
 import type { Report } from '@/reports/report';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { SERIES, type Forecast } from '@/domain/weather/forecast';
 import { HOUR_MS } from '@/domain/time/timestamps';
+import { SERIES, type Forecast } from '@/domain/weather/forecast';
 import type { ForecastPoint } from '@/domain/wire';
 
 /** On the hour, so that "in 10 h" is one of the points. Wednesday, in Berlin. */

@@ -1,6 +1,4 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
-import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS, WARNING_SIGN_CHIPS } from '@/wording/chips';
-import { datesIn, shiftDate } from '@/domain/time/dates';
 import { newEpisode } from '@/domain/logging/episodes';
 import {
   EFFECTS,
@@ -10,7 +8,9 @@ import {
   type Records,
   type Severity,
 } from '@/domain/records/records';
+import { datesIn, shiftDate } from '@/domain/time/dates';
 import { HOUR_MS, MINUTE_MS, fromWallTime, instantOf, timestampAt } from '@/domain/time/timestamps';
+import { PAIN_SITE_CHIPS, SYMPTOM_CHIPS, TRIGGER_CHIPS, WARNING_SIGN_CHIPS } from '@/wording/chips';
 import { ZONE, medicine } from './samples';
 
 const NOTES = [

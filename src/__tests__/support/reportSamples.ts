@@ -1,6 +1,6 @@
-import { windowEndingToday } from '@/domain/time/dates';
 import { daysSince } from '@/domain/counts/diarySpan';
 import { noRecords, type Appointment, type Kind, type Records } from '@/domain/records/records';
+import { windowEndingToday } from '@/domain/time/dates';
 import { buildReport } from '@/reports/buildReport';
 import { generateDiary } from './generateDiary';
 import { dose, headache, medicine, spell } from './samples';

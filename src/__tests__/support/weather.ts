@@ -1,8 +1,8 @@
-import type { Start } from './startingDiary';
 import { launch } from './app';
 import { BERLIN, START, fall, series } from './forecasts';
 import { network } from './native/network';
 import { notifications } from './native/notifications';
+import type { Start } from './startingDiary';
 
 export const serve = (body: unknown, headers?: Record<string, string>) =>
   void (network.reply = () => ({ body, headers }));

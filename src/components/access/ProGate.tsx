@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { EmptyState } from '@/components/common/EmptyState';
 import type { Feature } from '@/domain/access/access';
 import { useMay } from '@/hooks/useAccess';
-import { EmptyState } from '@/components/common/EmptyState';
 import { useStack } from '@/hooks/useScreen';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { proEnd, trialEnd } from '@/domain/access/access';
-import { formatDate, formatTime } from '@/wording/formats';
 import { dateOf, instantOf, timestampAt } from '@/domain/time/timestamps';
 import { PRODUCT_IDS, type ProductId } from '@/services/access/billing';
-import { useClock } from '@/stores/clock';
 import { useEntitlement } from '@/stores/access/entitlement';
+import { useClock } from '@/stores/clock';
 import { useSettings } from '@/stores/diary/settings';
+import { formatDate, formatTime } from '@/wording/formats';
 
 interface Plan {
   isPro: boolean;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
-import { COLLECTION_WORDS } from '@/wording/collections';
 import { size } from '@/constants/layout';
 import { MAX_TEXT_SCALE } from '@/constants/typography';
 import { COLLECTIONS, type Records } from '@/domain/records/records';
 import { useTextScale } from '@/services/device/textScale';
+import { COLLECTION_WORDS } from '@/wording/collections';
 
 interface LineProps {
   name?: string;

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { useStack } from '@/hooks/useScreen';
-import { DeleteAllRow } from './DeleteAllRow';
-import { DiaryHealth } from '@/components/recovery/DiaryHealth';
-import { ExportRow } from './ExportRow';
-import { RestoreRow } from './RestoreControls';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { DiaryHealth } from '@/components/recovery/DiaryHealth';
 import { colors } from '@/constants/colors';
-import { formatMoment } from '@/wording/formats';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useStack } from '@/hooks/useScreen';
 import { useSetting } from '@/hooks/useSetting';
 import { exportCsv, saveBackup } from '@/stores/backup/exporting';
+import { formatMoment } from '@/wording/formats';
+import { DeleteAllRow } from './DeleteAllRow';
+import { ExportRow } from './ExportRow';
+import { RestoreRow } from './RestoreControls';
 
 const CSV = { icon: 'grid-outline', title: 'Export CSV' } as const;
 

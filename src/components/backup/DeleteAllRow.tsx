@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
+import { failureOf } from '@/data/backup/format';
 import { logFailure } from '@/services/failureLog';
 import { deleteAllData } from '@/stores/backup/replacing';
 import { showToast } from '@/stores/toast';
 import { failureWords } from '@/wording/backup';
-import { failureOf } from '@/data/backup/format';
 
 export function DeleteAllRow(): ReactElement {
   const [step, setStep] = useState<'closed' | 'asking' | 'sure' | 'deleting'>('closed');

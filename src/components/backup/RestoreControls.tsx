@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { useRestore } from './useRestore';
-import { DeleteAllRow } from './DeleteAllRow';
 import { ExportAsItIs } from '@/components/recovery/ExportAsItIs';
+import { DeleteAllRow } from './DeleteAllRow';
 import { RestoreDialog } from './RestoreDialog';
+import { useRestore } from './useRestore';
 
 const RESTORE = 'Restore from backup';
 const CHECKING = 'Checking the file…';

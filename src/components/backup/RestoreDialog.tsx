@@ -3,13 +3,13 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Note } from '@/components/common/Note';
-import { formatMoment } from '@/wording/formats';
-import { useCalendar } from '@/hooks/useCalendar';
-import type { Restoring } from './useRestore';
-import { CountsTable } from './CountsTable';
-import { failureWords, ignoredWords } from '@/wording/backup';
 import { failureOf } from '@/data/backup/format';
+import { useCalendar } from '@/hooks/useCalendar';
+import { failureWords, ignoredWords } from '@/wording/backup';
+import { formatMoment } from '@/wording/formats';
 import { describeParts } from '@/wording/parts';
+import { CountsTable } from './CountsTable';
+import type { Restoring } from './useRestore';
 
 const UNREADABLE = 'The file could not be opened. Copy it to this device, and choose it again.';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { BackupError, type ReadBackup } from '@/data/backup/format';
-import { logFailure, logged } from '@/services/failureLog';
 import { pickFile } from '@/services/device/files';
+import { logFailure, logged } from '@/services/failureLog';
 import { readWholeDiary, type WholeDiary } from '@/stores/backup/exporting';
 import { openBackup, restore } from '@/stores/backup/replacing';
 

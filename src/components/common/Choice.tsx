@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Accent } from '@/constants/colors';
+import { LEVELS, type Level } from '@/domain/records/records';
 import { answerName, scaleHint } from '@/wording/answers';
 import { LEVEL_WORDS } from '@/wording/labels';
-import { LEVELS, type Level } from '@/domain/records/records';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { ButtonGrid } from './ButtonGrid';

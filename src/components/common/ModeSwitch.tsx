@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { accents } from '@/constants/colors';
+import { KINDS, type Kind } from '@/domain/records/records';
+import { KIND_WORDS } from '@/wording/labels';
 import { KindMark } from './KindMark';
 import { Segments } from './Segments';
-import { accents } from '@/constants/colors';
-import { KIND_WORDS } from '@/wording/labels';
-import { KINDS, type Kind } from '@/domain/records/records';
 
 /** Vertigo or Headache. */
 export function ModeSwitch({

@@ -10,8 +10,8 @@ import { useSheetShowing } from '@/stores/logging/sheets';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { Button, IconButton } from './Button';
-import { ToastBar, UnsavedBar } from './StatusBars';
 import { Overlay } from './Overlay';
+import { ToastBar, UnsavedBar } from './StatusBars';
 
 interface Props {
   title: string;

@@ -3,13 +3,13 @@ import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react
 import { useShallow } from 'zustand/react/shallow';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { UNSTORED_WORDS } from '@/wording/problems';
 import { useCurrentToasts } from '@/hooks/useCurrentToasts';
 import { useDiary } from '@/stores/diary/diary';
 import { retrySaving } from '@/stores/diary/saving';
 import { useSettings } from '@/stores/diary/settings';
-import type { Toast } from '@/stores/toast';
 import { takeBack } from '@/stores/diary/undo';
+import type { Toast } from '@/stores/toast';
+import { UNSTORED_WORDS } from '@/wording/problems';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { Button } from './Button';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { daysInMonth, type DateKey } from '@/domain/time/dates';
-import { SHORT_MONTH_NAMES, formatHour } from '@/wording/formats';
 import { twoDigits } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
+import { SHORT_MONTH_NAMES, formatHour } from '@/wording/formats';
 import { Row } from './Box';
 import { Select, type Option } from './Select';
 

@@ -6,8 +6,8 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { useEmergencyNumber } from './useEmergencyNumber';
 import { dial } from '@/services/emergency/dialler';
+import { useEmergencyNumber } from './useEmergencyNumber';
 
 export function CallButton(): ReactElement {
   const { digits, isGuess } = useEmergencyNumber();

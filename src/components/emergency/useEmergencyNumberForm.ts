@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { EMERGENCY_NUMBER } from '@/domain/records/settings';
-import { changeSettings } from '@/stores/diary/settings';
 import { useDraft, type Draft } from '@/hooks/useDraft';
+import { changeSettings } from '@/stores/diary/settings';
 import { useEmergencyNumber, type LocalEmergencyNumber } from './useEmergencyNumber';
 
 const DRAFT = v.object({ typed: v.optional(v.string()) });

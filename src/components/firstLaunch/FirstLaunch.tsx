@@ -8,17 +8,17 @@ import { Button, IconButton } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { EmergencyNumberField } from '@/components/emergency/EmergencyNumberField';
+import { useEmergencyNumberForm } from '@/components/emergency/useEmergencyNumberForm';
 import { PlaceChooser } from '@/components/weather/PlaceChooser';
 import { accents } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
-import { DISCLAIMER, KIND_WORDS, NO_ACCOUNT, USAGE_EXPLANATION } from '@/wording/labels';
 import { earlierOf } from '@/data/backup/carriedSettings';
 import { KINDS } from '@/domain/records/records';
 import type { Timestamp } from '@/domain/time/timestamps';
-import { useEmergencyNumberForm } from '@/components/emergency/useEmergencyNumberForm';
-import { now } from '@/stores/clock';
 import { restoredStart } from '@/stores/backup/replacing';
+import { now } from '@/stores/clock';
 import { changeSettings } from '@/stores/diary/settings';
+import { DISCLAIMER, KIND_WORDS, NO_ACCOUNT, USAGE_EXPLANATION } from '@/wording/labels';
 
 interface StepProps {
   number: number;

@@ -3,11 +3,11 @@ import { Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { accents } from '@/constants/colors';
-import { useStack } from '@/hooks/useScreen';
-import { EPISODE_WORDS } from '@/wording/labels';
-import type { DateKey } from '@/domain/time/dates';
 import { KINDS, type Kind } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
+import { useStack } from '@/hooks/useScreen';
 import { openSheet } from '@/stores/logging/sheets';
+import { EPISODE_WORDS } from '@/wording/labels';
 
 const ADD_EPISODE: Record<Kind, string> = { vertigo: 'Add dizzy spell', headache: 'Add headache' };
 

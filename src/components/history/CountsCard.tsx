@@ -6,12 +6,12 @@ import { Card } from '@/components/common/Card';
 import { KindMark } from '@/components/common/KindMark';
 import { accents, colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import type { DateKey } from '@/domain/time/dates';
 import { countDays, episodesStartedOn, type ConditionCounts, type Day } from '@/domain/counts/days';
-import { counted, formatDurationInUnits } from '@/wording/formats';
 import { KINDS, type Kind } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
 import { useTextScale } from '@/services/device/textScale';
 import { CONDITION_COUNTS } from '@/wording/days';
+import { counted, formatDurationInUnits } from '@/wording/formats';
 
 const OTHER_COUNTS = [
   { name: 'medication', shown: 'Medicine', spoken: (days: string) => `${days} with medicine` },

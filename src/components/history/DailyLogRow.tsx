@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
+import type { DailyLog } from '@/domain/records/records';
 import { useStack } from '@/hooks/useScreen';
 import { DAILY_LOG, describeDailyLog } from '@/wording/dailyLog';
-import type { DailyLog } from '@/domain/records/records';
 import { RowFrame } from './RowFrame';
 
 interface Props {

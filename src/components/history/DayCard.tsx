@@ -7,14 +7,14 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import type { ShownDay } from '@/domain/access/shownDays';
 import { entryCount } from '@/domain/counts/days';
 import { entriesOf } from '@/domain/history/entries';
-import { useStack } from '@/hooks/useScreen';
-import { formatDay } from '@/wording/formats';
-import type { ShownDay } from '@/domain/access/shownDays';
 import { useCalendar } from '@/hooks/useCalendar';
-import { DailyLogRow } from './DailyLogRow';
+import { useStack } from '@/hooks/useScreen';
 import { lockedWords, spokenDate } from '@/wording/days';
+import { formatDay } from '@/wording/formats';
+import { DailyLogRow } from './DailyLogRow';
 import { EntryRow } from './EntryRow';
 
 /** A day in a list, with its newest entry first. Its heading opens the day. */

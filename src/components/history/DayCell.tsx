@@ -5,16 +5,16 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import type { DateKey } from '@/domain/time/dates';
-import { isSymptomFree, strengthOf } from '@/domain/history/dayMarks';
-import type { Conventions } from '@/wording/formats';
-import { KINDS } from '@/domain/records/records';
 import { holdsEntries, type ShownDay } from '@/domain/access/shownDays';
-import type { KeyPress } from './useGridKeys';
+import { isSymptomFree, strengthOf } from '@/domain/history/dayMarks';
+import { KINDS } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
 import { daySummary, spokenDate } from '@/wording/days';
+import type { Conventions } from '@/wording/formats';
 import { markSize } from './markScale';
 import { SignMark } from './SignMark';
 import { StrengthMark } from './StrengthMark';
+import type { KeyPress } from './useGridKeys';
 
 /** Seven columns leave no room for more. */
 const GRID_TEXT_SCALE = 1.4;

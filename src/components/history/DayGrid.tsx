@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import type { DateKey } from '@/domain/time/dates';
-import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
 import type { ShownDay } from '@/domain/access/shownDays';
+import type { DateKey } from '@/domain/time/dates';
 import { WEEK_DAYS, inWeeks } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { GridKeys } from './useGridKeys';
+import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
 import { DayCell } from './DayCell';
+import type { GridKeys } from './useGridKeys';
 
 interface Props {
   /** Consecutive days: a week or a month. */

@@ -4,20 +4,20 @@ import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { space } from '@/constants/layout';
-import { shiftDate, type DateKey } from '@/domain/time/dates';
-import { entriesOf } from '@/domain/history/entries';
-import { formatDay } from '@/wording/formats';
 import { holdsEntries } from '@/domain/access/shownDays';
+import { entriesOf } from '@/domain/history/entries';
+import { shiftDate, type DateKey } from '@/domain/time/dates';
 import { weekOf } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useReadAround, useShownDays } from './useShownDays';
+import { lockedWords } from '@/wording/days';
+import { formatDay } from '@/wording/formats';
 import { AddEntryCard } from './AddEntryCard';
 import { DailyLogRow } from './DailyLogRow';
 import { DayGrid } from './DayGrid';
-import { lockedWords } from '@/wording/days';
 import { EntryRow } from './EntryRow';
 import { PeriodCard } from './PeriodCard';
 import { UnlockNote } from './UnlockNote';
+import { useReadAround, useShownDays } from './useShownDays';
 
 /** One day in its week: every entry in time order, the daily log, and the ways to add to it. */
 export function DayView({ date, onDate }: { date: DateKey; onDate: (date: DateKey) => void }): ReactElement {

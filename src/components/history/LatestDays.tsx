@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { space } from '@/constants/layout';
-import { counted } from '@/wording/formats';
 import type { ShownDay } from '@/domain/access/shownDays';
+import { counted } from '@/wording/formats';
 import { DayCard } from './DayCard';
 
 /** Few enough that a full month opens as quickly as a quiet one. */

@@ -6,15 +6,15 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { space } from '@/constants/layout';
+import type { ShownDay } from '@/domain/access/shownDays';
 import { entryCount } from '@/domain/counts/days';
 import { EVERY_ENTRY, narrows, type EntrySearch } from '@/domain/history/entrySearch';
 import { useStack } from '@/hooks/useScreen';
 import { counted } from '@/wording/formats';
-import type { ShownDay } from '@/domain/access/shownDays';
-import { useEntryList } from './useEntryList';
 import { DayCard } from './DayCard';
 import { SearchControls } from './SearchControls';
 import { UnlockNote } from './UnlockNote';
+import { useEntryList } from './useEntryList';
 
 const DAYS_PER_DRAW = 6;
 /** How many screenfuls stay drawn. */

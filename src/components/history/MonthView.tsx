@@ -2,13 +2,11 @@ import { useCallback, type ReactElement } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
+import { holdsEntries } from '@/domain/access/shownDays';
 import { monthOf, shiftMonth, type DateKey, type MonthKey } from '@/domain/time/dates';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useStack } from '@/hooks/useScreen';
 import { formatMonth, monthName } from '@/wording/formats';
-import { holdsEntries } from '@/domain/access/shownDays';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useGridKeys } from './useGridKeys';
-import { useMonth } from './useMonth';
 import { CountsCard } from './CountsCard';
 import { DayGrid } from './DayGrid';
 import { HistoryScroll } from './HistoryScroll';
@@ -16,6 +14,8 @@ import { LatestDays } from './LatestDays';
 import { MonthLegend } from './Legend';
 import { PeriodCard } from './PeriodCard';
 import { UnlockNote } from './UnlockNote';
+import { useGridKeys } from './useGridKeys';
+import { useMonth } from './useMonth';
 
 interface Props {
   month: MonthKey;

@@ -7,14 +7,14 @@ import { KindMark } from '@/components/common/KindMark';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { monthOf, type MonthKey } from '@/domain/time/dates';
-import { countDays, type Day } from '@/domain/counts/days';
-import { formatMonth, shortMonthName } from '@/wording/formats';
-import { KINDS } from '@/domain/records/records';
 import { holdsEntries, type ShownDay } from '@/domain/access/shownDays';
+import { countDays, type Day } from '@/domain/counts/days';
+import { KINDS } from '@/domain/records/records';
+import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { WEEK_DAYS } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
 import { CONDITION_COUNTS } from '@/wording/days';
+import { formatMonth, shortMonthName } from '@/wording/formats';
 import { markSize } from './markScale';
 import { DAY_SIDE, monthPaths } from './yearShapes';
 

@@ -4,10 +4,9 @@ import { Row } from '@/components/common/Box';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { monthsIn, shiftMonth, type MonthKey } from '@/domain/time/dates';
 import { holdsEntries } from '@/domain/access/shownDays';
+import { monthsIn, shiftMonth, type MonthKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useShownDays } from './useShownDays';
 import { CountsCard } from './CountsCard';
 import { HistoryScroll } from './HistoryScroll';
 import { Key, Legend } from './Legend';
@@ -15,6 +14,7 @@ import { markSize } from './markScale';
 import { PeriodCard } from './PeriodCard';
 import { SmallMonth } from './SmallMonth';
 import { UnlockNote } from './UnlockNote';
+import { useShownDays } from './useShownDays';
 import { YearChooser } from './YearChooser';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
+import { listedDays, shownDay, type ShownDay } from '@/domain/access/shownDays';
 import { daysWithEntries } from '@/domain/counts/days';
 import { narrows, searchRecords, type EntrySearch } from '@/domain/history/entrySearch';
-import { listedDays, shownDay, type ShownDay } from '@/domain/access/shownDays';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useAllRecords, useStoredMonths, type ReadState } from '@/hooks/useRecords';
 import { ROW_TEXTS } from '@/wording/entries';

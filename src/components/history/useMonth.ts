@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { monthOf, monthRange, type MonthKey } from '@/domain/time/dates';
 import { listedDays, type ShownDay } from '@/domain/access/shownDays';
+import { monthOf, monthRange, type MonthKey } from '@/domain/time/dates';
 import { useClock } from '@/stores/clock';
 import { recentRange } from '@/stores/diary/diary';
 import { useReadAround, useShownDays, type ShownDays } from './useShownDays';

@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import { partsCovering } from '@/data/diary/parts';
-import { monthOf, shiftMonth, type DateRange } from '@/domain/time/dates';
-import { daysOf, type Day } from '@/domain/counts/days';
 import { shownDay, type ShownDay } from '@/domain/access/shownDays';
-import { loadParts } from '@/stores/diary/diary';
+import { daysOf, type Day } from '@/domain/counts/days';
+import { monthOf, shiftMonth, type DateRange } from '@/domain/time/dates';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useRecords, type ReadState } from '@/hooks/useRecords';
+import { loadParts } from '@/stores/diary/diary';
 
 export interface ShownDays extends ReadState {
   /** One for each date, with the history lock applied. */

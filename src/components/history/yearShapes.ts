@@ -1,7 +1,7 @@
 import { accents, colors } from '@/constants/colors';
+import type { ShownDay } from '@/domain/access/shownDays';
 import { isSymptomFree, strengthOf, type Strength } from '@/domain/history/dayMarks';
 import type { Kind } from '@/domain/records/records';
-import type { ShownDay } from '@/domain/access/shownDays';
 import { inWeeks } from '@/domain/time/weeks';
 import { STRENGTH_LOOKS } from './markScale';
 

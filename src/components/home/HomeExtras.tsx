@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { DiaryHealth } from '@/components/recovery/DiaryHealth';
 import { Contained } from '@/components/common/Contained';
-import { ReadProblems } from '@/components/recovery/ReadProblems';
-import { useRecentRecords } from '@/hooks/useRecords';
 import { LookBackBanner } from '@/components/insights/LookBackBanner';
 import { MedicationDaysCard } from '@/components/medicines/MedicationDaysCard';
+import { DiaryHealth } from '@/components/recovery/DiaryHealth';
+import { ReadProblems } from '@/components/recovery/ReadProblems';
+import { useRecentRecords } from '@/hooks/useRecords';
 import { HomeQuestion } from './HomeQuestion';
 import { OtherRating } from './OtherRating';
 import { TipCard } from './TipCard';

@@ -1,4 +1,3 @@
-import { doseName, medicineName } from '@/wording/medicines';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { DayRating } from '@/components/logging/daily/DayRating';
@@ -14,6 +13,7 @@ import { changeSettings } from '@/stores/diary/settings';
 import { saveWithUndo } from '@/stores/diary/undo';
 import { formatDate } from '@/wording/formats';
 import { sinceWords, whenInSentence } from '@/wording/logging';
+import { doseName, medicineName } from '@/wording/medicines';
 import { OpenHeadache } from './OpenHeadache';
 import { QuestionCard } from './QuestionCard';
 

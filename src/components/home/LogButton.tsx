@@ -4,10 +4,10 @@ import { AppText } from '@/components/common/AppText';
 import { Tap } from '@/components/common/Tap';
 import { accents } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { LOG_WORDS } from '@/wording/labels';
 import type { Kind } from '@/domain/records/records';
 import { useLogAction } from '@/hooks/useLogAction';
 import { useRunningSpell } from '@/hooks/useRunningSpell';
+import { LOG_WORDS } from '@/wording/labels';
 
 const HINTS: Record<Kind, string> = {
   vertigo: 'One tap starts the timer',

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { windowEndingToday } from '@/domain/time/dates';
 import { daysOf } from '@/domain/counts/days';
 import { entriesOf, type Entry } from '@/domain/history/entries';
 import type { DailyLog } from '@/domain/records/records';
-import { useClock } from '@/stores/clock';
+import { windowEndingToday } from '@/domain/time/dates';
 import { useRecentRecords } from '@/hooks/useRecords';
+import { useClock } from '@/stores/clock';
 
 /** Today's log, and its entries of both kinds, newest first, with any that travel dated later. */
 export function useToday(): { log?: DailyLog; entries: Entry[] } {

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
+import { Stepper } from '@/components/common/Stepper';
 import { accents, colors } from '@/constants/colors';
-import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
-import { monthOf, shiftMonth } from '@/domain/time/dates';
 import type { Day } from '@/domain/counts/days';
 import { HIGH_STRESS, SHORT_SLEEP_HOURS, factorSummaries, type Factor } from '@/domain/counts/factors';
-import { formatMonth } from '@/wording/formats';
-import type { Kind } from '@/domain/records/records';
 import { affectedShare } from '@/domain/counts/shares';
+import type { Kind } from '@/domain/records/records';
+import { monthOf, shiftMonth } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
-import { ShareBar } from './ShareBar';
-import { Stepper } from '@/components/common/Stepper';
+import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
+import { formatMonth } from '@/wording/formats';
 import { LEVEL_TEXT } from '@/wording/inSentence';
 import { INSIGHT_WORDS } from '@/wording/insights';
+import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';
 
 const FACTOR_WORDS: Record<Factor, { yes: string; no: string }> = {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
-import { COUNT_WORDS } from '@/wording/summaries';
-import { KIND_WORDS } from '@/wording/labels';
 import type { LookBackCount } from '@/domain/counts/lookBack';
 import type { LookBack } from '@/domain/records/records';
 import { useSetting } from '@/hooks/useSetting';
+import { KIND_WORDS } from '@/wording/labels';
+import { COUNT_WORDS } from '@/wording/summaries';
 import { Topic } from './Topic';
 
 const GROUPS: Record<string, LookBackCount[]> = {

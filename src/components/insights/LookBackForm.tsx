@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Choice } from '@/components/common/Choice';
 import { TextField } from '@/components/common/TextField';
-import { describeRange } from '@/wording/summaries';
 import { TRENDS, type LookBackPeriod } from '@/domain/counts/lookBack';
 import { useCalendar } from '@/hooks/useCalendar';
-import { LookBackCounts } from './LookBackCounts';
 import { LOOK_BACK_QUESTIONS, TREND_WORDS } from '@/wording/lookBack';
+import { describeRange } from '@/wording/summaries';
+import { LookBackCounts } from './LookBackCounts';
 
 interface Props {
   period: LookBackPeriod;

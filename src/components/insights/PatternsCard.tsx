@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
-import { PERIOD_WORDS } from '@/wording/labels';
 import type { Day } from '@/domain/counts/days';
-import { WEEKDAY_NAMES, formatDate } from '@/wording/formats';
 import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/counts/patterns';
 import { PERIOD_HOURS } from '@/domain/counts/periodMarks';
 import type { Kind } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
+import { WEEKDAY_NAMES, formatDate } from '@/wording/formats';
 import { INSIGHT_WORDS } from '@/wording/insights';
+import { PERIOD_WORDS } from '@/wording/labels';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';
 

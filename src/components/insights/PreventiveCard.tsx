@@ -3,10 +3,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
-import { useStack } from '@/hooks/useScreen';
-import { describeRange } from '@/wording/summaries';
 import type { Day } from '@/domain/counts/days';
-import { formatDate } from '@/wording/formats';
 import {
   FEW_RECORDED_DAYS,
   PREVENTIVE_WINDOW_DAYS,
@@ -17,8 +14,11 @@ import {
 } from '@/domain/medicines/preventives';
 import type { Kind, Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
-import { INSIGHT_WORDS } from '@/wording/insights';
+import { useStack } from '@/hooks/useScreen';
 import { CONDITION_COUNTS } from '@/wording/days';
+import { formatDate } from '@/wording/formats';
+import { INSIGHT_WORDS } from '@/wording/insights';
+import { describeRange } from '@/wording/summaries';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';
 

@@ -4,13 +4,13 @@ import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { FoldCard } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
-import { describeRange } from '@/wording/summaries';
 import { newestFirst } from '@/domain/counts/lookBack';
 import type { LookBack } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { deleteWithUndo } from '@/stores/diary/undo';
-import { LookBackCounts } from './LookBackCounts';
 import { LOOK_BACK_QUESTIONS, trendWords } from '@/wording/lookBack';
+import { describeRange } from '@/wording/summaries';
+import { LookBackCounts } from './LookBackCounts';
 import { Hint } from './Topic';
 
 export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }): ReactElement | null {

@@ -4,8 +4,8 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { describeShare, type ShareUnit } from '@/wording/summaries';
 import type { Share } from '@/domain/counts/shares';
+import { describeShare, type ShareUnit } from '@/wording/summaries';
 
 interface Props {
   label: string;

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ModeSwitch } from '@/components/common/ModeSwitch';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { wholeDiary } from '@/domain/counts/diarySpan';
 import type { Kind, Records } from '@/domain/records/records';
@@ -7,7 +8,6 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useAllRecords } from '@/hooks/useRecords';
 import { useStack } from '@/hooks/useScreen';
 import { FactorCard } from './FactorCard';
-import { ModeSwitch } from '@/components/common/ModeSwitch';
 import { PatternsCard } from './PatternsCard';
 import { PreventiveCard } from './PreventiveCard';
 import { RankingCard } from './RankingCard';

@@ -1,9 +1,9 @@
-import { shiftDate, type DateKey } from '@/domain/time/dates';
 import { LOOK_BACK_DAYS, lookBackDueDate } from '@/domain/counts/lookBack';
-import { useSettings } from '@/stores/diary/settings';
+import { shiftDate, type DateKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { useSetting } from '@/hooks/useSetting';
+import { useSettings } from '@/stores/diary/settings';
 
 /** Any look-back that puts the next one off is among the recent records. Until they are read, the date is unknown. */
 export function useLookBackDue(): { due: boolean; dueDate?: DateKey } {

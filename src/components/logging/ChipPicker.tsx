@@ -5,7 +5,6 @@ import { Chip } from '@/components/common/Chip';
 import { useRefusal } from '@/components/common/Form';
 import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
-import { chipLabel, chipOf } from '@/wording/chips';
 import type { Accent } from '@/constants/colors';
 import { byUse } from '@/domain/logging/ownChips';
 import { sameText } from '@/domain/records/matching';
@@ -16,6 +15,7 @@ import { recentRecords } from '@/stores/diary/diary';
 import { currentSettings } from '@/stores/diary/settings';
 import { storeTyping } from '@/stores/diary/typing';
 import { addOwnChip } from '@/stores/logging/ownChips';
+import { chipLabel, chipOf } from '@/wording/chips';
 import { OWN_LIST_WORDS } from '@/wording/logging';
 
 interface Props {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Scale } from '@/components/common/Choice';
-import { EAR_SYMPTOM_WORDS, EAR_WORDS } from '@/wording/labels';
 import {
   EARS,
   EAR_SYMPTOMS,
@@ -12,6 +11,7 @@ import {
   type Level,
 } from '@/domain/records/records';
 import { EAR_SUBJECTS } from '@/wording/ears';
+import { EAR_SYMPTOM_WORDS, EAR_WORDS } from '@/wording/labels';
 
 interface Props {
   ears: Partial<Record<EarSide, Ear>>;

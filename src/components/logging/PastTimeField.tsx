@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { LockedDateNote } from '@/components/access/LockedDateNote';
 import { MomentField } from '@/components/common/MomentField';
-import { FUTURE_TIME } from '@/wording/problems';
 import { dateOf, isFuture, type Timestamp } from '@/domain/time/timestamps';
 import { useField } from '@/hooks/useField';
 import { now } from '@/stores/clock';
-import { LockedDateNote } from '@/components/access/LockedDateNote';
+import { FUTURE_TIME } from '@/wording/problems';
 
 interface Props {
   label: string;

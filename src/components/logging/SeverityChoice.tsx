@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Choice } from '@/components/common/Choice';
 import { accents } from '@/constants/colors';
-import { SEVERITY_WORDS } from '@/wording/labels';
 import { SEVERITIES, type Episode, type Severity } from '@/domain/records/records';
+import { SEVERITY_WORDS } from '@/wording/labels';
 
 export function SeverityChoice({
   episode,

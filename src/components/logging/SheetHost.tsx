@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
+import { DoseSheet, NewDoseSheet } from '@/components/medicines/DoseSheet';
 import type { Collection, RecordOf } from '@/domain/records/records';
 import { useStoredRecord } from '@/hooks/useStoredRecord';
 import { closeSheet, type SheetRequest } from '@/stores/logging/sheets';
-import { DoseSheet, NewDoseSheet } from '@/components/medicines/DoseSheet';
 import { EndSheet } from './EndSheet';
 import { HeadacheSheet } from './HeadacheSheet';
 import { NewWarningSignSheet, WarningSignSheet } from './WarningSignSheet';

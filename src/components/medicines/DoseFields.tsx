@@ -1,4 +1,3 @@
-import { medicineName } from '@/wording/medicines';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -9,6 +8,7 @@ import { patch, type Edit } from '@/domain/records/edits';
 import { type Dose } from '@/domain/records/records';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { deleteWithUndo } from '@/stores/diary/undo';
+import { medicineName } from '@/wording/medicines';
 import { AmountField } from './AmountField';
 import { DoseLine } from './DoseLine';
 import { EffectChoice } from './EffectChoice';

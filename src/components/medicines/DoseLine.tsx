@@ -1,4 +1,3 @@
-import { doseName, medicineName } from '@/wording/medicines';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
@@ -7,6 +6,7 @@ import { type Dose } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { whenInSentence } from '@/wording/logging';
+import { doseName, medicineName } from '@/wording/medicines';
 
 interface Props {
   dose: Dose;

@@ -1,4 +1,3 @@
-import { medicineName } from '@/wording/medicines';
 import { useState, type ReactElement } from 'react';
 import { LockedDateNote } from '@/components/access/LockedDateNote';
 import { AppText } from '@/components/common/AppText';
@@ -18,6 +17,7 @@ import { now, useClock } from '@/stores/clock';
 import { save } from '@/stores/diary/saving';
 import { closeSheet } from '@/stores/logging/sheets';
 import { takeDose } from '@/stores/medicines/doses';
+import { medicineName } from '@/wording/medicines';
 import { FUTURE_TIME } from '@/wording/problems';
 import { DoseFields, ListedDose } from './DoseFields';
 import { MedicineChips } from './MedicineChips';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Choice } from '@/components/common/Choice';
-import { EFFECT_WORDS } from '@/wording/labels';
 import { EFFECTS, type Effect } from '@/domain/records/records';
+import { EFFECT_WORDS } from '@/wording/labels';
 
 interface Props {
   medicine: string;

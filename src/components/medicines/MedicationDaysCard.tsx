@@ -6,8 +6,6 @@ import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
-import { counted } from '@/wording/formats';
 import {
   MEDICATION_WINDOW_DAYS,
   medicationDays,
@@ -17,6 +15,8 @@ import {
 } from '@/domain/medicines/medicationDays';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useRecords } from '@/hooks/useRecords';
+import { counted } from '@/wording/formats';
+import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
 
 function Counter({ row }: { row: MedicationDays }): ReactElement {
   const { type, days, threshold } = row;

@@ -7,11 +7,11 @@ import { Select } from '@/components/common/Select';
 import { SwitchRow } from '@/components/common/SettingsRow';
 import { StoredText } from '@/components/common/StoredText';
 import { DatePicker } from '@/components/common/TimePickers';
-import { MEDICATION_TYPE_EXAMPLES, MEDICATION_TYPE_WORDS } from '@/wording/labels';
 import { MEDICATION_TYPES, type Medication } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useField } from '@/hooks/useField';
+import { MEDICATION_TYPE_EXAMPLES, MEDICATION_TYPE_WORDS } from '@/wording/labels';
 
 export type MedicineAnswers = Partial<
   Pick<Medication, 'type' | 'strength' | 'isPreventive' | 'preventiveStart' | 'preventiveEnd'>

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { DIARY_RESTORED, failureWords } from '@/wording/backup';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { FieldError, Note } from '@/components/common/Note';
-import { COLLECTION_WORDS } from '@/wording/collections';
+import { failureOf } from '@/data/backup/format';
 import type { FoundCopy } from '@/data/diary/secondCopy/foundCopy';
 import { COLLECTIONS } from '@/domain/records/records';
 import { logFailure } from '@/services/failureLog';
 import { PartsAtRiskError, bringBack } from '@/stores/recovery/secondCopy';
 import { showToast } from '@/stores/toast';
-import { failureOf } from '@/data/backup/format';
+import { DIARY_RESTORED, failureWords } from '@/wording/backup';
+import { COLLECTION_WORDS } from '@/wording/collections';
 import { describeParts } from '@/wording/parts';
 
 interface Props {

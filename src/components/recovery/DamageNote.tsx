@@ -3,11 +3,11 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { FieldError, Note } from '@/components/common/Note';
 import { SETTINGS, type PartName } from '@/data/diary/parts';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useSetting } from '@/hooks/useSetting';
 import { dismissDamage } from '@/stores/recovery/damage';
-import { ExportAsItIs } from './ExportAsItIs';
-import { useAttempt } from '@/hooks/useAttempt';
 import { describeParts } from '@/wording/parts';
+import { ExportAsItIs } from './ExportAsItIs';
 
 const SETTINGS_DAMAGED =
   'Your settings are damaged, and some may be back at their defaults. Check your emergency number, reminder and alerts in Settings.';

@@ -3,13 +3,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/common/Button';
 import { FieldError, Note } from '@/components/common/Note';
 import { SETTINGS } from '@/data/diary/parts';
-import { dismissMended, followHealth, useMended } from '@/stores/recovery/damage';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useDiary } from '@/stores/diary/diary';
 import { useSettings } from '@/stores/diary/settings';
+import { dismissMended, followHealth, useMended } from '@/stores/recovery/damage';
+import { describeParts } from '@/wording/parts';
 import { DamageNote } from './DamageNote';
 import { ExportAsItIs } from './ExportAsItIs';
-import { useAttempt } from '@/hooks/useAttempt';
-import { describeParts } from '@/wording/parts';
 
 function MendedNote(): ReactElement | null {
   const names = useMended((state) => state.names);

@@ -4,8 +4,8 @@ import type { FoundCopy } from '@/data/diary/secondCopy/foundCopy';
 import { useSetting } from '@/hooks/useSetting';
 import { logged } from '@/services/failureLog';
 import { useDiary } from '@/stores/diary/diary';
-import { catchUpCopy, findLostDiary } from '@/stores/recovery/secondCopy';
 import { useSheet } from '@/stores/logging/sheets';
+import { catchUpCopy, findLostDiary } from '@/stores/recovery/secondCopy';
 import { CopyOffer } from './CopyOffer';
 
 /** Catching up can mean reading the whole diary, so it stays clear of the first taps. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/Note';
-import { exportAsItIs } from '@/stores/recovery/damage';
 import { useAttempt } from '@/hooks/useAttempt';
+import { exportAsItIs } from '@/stores/recovery/damage';
 
 export function ExportAsItIs(): ReactElement {
   const { busy, failure, start } = useAttempt('exporting as it is', exportAsItIs);

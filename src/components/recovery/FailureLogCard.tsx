@@ -5,13 +5,13 @@ import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { FoldCard } from '@/components/common/Card';
 import { FieldError } from '@/components/common/Note';
-import { counted, formatMoment } from '@/wording/formats';
 import { timestampAt } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { APP_VERSION } from '@/services/device/appVersion';
-import { collapsed, logFailure, logged, useFailureLog, type Failure } from '@/services/failureLog';
 import { shareFile } from '@/services/device/files';
+import { collapsed, logFailure, logged, useFailureLog, type Failure } from '@/services/failureLog';
 import { storedFailures } from '@/stores/recovery/failures';
+import { counted, formatMoment } from '@/wording/formats';
 
 const asText = (failures: readonly Failure[]): string =>
   [

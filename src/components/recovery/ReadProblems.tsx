@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { DamageNote } from './DamageNote';
-import type { ReadState } from '@/hooks/useRecords';
-import { openDiary } from '@/stores/diary/diary';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
+import type { ReadState } from '@/hooks/useRecords';
+import { openDiary } from '@/stores/diary/diary';
 import { describeParts } from '@/wording/parts';
+import { DamageNote } from './DamageNote';
 
 /** Says which records are missing from the screen, so that a gap is never taken for an empty diary. */
 export function ReadProblems({

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { UnsavedBar } from '@/components/common/StatusBars';
-import { LOG_WORDS } from '@/wording/labels';
+import { NewerVersionError } from '@/data/diary/migrations';
 import { AmbiguousDiaryError } from '@/data/diary/storedDiary';
 import { KINDS } from '@/domain/records/records';
 import { useLogAction } from '@/hooks/useLogAction';
 import { openDiary, useDiary } from '@/stores/diary/diary';
-import { NewerVersionError } from '@/data/diary/migrations';
+import { LOG_WORDS } from '@/wording/labels';
 import { newerFormatWords } from '@/wording/parts';
 import { Trouble } from './Trouble';
 

@@ -3,11 +3,11 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FoldCard } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
-import { byAppointmentTime } from '@/domain/reports/appointments';
-import { counted, formatMoment } from '@/wording/formats';
 import type { Appointment } from '@/domain/records/records';
+import { byAppointmentTime } from '@/domain/reports/appointments';
 import { useCalendar } from '@/hooks/useCalendar';
 import { deleteWithUndo } from '@/stores/diary/undo';
+import { counted, formatMoment } from '@/wording/formats';
 
 export function OtherAppointments({ appointments }: { appointments: Appointment[] }): ReactElement | null {
   const { today, conventions } = useCalendar();

@@ -5,8 +5,8 @@ import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/SettingsRow';
 import { Stepper } from '@/components/common/Stepper';
 import { Hint } from '@/components/insights/Topic';
-import type { PagedReport } from './useReport';
 import { PreviewTable } from './PreviewTable';
+import type { PagedReport } from './useReport';
 
 /** The PDF's pages with the same words, set dark and narrow: a white page would glare, and be too small to read. */
 export function ReportPreview({ report, pages, paper }: PagedReport): ReactElement {

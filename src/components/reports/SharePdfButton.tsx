@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/Note';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { PagedReport } from './useReport';
 import { reportHtml } from '@/reports/reportHtml';
 import { logFailure } from '@/services/failureLog';
 import { PDF_DELIVERY, sharePdf } from '@/services/reports/print';
 import { countFeature } from '@/stores/usage';
+import type { PagedReport } from './useReport';
 
 const ACTIONS = { share: 'Share PDF', print: 'Print or save PDF' };
 const FAILED = 'The PDF could not be made or shared. Check that there is free space, and try again.';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { nextAppointment } from '@/domain/reports/appointments';
-import { useStack } from '@/hooks/useScreen';
-import { counted, formatMoment } from '@/wording/formats';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUndatedRecords } from '@/hooks/useRecords';
+import { useStack } from '@/hooks/useScreen';
+import { counted, formatMoment } from '@/wording/formats';
 
 /** Leads to Visit Prep, and shows the next appointment. */
 export function VisitRow(): ReactElement {

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { countryAt } from '@/data/bundled/emergencyNumbers';
-import { windowEndingToday, type DateRange } from '@/domain/time/dates';
 import { daysOf, entryCount } from '@/domain/counts/days';
 import { daysSince } from '@/domain/counts/diarySpan';
 import type { Kind } from '@/domain/records/records';
+import { windowEndingToday, type DateRange } from '@/domain/time/dates';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useRecords, type LoadedRecords } from '@/hooks/useRecords';
 import { buildReport } from '@/reports/buildReport';
 import { paginate, type ReportPage } from '@/reports/pages';
 import { paperFor, type Paper } from '@/reports/paper';
 import type { Report } from '@/reports/report';
 import { useClock } from '@/stores/clock';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useRecords, type LoadedRecords } from '@/hooks/useRecords';
 import { describeParts } from '@/wording/parts';
 
 export interface PagedReport {

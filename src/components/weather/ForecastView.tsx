@@ -1,7 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { PressureChart } from './PressureChart';
-import { PressureTable } from './PressureTable';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
@@ -10,9 +8,11 @@ import { Note } from '@/components/common/Note';
 import { space } from '@/constants/layout';
 import { DROP_HOURS, DROP_HPA, findDrops } from '@/domain/weather/drops';
 import { hoursFrom, type Forecast } from '@/domain/weather/forecast';
+import { useCalendar } from '@/hooks/useCalendar';
 import { formatDurationInUnits } from '@/wording/formats';
 import { describeDrop } from '@/wording/weather';
-import { useCalendar } from '@/hooks/useCalendar';
+import { PressureChart } from './PressureChart';
+import { PressureTable } from './PressureTable';
 import { SkyCard } from './SkyCard';
 
 export interface Range {

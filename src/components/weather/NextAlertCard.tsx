@@ -4,13 +4,13 @@ import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { colors } from '@/constants/colors';
-import { useStack } from '@/hooks/useScreen';
-import { formatMoment } from '@/wording/formats';
 import { timestampAt } from '@/domain/time/timestamps';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useNotifications } from '@/stores/weather/notifications';
+import { useStack } from '@/hooks/useScreen';
 import { useSettings } from '@/stores/diary/settings';
+import { useNotifications } from '@/stores/weather/notifications';
+import { formatMoment } from '@/wording/formats';
 import { PermissionNote } from './PermissionNote';
 
 export function NextAlertCard({ now }: { now: number }): ReactElement {

@@ -5,14 +5,14 @@ import { AppText } from '@/components/common/AppText';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { typeStyles } from '@/constants/typography';
+import { HOUR_MS, clockOf, timestampAt } from '@/domain/time/timestamps';
 import type { Drop } from '@/domain/weather/drops';
 import type { Hour } from '@/domain/weather/forecast';
-import { HOUR_MS, clockOf, timestampAt } from '@/domain/time/timestamps';
-import { describeHours, shortClockAt, weekdayAt, type Local } from '@/wording/weather';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useWidth } from '@/hooks/useWidth';
 import { useTextScale } from '@/services/device/textScale';
 import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
+import { describeHours, shortClockAt, weekdayAt, type Local } from '@/wording/weather';
 import { pressureScale } from './pressureScale';
 
 const HEIGHT = 168;

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStack } from '@/hooks/useScreen';
-import { Sparkline } from './Sparkline';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -9,7 +7,9 @@ import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
 import { hoursFrom, trendOf, type PressureTrend } from '@/domain/weather/forecast';
+import { useStack } from '@/hooks/useScreen';
 import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST, formatHpa, PRESSURE_TREND_WORDS } from '@/wording/weather';
+import { Sparkline } from './Sparkline';
 import { useForecast } from './useForecast';
 
 const TREND_ICONS: Record<PressureTrend, IconName> = {

@@ -6,9 +6,9 @@ import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import type { Drop } from '@/domain/weather/drops';
 import type { Hour } from '@/domain/weather/forecast';
-import { CONDITION_WORDS, clockAt, formatCelsius, formatHpa, weekdayAt } from '@/wording/weather';
 import { useCalendar } from '@/hooks/useCalendar';
 import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
+import { CONDITION_WORDS, clockAt, formatCelsius, formatHpa, weekdayAt } from '@/wording/weather';
 
 const MOST_ROWS = 28;
 

@@ -4,9 +4,9 @@ import { Row } from '@/components/common/Box';
 import { IconButton } from '@/components/common/Button';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { counted } from '@/wording/formats';
 import { useWidth } from '@/hooks/useWidth';
 import { noteActivity } from '@/services/device/touches';
+import { counted } from '@/wording/formats';
 
 const THUMB = 20;
 const KEY_DIRECTIONS: Record<string, number> = {

@@ -4,13 +4,13 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { space } from '@/constants/layout';
+import { timestampAt } from '@/domain/time/timestamps';
 import { daylightAt } from '@/domain/weather/daylight';
 import type { Hour } from '@/domain/weather/forecast';
-import { formatMoment } from '@/wording/formats';
 import type { Coordinates } from '@/domain/weather/place';
-import { timestampAt } from '@/domain/time/timestamps';
-import { CONDITION_WORDS, formatCelsius, formatHpa } from '@/wording/weather';
 import { useCalendar } from '@/hooks/useCalendar';
+import { formatMoment } from '@/wording/formats';
+import { CONDITION_WORDS, formatCelsius, formatHpa } from '@/wording/weather';
 import { Scrubber } from './Scrubber';
 import { SkyScene } from './SkyScene';
 

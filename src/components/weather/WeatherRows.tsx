@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { Note } from '@/components/common/Note';
 import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
-import { useStack } from '@/hooks/useScreen';
-import { PermissionNote } from './PermissionNote';
 import { DROP_HOURS, DROP_HPA } from '@/domain/weather/drops';
 import { EVENING_CLOCK } from '@/domain/weather/evenings';
-import { formatClock } from '@/wording/formats';
 import { LEAD_HOURS } from '@/domain/weather/notifications';
-import { SAMPLE_FORECAST } from '@/wording/weather';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useForecast } from './useForecast';
+import { useStack } from '@/hooks/useScreen';
 import { useSetting } from '@/hooks/useSetting';
-import { askToNotify } from '@/stores/weather/notifications';
 import { changeSettings, useSettings } from '@/stores/diary/settings';
+import { askToNotify } from '@/stores/weather/notifications';
+import { formatClock } from '@/wording/formats';
+import { SAMPLE_FORECAST } from '@/wording/weather';
+import { PermissionNote } from './PermissionNote';
+import { useForecast } from './useForecast';
 
 interface AlertRowProps {
   setting: 'alertsOn' | 'eveningAlertsOn';

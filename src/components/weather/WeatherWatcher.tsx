@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 import { accessEnd } from '@/domain/access/access';
 import { isDateKey } from '@/domain/time/dates';
-import { placeOf } from '@/domain/weather/place';
 import { HOUR_MS, instantOf } from '@/domain/time/timestamps';
+import { placeOf } from '@/domain/weather/place';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { useStack } from '@/hooks/useScreen';
+import { onForeground } from '@/services/device/foreground';
 import { wantBackgroundTask } from '@/services/weather/backgroundTask';
 import { onReconnect } from '@/services/weather/connection';
-import { onForeground } from '@/services/device/foreground';
 import { notifier } from '@/services/weather/notifier';
 import { useClock } from '@/stores/clock';
+import { useSettings } from '@/stores/diary/settings';
 import { forecastAt, useForecastCache } from '@/stores/weather/forecast';
 import { rebuildNotifications, useNotifications } from '@/stores/weather/notifications';
-import { useSettings } from '@/stores/diary/settings';
 import { refreshForecast, refreshStaleForecast } from '@/stores/weather/updates';
 
 function useFreshForecast(place: string | undefined, hour: number): void {

@@ -1,10 +1,10 @@
-import { isStale, usableForecast, type Forecast } from '@/domain/weather/forecast';
 import { instantOf } from '@/domain/time/timestamps';
-import { formatAge, placeLabel } from '@/wording/weather';
+import { isStale, usableForecast, type Forecast } from '@/domain/weather/forecast';
 import { useClock } from '@/stores/clock';
-import { useForecastCache } from '@/stores/weather/forecast';
 import { useSettings } from '@/stores/diary/settings';
+import { useForecastCache } from '@/stores/weather/forecast';
 import { useForecastFetch } from '@/stores/weather/updates';
+import { formatAge, placeLabel } from '@/wording/weather';
 
 export const usePlaceLabel = (): string | undefined => useSettings(({ settings }) => placeLabel(settings));
 

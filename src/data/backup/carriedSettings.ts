@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { placeOf, placeSettings } from '@/domain/weather/place';
 import { SETTINGS_SCHEMA, type Settings } from '@/domain/records/settings';
 import { msBetween, type Timestamp } from '@/domain/time/timestamps';
+import { placeOf, placeSettings } from '@/domain/weather/place';
 
 /** A purchase, a consent and an emergency number belong to the device, so a setting travels only if it is named here. */
 const CARRIED = [

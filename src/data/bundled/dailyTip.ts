@@ -1,5 +1,5 @@
-import { daysBetween, type DateKey } from '@/domain/time/dates';
 import type { Kind } from '@/domain/records/records';
+import { daysBetween, type DateKey } from '@/domain/time/dates';
 import TIPS from './tips.json';
 
 export type Tip = (typeof TIPS)[number];

@@ -1,6 +1,5 @@
-import { daysBetween, isMonthKey, monthOf, monthsIn, shiftDate, type DateRange } from '@/domain/time/dates';
-import { besideRunningSpell, type Edit } from '@/domain/records/edits';
 import { coveredDates, isRunning } from '@/domain/logging/episodes';
+import { besideRunningSpell, type Edit } from '@/domain/records/edits';
 import {
   COLLECTIONS,
   doseDate,
@@ -12,6 +11,7 @@ import {
   type RecordOf,
   type Records,
 } from '@/domain/records/records';
+import { daysBetween, isMonthKey, monthOf, monthsIn, shiftDate, type DateRange } from '@/domain/time/dates';
 
 /** A month such as `2027-03`, or one of the undated parts. Every record lives in exactly one part. */
 export type PartName = string;

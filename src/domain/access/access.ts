@@ -1,7 +1,7 @@
-import { DAY_MS, shiftDate, type DateKey } from '@/domain/time/dates';
 import { coveredDates, isRunning } from '@/domain/logging/episodes';
 import type { Episode } from '@/domain/records/records';
 import type { Settings } from '@/domain/records/settings';
+import { DAY_MS, shiftDate, type DateKey } from '@/domain/time/dates';
 import { HOUR_MS, dateOf, instantOf, type Timestamp } from '@/domain/time/timestamps';
 
 export type Feature =

@@ -1,7 +1,7 @@
-import { isDateLocked, isEpisodeUnlocked } from './access';
-import type { DateKey } from '@/domain/time/dates';
 import { entryCount, type Day } from '@/domain/counts/days';
 import type { Episode } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
+import { isDateLocked, isEpisodeUnlocked } from './access';
 
 /** A day as History may show it. Locked entries are taken out, so nothing that draws or speaks it can leak them. */
 export interface ShownDay extends Day {

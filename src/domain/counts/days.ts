@@ -1,4 +1,3 @@
-import { datesIn, inRange, type DateKey, type DateRange } from '@/domain/time/dates';
 import { byStart, coveredDates, durationSec, startDate } from '@/domain/logging/episodes';
 import {
   PERIODS,
@@ -10,6 +9,7 @@ import {
   type Records,
   type WarningSign,
 } from '@/domain/records/records';
+import { datesIn, inRange, type DateKey, type DateRange } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
 
 /** Everything that the diary holds for one date. */

@@ -1,8 +1,8 @@
-import { windowEndingToday, type DateKey } from '@/domain/time/dates';
-import { daysOf, entryCount, type Day } from './days';
 import { startDate } from '@/domain/logging/episodes';
 import { doseDate, type Records } from '@/domain/records/records';
+import { windowEndingToday, type DateKey } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
+import { daysOf, entryCount, type Day } from './days';
 
 /** From the first entry on or after `from` until today, or until a later date that travel put an entry on. */
 export function daysSince(records: Records, from: DateKey, today: DateKey): Day[] {

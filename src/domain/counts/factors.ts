@@ -1,5 +1,5 @@
-import type { Day } from './days';
 import type { DailyLog, Kind } from '@/domain/records/records';
+import type { Day } from './days';
 import { affectedShare, type Share } from './shares';
 
 export const SHORT_SLEEP_HOURS = 6;

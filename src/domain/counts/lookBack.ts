@@ -1,7 +1,7 @@
-import { shiftDate, windowEndingToday, type DateKey } from '@/domain/time/dates';
-import { countDays, daysOf } from './days';
 import type { LookBack, Records } from '@/domain/records/records';
+import { shiftDate, windowEndingToday, type DateKey } from '@/domain/time/dates';
 import { dateOf, type Timestamp } from '@/domain/time/timestamps';
+import { countDays, daysOf } from './days';
 
 export const LOOK_BACK_DAYS = 30;
 

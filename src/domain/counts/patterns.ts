@@ -1,9 +1,9 @@
+import { KINDS, PERIODS, type Kind, type Period } from '@/domain/records/records';
 import { DAY_MS, weekdayOf } from '@/domain/time/dates';
+import { instantOf } from '@/domain/time/timestamps';
 import { dayStatus, episodesStartedOn, isRecorded, type Day } from './days';
 import { isPeriodAffected } from './periodMarks';
-import { KINDS, PERIODS, type Kind, type Period } from '@/domain/records/records';
 import { affectedShare, shareOf, type Share } from './shares';
-import { instantOf } from '@/domain/time/timestamps';
 
 /** Affected days out of recorded days, for each weekday from `firstWeekday` on. 0 is Sunday. */
 export function byWeekday(

@@ -1,6 +1,6 @@
-import type { Day } from './days';
 import { PERIODS, type Episode, type Kind, type Period, type Severity } from '@/domain/records/records';
 import { clockOf, wallTimeOf, type Timestamp } from '@/domain/time/timestamps';
+import type { Day } from './days';
 
 /** `unrated` is an episode with no severity, or severity 0. A 0 is always the user's own "none". */
 export type PeriodMark = Severity | 'unrated';

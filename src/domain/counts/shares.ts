@@ -1,5 +1,5 @@
-import { dayStatus, isRecorded, type Day } from './days';
 import type { Kind } from '@/domain/records/records';
+import { dayStatus, isRecorded, type Day } from './days';
 
 /** "3 of 8". A summary always shows both numbers. */
 export interface Share {

@@ -1,5 +1,5 @@
-import { shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
 import { EARS, type Episode, type Kind } from '@/domain/records/records';
+import { shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
 import { HOUR_MS, dateOf, instantOf, msBetween, type Timestamp } from '@/domain/time/timestamps';
 
 const ACCIDENTAL_MS = 5_000;

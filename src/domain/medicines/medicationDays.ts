@@ -1,5 +1,5 @@
-import { inRange, windowEndingToday, type DateKey, type DateRange } from '@/domain/time/dates';
 import { MEDICATION_TYPES, doseDate, type MedicationType, type Records } from '@/domain/records/records';
+import { inRange, windowEndingToday, type DateKey, type DateRange } from '@/domain/time/dates';
 
 export const MEDICATION_WINDOW_DAYS = 30;
 

@@ -1,7 +1,7 @@
-import { inRange, shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
 import type { Day } from '@/domain/counts/days';
-import type { Kind } from '@/domain/records/records';
 import { affectedShare, type Share } from '@/domain/counts/shares';
+import type { Kind } from '@/domain/records/records';
+import { inRange, shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
 
 export const PREVENTIVE_WINDOW_DAYS = 30;
 export const FEW_RECORDED_DAYS = 20;

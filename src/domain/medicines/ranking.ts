@@ -1,5 +1,5 @@
-import type { Medication, Records } from '@/domain/records/records';
 import { shareOf, type Share } from '@/domain/counts/shares';
+import type { Medication, Records } from '@/domain/records/records';
 
 export const RANKED_FROM_DOSES = 3;
 

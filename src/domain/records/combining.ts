@@ -1,9 +1,9 @@
+import { byStart, isRunning } from '@/domain/logging/episodes';
+import { instantOf } from '@/domain/time/timestamps';
 import { overlaid, sameAnswers } from './answers';
 import { besideRunningSpell } from './edits';
-import { byStart, isRunning } from '@/domain/logging/episodes';
 import { keyOf, mapCollections, mergeRecords, type Collection, type RecordOf, type Records } from './records';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
-import { instantOf } from '@/domain/time/timestamps';
 
 const changedAt = ({ updatedAt }: RecordOf<Collection>): number =>
   updatedAt ? instantOf(updatedAt) : -Infinity;

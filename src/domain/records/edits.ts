@@ -1,8 +1,8 @@
-import { sameAnswers } from './answers';
-import type { DateKey } from '@/domain/time/dates';
 import { ended, episodeToResume, isRunning } from '@/domain/logging/episodes';
-import type { Collection, DailyLog, Episode, RecordOf, Records } from './records';
+import type { DateKey } from '@/domain/time/dates';
 import type { Timestamp } from '@/domain/time/timestamps';
+import { sameAnswers } from './answers';
+import type { Collection, DailyLog, Episode, RecordOf, Records } from './records';
 
 /**
  * One change to one record. It is worked out against what storage holds at the moment of writing, so that another

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { answer, between, date, flag, id, note, oneOf, rule, text, texts, timestamp } from './fields';
 import { dateOf, msBetween } from '@/domain/time/timestamps';
+import { answer, between, date, flag, id, note, oneOf, rule, text, texts, timestamp } from './fields';
 
 export const KINDS = ['vertigo', 'headache'] as const;
 export const LEVELS = [0, 1, 2, 3, 4] as const;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { isNameTaken } from '@/domain/medicines/medicines';
 import { reverted, sameAnswers } from './answers';
 import { answerDay, type Edit } from './edits';
-import { isNameTaken } from '@/domain/medicines/medicines';
 import { RECORD_SCHEMAS, keyOf, type Collection, type RecordOf, type Records } from './records';
 
 type AnyRecord = RecordOf<Collection>;

@@ -1,5 +1,5 @@
-import type { DateKey } from '@/domain/time/dates';
 import type { Appointment } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
 import { dateOf, instantOf } from '@/domain/time/timestamps';
 
 /** An appointment stays ahead for the whole of its date, because clinics run late. */

@@ -3,7 +3,7 @@ import { monthOf, monthRange, shiftDate, shiftMonth, weekdayOf, type DateKey, ty
 export const WEEK_DAYS = 7;
 
 /** 0 to 6, from the device's first weekday. */
-export const columnOf = (date: DateKey, firstWeekday: number): number =>
+const columnOf = (date: DateKey, firstWeekday: number): number =>
   (weekdayOf(date) - firstWeekday + WEEK_DAYS) % WEEK_DAYS;
 
 export function weekOf(date: DateKey, firstWeekday: number): DateRange {

@@ -1,10 +1,10 @@
 import { datesIn, shiftDate, type DateKey } from '@/domain/time/dates';
+import { dateOf, fromWallTime, instantOf, timestampAt } from '@/domain/time/timestamps';
 import { highestOf, lowestOf } from './drops';
 import { difference, type Evening, type Forecast, type Hour } from './forecast';
-import { dateOf, fromWallTime, instantOf, timestampAt } from '@/domain/time/timestamps';
 
-export const DEEP_LOW_HPA = 1000;
-export const SWING_C = 8;
+const DEEP_LOW_HPA = 1000;
+const SWING_C = 8;
 export const EVENING_CLOCK = '20:00';
 
 export const instantOn = (date: DateKey, clock: string, zone: string): number =>

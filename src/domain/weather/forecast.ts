@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { placeOf, samePlace, type PlaceSettings } from './place';
 import { HOUR_MS, instantOf } from '@/domain/time/timestamps';
 import { FORECAST_POINT } from '@/domain/wire';
+import { placeOf, samePlace, type PlaceSettings } from './place';
 
 /** Far more than the eight days that the backend sends. */
 const MOST_HOURS = 1_000;
@@ -40,7 +40,7 @@ export const FORECAST = v.object({
 export type Forecast = v.InferOutput<typeof FORECAST>;
 
 /** Weather is compared in whole tenths, where 1024.1 − 1018.1 is exactly 6. */
-export const tenths = (value: number): number => Math.round(value * 10);
+const tenths = (value: number): number => Math.round(value * 10);
 
 export const difference = (a: number, b: number): number => (tenths(a) - tenths(b)) / 10;
 

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { accessEnd } from '@/domain/access/access';
+import type { Settings } from '@/domain/records/settings';
 import { DAY_MS, datesIn, shiftDate, type DateKey } from '@/domain/time/dates';
+import { HOUR_MS, dateOf, timestampAt } from '@/domain/time/timestamps';
 import { findDrops, type Drop } from './drops';
 import { EVENING_CLOCK, findEvenings, instantOn } from './evenings';
 import type { Evening, Forecast } from './forecast';
-import type { Settings } from '@/domain/records/settings';
-import { HOUR_MS, dateOf, timestampAt } from '@/domain/time/timestamps';
 
 export const LEAD_HOURS = 3;
 const SAME_DROP_MS = 6 * HOUR_MS;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { DAY_MS } from '@/domain/time/dates';
-import { logged } from '@/services/failureLog';
 import { readSecret, writeSecret } from '@/services/device/secrets';
+import { logged } from '@/services/failureLog';
 import { NO_CHARGE } from '@/wording/labels';
 
 /** From the shortest term to the longest. */

@@ -1,6 +1,6 @@
 import { addListener, initial, setItems, type Action } from 'expo-quick-actions';
-import { LOG_WORDS } from '@/wording/labels';
 import { logged } from '@/services/failureLog';
+import { LOG_WORDS } from '@/wording/labels';
 
 const SHORTCUTS: Action[] = [
   { id: 'log/dizzy', title: LOG_WORDS.vertigo, icon: 'symbol:timer' },

@@ -4,14 +4,14 @@ import { repository } from '@/data/diary/deviceRepository';
 import { partsCovering, withEdits, type PartName, type Parts } from '@/data/diary/parts';
 import { readableParts, type PartReads } from '@/data/diary/repository';
 import type { WriteFailure } from '@/data/diary/writeFailure';
-import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/time/dates';
 import type { Edit } from '@/domain/records/edits';
 import { mergeRecords, type Records } from '@/domain/records/records';
+import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
 import { logFailure } from '@/services/failureLog';
 import { useClock } from '@/stores/clock';
-import { forgetUnsavedSettings, receiveSettings } from './settings';
 import { hideToasts } from '@/stores/toast';
+import { forgetUnsavedSettings, receiveSettings } from './settings';
 
 /** Edits that belong together and are not yet stored. */
 export interface Unsaved {

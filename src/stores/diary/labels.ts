@@ -1,8 +1,8 @@
-import { EPISODE_WORDS } from '@/wording/labels';
-import { formatDate, formatTime } from '@/wording/formats';
 import type { Collection, RecordOf } from '@/domain/records/records';
 import type { Timestamp } from '@/domain/time/timestamps';
 import { useClock } from '@/stores/clock';
+import { formatDate, formatTime } from '@/wording/formats';
+import { EPISODE_WORDS } from '@/wording/labels';
 import { medicineName } from '@/wording/medicines';
 import { recentRecords } from './diary';
 

@@ -5,10 +5,10 @@ import { stamped, type Edit } from '@/domain/records/edits';
 import { keyOf } from '@/domain/records/records';
 import { logFailure } from '@/services/failureLog';
 import { now, syncClock } from '@/stores/clock';
+import { showToast } from '@/stores/toast';
 import { updateDiary, useDiary, type Unsaved } from './diary';
 import { labelOf } from './labels';
 import { changeSettings, useSettings } from './settings';
-import { showToast } from '@/stores/toast';
 
 /** Runs a task after the saves before it, and ahead of those after it. */
 export const betweenSaves = pLimit(1);

@@ -2,10 +2,10 @@ import { locate, withEdits, type Parts } from '@/data/diary/parts';
 import { remove, type Edit } from '@/domain/records/edits';
 import type { Collection, RecordOf } from '@/domain/records/records';
 import { joined, undoing, type Change } from '@/domain/records/undo';
+import { hideToast, showToast, type Toast } from '@/stores/toast';
 import { useDiary } from './diary';
 import { labelOf } from './labels';
 import { save } from './saving';
-import { hideToast, showToast, type Toast } from '@/stores/toast';
 import { storeTyping } from './typing';
 
 /** What the edits would do to the diary as it is shown. */

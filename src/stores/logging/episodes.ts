@@ -1,6 +1,6 @@
-import { change, logEpisode, patch, type Edit } from '@/domain/records/edits';
 import { ended, episodeToResume, newEpisode } from '@/domain/logging/episodes';
 import { isInDoubt } from '@/domain/logging/forgottenSpell';
+import { change, logEpisode, patch, type Edit } from '@/domain/records/edits';
 import type { Episode, Kind } from '@/domain/records/records';
 import type { Timestamp } from '@/domain/time/timestamps';
 import { hapticConfirm } from '@/services/device/haptics';
@@ -8,13 +8,13 @@ import { newId } from '@/services/device/ids';
 import { afterPaint } from '@/services/device/paint';
 import { now, syncClock } from '@/stores/clock';
 import { recentRecords } from '@/stores/diary/diary';
-import { readForecastCache, realPressureAt, useForecastCache } from '@/stores/weather/forecast';
 import { clockTime } from '@/stores/diary/labels';
 import { save } from '@/stores/diary/saving';
 import { currentSettings } from '@/stores/diary/settings';
-import { openSheet } from './sheets';
-import { showToast } from '@/stores/toast';
 import { saveWithUndo } from '@/stores/diary/undo';
+import { showToast } from '@/stores/toast';
+import { readForecastCache, realPressureAt, useForecastCache } from '@/stores/weather/forecast';
+import { openSheet } from './sheets';
 
 const episodeAt = (kind: Kind, tappedAt: Timestamp): Episode => ({
   ...newEpisode(newId(), kind, tappedAt),

@@ -3,8 +3,8 @@ import { FORMAT } from '@/data/backup/format';
 import { repository } from '@/data/diary/deviceRepository';
 import type { PartName } from '@/data/diary/parts';
 import { dateOf } from '@/domain/time/timestamps';
-import { logged } from '@/services/failureLog';
 import { shareFile } from '@/services/device/files';
+import { logged } from '@/services/failureLog';
 import { now } from '@/stores/clock';
 import { loadParts, openDiary } from '@/stores/diary/diary';
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
-import { FORECAST, hoursFrom, usableForecast, type Forecast } from '@/domain/weather/forecast';
 import { instantOf, type Timestamp } from '@/domain/time/timestamps';
+import { FORECAST, hoursFrom, usableForecast, type Forecast } from '@/domain/weather/forecast';
 import { logged } from '@/services/failureLog';
 import { currentSettings } from '@/stores/diary/settings';
 

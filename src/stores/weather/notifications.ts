@@ -14,9 +14,9 @@ import { notifier } from '@/services/weather/notifier';
 import type { Permission } from '@/services/weather/notifierTypes';
 import { useClock } from '@/stores/clock';
 import { recentRecords } from '@/stores/diary/diary';
-import { forecastAt, readForecastCache } from './forecast';
 import { currentSettings } from '@/stores/diary/settings';
 import { worded, type NotificationWords } from '@/wording/notifications';
+import { forecastAt, readForecastCache } from './forecast';
 
 const LOG = 'alertLog';
 

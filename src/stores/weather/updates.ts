@@ -5,12 +5,12 @@ import { placeOf, samePlace, type Coordinates } from '@/domain/weather/place';
 import { readDeviceLocale } from '@/services/device/deviceLocale';
 import { logged } from '@/services/failureLog';
 import { fetchForecast } from '@/services/weather/forecasts';
+import { checkEntitlement } from '@/stores/access/entitlement';
 import { syncClock, useClock } from '@/stores/clock';
 import { openDiary, useDiary } from '@/stores/diary/diary';
-import { checkEntitlement } from '@/stores/access/entitlement';
+import { currentSettings } from '@/stores/diary/settings';
 import { cacheForecast, forecastAt, readForecastCache, useForecastCache } from './forecast';
 import { rebuildNotifications } from './notifications';
-import { currentSettings } from '@/stores/diary/settings';
 
 interface FetchState {
   /** The request that is under way. */

@@ -1,4 +1,3 @@
-import { APPOINTMENT } from '../../support/reportSamples';
 import {
   control,
   launch,
@@ -11,6 +10,7 @@ import {
   type,
   wait,
 } from '../../support/app';
+import { APPOINTMENT } from '../../support/reportSamples';
 import { NOW, headache, medicine } from '../../support/samples';
 
 const episodes = async () => (await stored()).episodes;

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { NotesCard } from '@/components/logging/NotesCard';
 import { RememberedFold } from '@/components/logging/RememberedFold';
-import { describeDailyLog } from '@/wording/dailyLog';
-import { describeEars } from '@/wording/ears';
-import { KIND_WORDS } from '@/wording/labels';
 import { IMPACTS } from '@/domain/logging/dailyLog';
 import type { Kind } from '@/domain/records/records';
 import { currentSettings } from '@/stores/diary/settings';
+import { describeDailyLog } from '@/wording/dailyLog';
+import { describeEars } from '@/wording/ears';
+import { KIND_WORDS } from '@/wording/labels';
 import {
   EarQuestions,
   FlagQuestions,

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Note } from '@/components/common/Note';
 import { LockedDateNote } from '@/components/access/LockedDateNote';
+import { Note } from '@/components/common/Note';
 import { overlaid } from '@/domain/records/answers';
-import type { DateKey } from '@/domain/time/dates';
 import { answerDay } from '@/domain/records/edits';
 import type { DailyLog } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
 import { save } from '@/stores/diary/saving';
 import { showToast } from '@/stores/toast';
 import { DailyLogForm } from './DailyLogForm';

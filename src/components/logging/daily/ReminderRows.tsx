@@ -3,11 +3,11 @@ import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SettingsRow';
 import { ClockPicker } from '@/components/common/TimePickers';
 import { PermissionNote } from '@/components/weather/PermissionNote';
-import { formatClock } from '@/wording/formats';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useSetting } from '@/hooks/useSetting';
-import { askToNotify } from '@/stores/weather/notifications';
 import { changeSettings } from '@/stores/diary/settings';
+import { askToNotify } from '@/stores/weather/notifications';
+import { formatClock } from '@/wording/formats';
 
 /** After the evening alert, so that the two do not come together. */
 const FIRST_TIME = '21:00';

@@ -6,12 +6,12 @@ import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/Note';
 import { EndButtons } from '@/components/logging/EndButtons';
 import { space } from '@/constants/layout';
-import { TIME_PROBLEM_WORDS } from '@/wording/problems';
 import { timeProblem, timesOf, type Times } from '@/domain/logging/episodeTimes';
-import { endWords, startWords } from '@/wording/logging';
 import type { Episode } from '@/domain/records/records';
 import { msBetween, type Timestamp } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
+import { endWords, startWords } from '@/wording/logging';
+import { TIME_PROBLEM_WORDS } from '@/wording/problems';
 
 interface Props {
   spell: Episode;

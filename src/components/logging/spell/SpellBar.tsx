@@ -7,10 +7,10 @@ import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { elapsedSec } from '@/domain/logging/episodes';
-import { useStack } from '@/hooks/useScreen';
-import { formatTimer } from '@/wording/formats';
 import type { Episode } from '@/domain/records/records';
 import { useRunningSpell, useSecondHand } from '@/hooks/useRunningSpell';
+import { useStack } from '@/hooks/useScreen';
+import { formatTimer } from '@/wording/formats';
 
 function Bar({ spell }: { spell: Episode }): ReactElement {
   const navigation = useStack();

@@ -6,13 +6,13 @@ import { UndoButton } from '@/components/common/StatusBars';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
 import { elapsedSec } from '@/domain/logging/episodes';
-import { formatDurationInUnits, formatTimer } from '@/wording/formats';
-import { whenInSentence } from '@/wording/logging';
 import { keyOf, type Episode } from '@/domain/records/records';
 import type { Change } from '@/domain/records/undo';
 import { msBetween, type Timestamp } from '@/domain/time/timestamps';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useCurrentToasts } from '@/hooks/useCurrentToasts';
+import { formatDurationInUnits, formatTimer } from '@/wording/formats';
+import { whenInSentence } from '@/wording/logging';
 
 /** A start that was moved, or a dose that was taken. */
 const wasDoneDuring = (spell: Episode, { before, record }: Change): boolean =>

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { logged } from '@/services/failureLog';
 import { onForeground } from '@/services/device/foreground';
+import { logged } from '@/services/failureLog';
 
 const TAG = 'spell';
 
