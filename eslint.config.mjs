@@ -72,6 +72,7 @@ const ONLY_DOMAIN_TYPES = [{ regex: '^(?!@/domain/)' }, { regex: '^@/domain/', a
 
 const WHOLE_LIBRARIES = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
   name,
+  allowTypeImports: true,
   message: 'Import the one part that is needed; the whole library slows the launch.',
 }));
 const RAW_CONTROLS = {
