@@ -107,8 +107,14 @@ export function HeadacheSheet({ episode }: { episode: Episode }): ReactElement {
   );
   return (
     <Sheet done title={signsShown ? 'Emergency' : 'Add more?'} onClose={closeSheet} footer={footer}>
-      {/* The signs take the answers' place, so that nothing cuts them off. */}
-      {signsShown ? <EmergencySigns /> : <Answers form={{ episode, doses, apply: save }} />}
+      {signsShown ? (
+        // In the answers' place nothing cuts them off; with large text a keyboard can scroll them.
+        <View tabIndex={0}>
+          <EmergencySigns />
+        </View>
+      ) : (
+        <Answers form={{ episode, doses, apply: save }} />
+      )}
     </Sheet>
   );
 }
