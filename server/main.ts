@@ -34,7 +34,7 @@ async function main() {
 
   const folder = folderPath ? new ForecastFolder(folderPath, Date.now, console.log) : undefined;
   const usage: UsageCounts = new Map();
-  const forecaster = folder?.forecaster ?? sampleForecaster;
+  const forecaster = folder?.forecaster ?? sampleForecaster(Date.now());
   const app = createApp({ root, forecaster, usage, clock: Date.now, log: console.log });
 
   serve({ fetch: app.fetch, hostname: HOST, port }, () => {

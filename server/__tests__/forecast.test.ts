@@ -1,6 +1,7 @@
 import { CONDITIONS, SOURCE_HEADER } from '../../src/domain/wire';
 import { HOUR } from '../forecast/forecaster';
-import { backend } from './support/backend';
+import { sampleForecaster } from '../forecast/sample';
+import { NOW, backend } from './support/backend';
 
 describe('the sample forecast', () => {
   test('is hourly, from under a day ago to a week ahead, and marked as a sample', async () => {
@@ -12,9 +13,11 @@ describe('the sample forecast', () => {
   });
 
   test.each(['2027-03-10T08:00:00Z', '2027-03-10T08:59:59Z', '2031-12-31T23:30:00Z'])(
-    'falls 8 hPa from ten hours after the hour of %s, and is calm otherwise',
+    'falls 8 hPa from ten hours after the hour of a start at %s, and is calm otherwise',
     async (now) => {
-      const series = await backend({ clock: () => Date.parse(now) }).points(52.5, 13.4);
+      const started = Date.parse(now);
+      const server = backend({ forecaster: sampleForecaster(started), clock: () => started });
+      const series = await server.points(52.5, 13.4);
       const start = series.findIndex(({ time }) => time.startsWith(now.slice(0, 13))) + 10;
       const tenths = series.map(({ pressureHpa }) => Math.round(pressureHpa * 10));
       const fall = (from: number, hours: number) => tenths[from]! - tenths[from + hours]!;
@@ -25,6 +28,15 @@ describe('the sample forecast', () => {
       expect(Math.min(...tenths)).toBeGreaterThan(10_000);
     },
   );
+
+  test('gives an hour the same weather whenever it is asked, and repeats each week', async () => {
+    const askedAfter = (hours: number) => backend({ clock: () => NOW + hours * HOUR }).points(52.5, 13.4);
+    const first = await askedAfter(0);
+    for (const hours of [3, 8, 27])
+      expect((await askedAfter(hours)).slice(0, -hours)).toEqual(first.slice(hours));
+    const weather = (series: typeof first) => series.map(({ time: _, ...rest }) => rest);
+    expect(weather(await askedAfter(3 * 168))).toEqual(weather(first));
+  });
 
   test.each([
     [0, '15', '03'],

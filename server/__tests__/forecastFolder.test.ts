@@ -42,6 +42,16 @@ describeUnless(lacksEcCodes, 'the forecast folder', () => {
     ]);
   });
 
+  test('does not claim to serve a single step, which is no forecast', async () => {
+    const { add, ask, lines } = folderBackend();
+    await add('run', flatRun(1000, [0]));
+    expect((await ask(50, 0)).status).toBe(503);
+    expect(lines).toEqual([
+      expect.stringMatching(/^Skipped .* a forecast needs a second/),
+      expect.stringContaining('No run covers'),
+    ]);
+  });
+
   test('answers from the old run while a new one loads, and never joins the two', async () => {
     const { write, folder, pressures, lines } = await running();
     write('06/run', flatRun(1020, WEEK, LATER));
@@ -98,6 +108,11 @@ describeUnless(lacksEcCodes, 'the forecast folder', () => {
       'do not cover the present hour',
     ],
     ['data that cannot be decoded', undecodable, 'Skipped'],
+    [
+      'pressure that the app would refuse',
+      flatRun(10.2, WEEK, LATER),
+      'pressure at 0 h has the impossible value 10.2',
+    ],
   ])('keeps the last good run and logs %s', async (_, content, cause) => {
     const { add, pressures, lines } = await running();
     await add('new', content);
@@ -127,10 +142,13 @@ describeUnless(lacksEcCodes, 'the forecast folder', () => {
 
   test('does not mix two ECMWF models of the same hour', async () => {
     const { add, ask } = folderBackend();
-    await add('run', [
-      field('msl', 0, 1e5, { centre: 'ecmwf', process: 158 }),
-      field('2t', 0, 280, { centre: 'ecmwf', process: 4 }),
-    ]);
+    await add(
+      'run',
+      [0, 3].flatMap((step) => [
+        field('msl', step, 1e5, { centre: 'ecmwf', process: 158 }),
+        field('2t', step, 280, { centre: 'ecmwf', process: 4 }),
+      ]),
+    );
     expect((await ask(50, 0)).status).toBe(503);
   });
 });

@@ -44,8 +44,11 @@ describeUnless(lacksEcCodes, 'the GRIB reader', () => {
 
   test('answers up to the edges of a cropped grid, and 404 outside it or where values are missing', async () => {
     const { add, ask } = folderBackend();
-    const masked = field('prmsl', 0, (lat, lon) => (lat === 50 && lon === 5 ? NaN : 101_000 + lat));
-    await add('run', [masked, field('2t', 0, 280)]);
+    const masked = (lat: number, lon: number) => (lat === 50 && lon === 5 ? NaN : 101_000 + lat);
+    await add(
+      'run',
+      [0, 3].flatMap((step) => [field('prmsl', step, masked), field('2t', step, 280)]),
+    );
     const statusAt = async ([lat, lon]: number[]) => (await ask(lat!, lon!)).status;
     for (const inside of [
       [45, -10],
@@ -73,10 +76,13 @@ describeUnless(lacksEcCodes, 'the GRIB reader', () => {
     const { add, points } = folderBackend();
     const pressure = (lat: number, lon: number) =>
       100_000 + 10 * lat + 10 * Math.abs(lon) + (lon === 20 ? 500 : 0);
-    await add('run', [
-      field('msl', 0, pressure, { ...ECMWF, grid }),
-      field('2t', 0, 280, { ...ECMWF, grid }),
-    ]);
+    await add(
+      'run',
+      [0, 3].flatMap((step) => [
+        field('msl', step, pressure, { ...ECMWF, grid }),
+        field('2t', step, 280, { ...ECMWF, grid }),
+      ]),
+    );
     for (const [lat, lon] of [
       [51, -4],
       [-17, 176],

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { HOUR } from '../forecast/forecaster';
 import { listFields } from '../grib/catalogue';
 import { QUANTITIES } from '../grib/quantities';
 import { oneToAStep } from '../grib/runs';
@@ -72,6 +73,13 @@ describeUnless(
       const all = await listFields({ path, version: '' });
       const server = folderBackend(all[0]!.time);
       await server.add(name, readFileSync(path));
+      // A single step is no forecast, so it is given a twin.
+      if (all.every(({ time }) => time === all[0]!.time)) {
+        const step = `step=${(all[0]!.time - all[0]!.issuedAt) / HOUR + 3}`;
+        const twin = join(server.path, 'twin');
+        execFileSync('grib_set', ['-w', 'shortName=msl/prmsl/2t', '-S', '-s', step, path, twin]);
+        await server.folder.refresh();
+      }
       const isRun =
         all.some((field) => field.quantity === 'pressure') &&
         all.some((field) => field.quantity === 'temperature');

@@ -2,14 +2,12 @@ import { SAMPLE_SOURCE, type Conditions } from '../../src/domain/wire';
 import { HOUR, hoursAround, startOfHour, toPoint, type Forecaster } from './forecaster';
 
 /**
- * A ridge, a front, and a settled week, in hours from the request's hour. The sky lasts until the next row.
+ * A ridge, a front, and a settled week, in hours from the server's start. The sky lasts until the next row.
  * Pressure rises right up to hour 10, so that the scripted fall starts exactly there. Nothing else in the
- * week is steep, deep, warm or cold enough for an alert.
+ * week is steep, deep, warm or cold enough for an alert. The last row is the next week's first.
  */
 const SCRIPT: [hour: number, pressureHpa: number, meanTempC: number, sky: Conditions][] = [
-  [-24, 1012.4, 10, 'cloudy'],
-  [-14, 1013.6, 10.5, 'partlyCloudy'],
-  [-4, 1015.2, 11.5, 'clear'],
+  [0, 1015.5, 11.8, 'clear'],
   [4, 1015.8, 12, 'partlyCloudy'],
   [10, 1016, 12.5, 'cloudy'],
   [13, 1012, 12, 'rain'],
@@ -22,10 +20,12 @@ const SCRIPT: [hour: number, pressureHpa: number, meanTempC: number, sky: Condit
   [104, 1015.6, 12, 'cloudy'],
   [118, 1012.1, 11.5, 'rain'],
   [127, 1011.4, 10.5, 'cloudy'],
-  [140, 1014.3, 10, 'partlyCloudy'],
-  [156, 1017.2, 10.5, 'clear'],
-  [169, 1018, 11, 'clear'],
+  [144, 1012.4, 10, 'cloudy'],
+  [154, 1013.6, 10.5, 'partlyCloudy'],
+  [164, 1015.2, 11.5, 'clear'],
+  [168, 1015.5, 11.8, 'clear'],
 ];
+const WEEK_HOURS = 168;
 
 const DAILY_SWING_C = 3;
 const WARMEST_SOLAR_HOUR = 15;
@@ -36,19 +36,22 @@ function dailySwing(time: number, lon: number): number {
   return DAILY_SWING_C * Math.cos(((solarHour - WARMEST_SOLAR_HOUR) / 24) * 2 * Math.PI);
 }
 
-/** The stand-in. It keeps no state, so the fall is always ten hours away. */
-export const sampleForecaster: Forecaster = ({ lon }, now) => ({
-  source: SAMPLE_SOURCE,
-  points: hoursAround(now).map((time) => {
-    const hour = (time - startOfHour(now)) / HOUR;
-    const next = SCRIPT.findIndex(([rowHour]) => rowHour > hour);
-    const [fromHour, fromHpa, fromC, conditions] = SCRIPT[next - 1]!;
-    const [toHour, toHpa, toC] = SCRIPT[next]!;
-    const share = (hour - fromHour) / (toHour - fromHour);
-    return toPoint(time, {
-      pressureHpa: fromHpa + (toHpa - fromHpa) * share,
-      tempC: fromC + (toC - fromC) * share + dailySwing(time, lon),
-      conditions,
-    });
-  }),
-});
+/** The stand-in. Each hour has the same weather in every reply, so an alert that it promises does come. */
+export const sampleForecaster =
+  (startedAt: number): Forecaster =>
+  ({ lon }, now) => ({
+    source: SAMPLE_SOURCE,
+    points: hoursAround(now).map((time) => {
+      const sinceStart = (time - startOfHour(startedAt)) / HOUR;
+      const hour = sinceStart - Math.floor(sinceStart / WEEK_HOURS) * WEEK_HOURS;
+      const next = SCRIPT.findIndex(([rowHour]) => rowHour > hour);
+      const [fromHour, fromHpa, fromC, conditions] = SCRIPT[next - 1]!;
+      const [toHour, toHpa, toC] = SCRIPT[next]!;
+      const share = (hour - fromHour) / (toHour - fromHour);
+      return toPoint(time, {
+        pressureHpa: fromHpa + (toHpa - fromHpa) * share,
+        tempC: fromC + (toC - fromC) * share + dailySwing(time, lon),
+        conditions,
+      });
+    }),
+  });

@@ -59,6 +59,8 @@ export function toRun(group: Field[], now: number): Run | string {
   if (complete.length === 0) return 'no step has both sea-level pressure (msl or prmsl) and temperature (2t)';
   const times = unbrokenStretches(complete).find((stretch) => covers(stretch, now));
   if (!times) return 'its steps do not cover the present hour';
+  if (times.length < 2)
+    return 'it has one step at the present hour, and a forecast needs a second within 6 h';
 
   const used = group.filter((field) => times.includes(field.time));
   const { model, issuedAt, grid } = group[0]!;

@@ -6,6 +6,7 @@ import type { Place } from '../forecast/forecaster';
 import type { Field } from './catalogue';
 import { decode, MISSING, VALUE_BYTES, type Decoded } from './decode';
 import { neighbours, type Grid } from './grid';
+import { requireSound } from './soundness';
 
 /**
  * One quantity of a run, on disk, with all the steps of a cell side by side. A place costs four small reads,
@@ -65,6 +66,7 @@ export async function openTable(fields: Field[], signal?: AbortSignal): Promise<
   let file: FileHandle | undefined;
   try {
     decoded = await decode(fields, join(folder, 'by-step'), signal);
+    await requireSound(fields, decoded);
     file = await open(join(folder, 'by-cell'), 'a+');
     await writeByCell(decoded, grid, file, signal);
     return tableOver(file, grid, decoded);

@@ -5,11 +5,18 @@ import * as v from 'valibot';
 export const CONDITIONS = ['clear', 'partlyCloudy', 'cloudy', 'rain', 'snow', 'unknown'] as const;
 export type Conditions = (typeof CONDITIONS)[number];
 
+/** Beyond these a value is not weather. */
+export const PRESSURE_LIMITS_HPA = [800, 1200] as const;
+export const TEMPERATURE_LIMITS_C = [-100, 70] as const;
+
+const within = ([least, most]: readonly [number, number]) =>
+  v.pipe(v.number(), v.minValue(least), v.maxValue(most));
+
 export const FORECAST_POINT = v.object({
   time: v.pipe(v.string(), v.isoTimestamp()),
   /** At sea level. */
-  pressureHpa: v.pipe(v.number(), v.minValue(800), v.maxValue(1200)),
-  tempC: v.pipe(v.number(), v.minValue(-100), v.maxValue(70)),
+  pressureHpa: within(PRESSURE_LIMITS_HPA),
+  tempC: within(TEMPERATURE_LIMITS_C),
   /** A word that this release does not know reads as `unknown`. */
   conditions: v.pipe(
     v.string(),

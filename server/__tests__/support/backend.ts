@@ -12,7 +12,7 @@ export function backend(parts: Partial<AppParts> = {}) {
   const usage = new Map<string, number>();
   const app = createApp({
     root: join(__dirname, 'site'),
-    forecaster: sampleForecaster,
+    forecaster: sampleForecaster(NOW),
     clock: () => NOW,
     log: (line) => lines.push(line),
     usage,
