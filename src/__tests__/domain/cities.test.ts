@@ -1,5 +1,5 @@
 import { loadCities } from '@/data/bundled/cityList';
-import { searchCities } from '@/domain/weather/cities';
+import { placeNameOf, searchCities } from '@/domain/weather/cities';
 import { daylightAt } from '@/domain/weather/daylight';
 
 const loading = loadCities();
@@ -20,11 +20,33 @@ test.each([
   ['st louis, mo', 'St. Louis, MO, United States'],
   ['paris', 'Paris, France'],
   ['Paris, TX', 'Paris, TX, United States'],
+  ['London, UK', 'London, United Kingdom'],
+  ['london england', 'London, United Kingdom'],
+  ['London, ON', 'London, Canada'],
+  ['Paris France', 'Paris, France'],
+  ['paris texas', 'Paris, TX, United States'],
+  ['Austin TX', 'Austin, TX, United States'],
+  ['Toronto, Ontario', 'Toronto, Canada'],
+  ['Portland, Maine, USA', 'Portland, ME, United States'],
+  ['new york ny', 'New York City, NY, United States'],
+  ['Newcastle NSW', 'Newcastle, Australia'],
+  ['München, Deutschland', 'Munich, Germany'],
+  ['Jackson MI', 'Jackson, MI, United States'],
   ['berl', 'Berlin, Germany'],
 ])('%s finds %s first', async (query, city) => expect((await find(query))[0]).toBe(city));
 
-test.each(['', ' ', '|', ',', '.*', 'zzzzqq'])('"%s" finds nothing', async (query) => {
+test.each(['', ' ', '|', ',', '.*', 'zzzzqq', 'Paris, Japan'])('"%s" finds nothing', async (query) => {
   expect(await find(query)).toEqual([]);
+});
+
+test.each([
+  ['Portland, ME', 'Portland, ME'],
+  ['Portland', 'Portland, OR'],
+  ['London, Ontario', 'London, Canada'],
+  ['London', 'London'],
+])('%s, once chosen, is called %s', async (query, name) => {
+  const cities = await loading;
+  expect(placeNameOf(searchCities(cities, query)[0]!, cities)).toBe(name);
 });
 
 test.each([

@@ -6,11 +6,11 @@ import { Note } from '@/components/common/Note';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { TextField } from '@/components/common/TextField';
 import { loadCities } from '@/data/bundled/cityList';
-import { searchCities, type City } from '@/domain/weather/cities';
+import { placeNameOf, searchCities, type City } from '@/domain/weather/cities';
 import { logged } from '@/services/failureLog';
 import { CITIES_CREDIT, formatCoordinates } from '@/wording/weather';
 
-export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactElement {
+export function CitySearch({ onPick }: { onPick: (city: City, name: string) => void }): ReactElement {
   const [cities, setCities] = useState<City[] | 'failed'>();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -24,6 +24,8 @@ export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactE
   useEffect(load, [load]);
   const found = useMemo(() => (Array.isArray(cities) ? searchCities(cities, query) : []), [cities, query]);
 
+  const pick = (city: City): void => onPick(city, placeNameOf(city, Array.isArray(cities) ? cities : []));
+
   /** Towns of one name in one country differ only by where they are. */
   const whereIs = (city: City): string =>
     found.some((other) => other !== city && other.name === city.name && other.area === city.area)
@@ -36,7 +38,7 @@ export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactE
         label="City"
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={() => found[0] && onPick(found[0])}
+        onSubmitEditing={() => found[0] && pick(found[0])}
         autoFocus
         autoCorrect={false}
         returnKeyType="done"
@@ -59,7 +61,7 @@ export function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactE
           subtitle={whereIs(city)}
           aria-label={`${city.name}, ${whereIs(city)}`}
           accessibilityHint={undefined}
-          onPress={() => onPick(city)}
+          onPress={() => pick(city)}
         />
       ))}
       <AppText variant="caption" muted>

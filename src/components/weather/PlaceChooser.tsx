@@ -54,7 +54,7 @@ export function PlaceChooser({ onChosen }: { onChosen: () => void }): ReactEleme
       {way === 'city' && (
         <CityPanel onClose={() => setWay('undecided')}>
           {failure && <Note tone="amber" text={FAILURE_WORDS[failure]} />}
-          <CitySearch onPick={(city) => choose(city, city.name)} />
+          <CitySearch onPick={choose} />
         </CityPanel>
       )}
     </Column>

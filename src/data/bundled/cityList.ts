@@ -1,5 +1,5 @@
-import { parseCity, type City } from '@/domain/weather/cities';
+import { parseCities, type City } from '@/domain/weather/cities';
 
 /** The list is large, so only city search fetches it. */
 export const loadCities = async (): Promise<City[]> =>
-  (await import('./cities.json')).default.cities.map(parseCity);
+  parseCities((await import('./cities.json')).default);
