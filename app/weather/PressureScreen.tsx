@@ -9,11 +9,12 @@ import { Segments } from '@/components/common/Segments';
 import { ForecastView, type Range } from '@/components/weather/ForecastView';
 import { NextAlertCard } from '@/components/weather/NextAlertCard';
 import { useForecast } from '@/components/weather/useForecast';
+import { useRetry } from '@/components/weather/useRetry';
 import { colors } from '@/constants/colors';
 import { useMay } from '@/hooks/useAccess';
 import { useStack } from '@/hooks/useScreen';
 import { refreshForecast } from '@/stores/weather/updates';
-import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST } from '@/wording/weather';
+import { FETCH_FAILURE_WORDS, PRESSURE_UNAVAILABLE, SAMPLE_FORECAST } from '@/wording/weather';
 
 const FREE_RANGE: Range = { label: '24h', hours: 24, step: 1 };
 const RANGES: Range[] = [
@@ -24,13 +25,15 @@ const RANGES: Range[] = [
 
 export function PressureScreen(): ReactElement {
   const stack = useStack();
-  const { now, place, forecast, age, loading, failed } = useForecast();
+  const { now, place, forecast, age, loading, failure } = useForecast();
   const mayLookAhead = useMay('longForecast');
   const [picked, setPicked] = useState(FREE_RANGE.label);
   const isLocked = (label: string): boolean => !mayLookAhead && label !== FREE_RANGE.label;
   const range = RANGES.find(({ label }) => label === picked && !isLocked(label)) ?? FREE_RANGE;
   const choosePlace = (): void => stack.navigate('Place');
-  const retry = { label: 'Try again', onPress: () => void refreshForecast() };
+  const retry = useRetry(refreshForecast);
+  const outside = failure === 'outside';
+  const remedy = outside ? { label: 'Choose another place', onPress: choosePlace } : retry;
 
   function withoutForecast(): ReactElement {
     if (!place) {
@@ -45,9 +48,14 @@ export function PressureScreen(): ReactElement {
       );
     }
     if (loading) return <EmptyState icon="cloud-outline" title="Getting the forecast" hint={place} />;
-    const hint = `The forecast for ${place} could not be fetched. Logging works without it.`;
+    const hint = `${FETCH_FAILURE_WORDS[failure ?? 'failed'](place)} Logging works without it.`;
     return (
-      <EmptyState icon="cloud-offline-outline" title={PRESSURE_UNAVAILABLE} hint={hint} action={retry} />
+      <EmptyState
+        icon={outside ? 'map-outline' : 'cloud-offline-outline'}
+        title={PRESSURE_UNAVAILABLE}
+        hint={hint}
+        action={remedy}
+      />
     );
   }
 
@@ -78,13 +86,16 @@ export function PressureScreen(): ReactElement {
           if (isLocked(label)) stack.navigate('Paywall');
         }}
       />
-      {forecast ? (
+      {forecast && place ? (
         <>
           <ForecastView forecast={forecast} now={now} range={range} />
           <NextAlertCard now={now} />
-          {failed && (
-            <Note icon="cloud-offline-outline" text="A newer forecast could not be fetched.">
-              <Button look="outline" {...retry} />
+          {failure && (
+            <Note
+              icon="cloud-offline-outline"
+              text={outside ? FETCH_FAILURE_WORDS.outside(place) : 'A newer forecast could not be fetched.'}
+            >
+              <Button look="outline" {...remedy} />
             </Note>
           )}
           {forecast.credit && (

@@ -39,6 +39,18 @@ export function worded(
   };
 }
 
+/** Why an alert is not coming. */
+export const NO_ALERT_WORDS = {
+  noneDue: 'No alert is due.',
+  needsPro:
+    'No alert will come: the free trial is over, and alerts before a pressure drop or a change of weather are part of Pro.',
+  bothOff: 'Alerts are switched off in Settings.',
+  preDropOff: 'Pressure drop alerts are switched off in Settings.',
+  eveningOff: 'Evening weather alerts are switched off in Settings.',
+  trialEnds: (when: string) => `No alert will come after the free trial ends (${when}).`,
+  proEnds: (when: string) => `No alert is set for after Pro renews or ends (${when}).`,
+};
+
 /** What stands in the way of each. */
 export const PERMISSION_WORDS = {
   alerts: {

@@ -28,8 +28,10 @@ const plan = (forecast: Forecast | undefined, { settings, ...more }: Changes = {
     log: [],
     loggedDates: [],
     ...more,
-  }).map((planned) =>
+  }).notifications.map((planned) =>
     worded(planned, {
+      today: '2027-03-10',
+      units: { pressure: 'hPa', temperature: 'celsius' },
       zone: more.zone ?? ZONE,
       conventions: { hour12: false, dateOrder: 'dmy', firstWeekday: 1 },
     }),

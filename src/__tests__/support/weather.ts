@@ -1,4 +1,5 @@
-import { launch } from './app';
+import { fireEvent } from '@testing-library/react-native';
+import { control, launch, screen } from './app';
 import { BERLIN, START, fall, series } from './forecasts';
 import { network } from './native/network';
 import { notifications } from './native/notifications';
@@ -19,4 +20,14 @@ export async function launchWithForecast({
   notifications.permission = 'granted';
   serve(points, headers);
   await launch({ now: START, settings: { ...BERLIN, ...settings }, ...start });
+}
+
+export const SAMPLE = { 'X-Forecast-Source': 'sample' };
+
+export const shows = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+/** The chart, with the width that it needs to draw its axes. */
+export function drawnChart() {
+  fireEvent(control(/^Pressure chart/), 'layout', { nativeEvent: { layout: { width: 320 } } });
+  return control(/^Pressure chart/);
 }

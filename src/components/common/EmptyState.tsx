@@ -10,7 +10,7 @@ interface Props {
   icon: IconName;
   title: string;
   hint: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; disabled?: boolean; onPress: () => void };
 }
 
 export function EmptyState({ icon, title, hint, action }: Props): ReactElement {

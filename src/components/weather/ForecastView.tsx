@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
@@ -6,14 +7,15 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
 import { space } from '@/constants/layout';
-import { DROP_HOURS, DROP_HPA, findDrops } from '@/domain/weather/drops';
+import { dropsAmong } from '@/domain/weather/drops';
 import { hoursFrom, type Forecast } from '@/domain/weather/forecast';
-import { useCalendar } from '@/hooks/useCalendar';
-import { formatDurationInUnits } from '@/wording/formats';
-import { describeDrop } from '@/wording/weather';
+import { isFarFromZone } from '@/domain/weather/place';
+import { onForeground } from '@/services/device/foreground';
+import { describeDrop, deviceClockWords, endWords, largeFallWords } from '@/wording/weather';
 import { PressureChart } from './PressureChart';
 import { PressureTable } from './PressureTable';
 import { SkyCard } from './SkyCard';
+import { useLocal } from './useLocal';
 
 export interface Range {
   label: string;
@@ -30,14 +32,21 @@ interface Props {
 
 /** The sky and the chart, which show the same chosen hour. */
 export function ForecastView({ forecast, now, range }: Props): ReactElement | null {
-  const local = useCalendar();
+  const local = useLocal();
   const [offset, setOffset] = useState(0);
   const [asTable, setAsTable] = useState(false);
   const hours = useMemo(() => hoursFrom(forecast.points, now, range.hours), [forecast, now, range]);
-  const [first, last] = [hours[0], hours.at(-1)];
-  if (!first || !last) return null;
+  // Whoever opens Pressure again, from another screen or another app, expects the present.
+  useFocusEffect(
+    useCallback(() => {
+      setOffset(0);
+      return onForeground(() => setOffset(0));
+    }, []),
+  );
+  const last = hours.at(-1);
+  if (!last) return null;
   const chosen = hours[offset] ?? last;
-  const drops = findDrops(forecast.points).filter(({ start, end }) => end > first.at && start < last.at);
+  const drops = dropsAmong(hours, forecast.points);
   const covered = hours.length - 1;
 
   return (
@@ -46,7 +55,7 @@ export function ForecastView({ forecast, now, range }: Props): ReactElement | nu
       <Card style={styles.card}>
         <Row spread wrap gap="none">
           <AppText variant="cardTitle" role="heading">
-            Sea level, hPa
+            Sea level, {local.units.pressure}
           </AppText>
           <Button
             look="quiet"
@@ -62,17 +71,22 @@ export function ForecastView({ forecast, now, range }: Props): ReactElement | nu
         ) : (
           <PressureChart hours={hours} drops={drops} chosen={chosen} />
         )}
+        {isFarFromZone(forecast, local.zone, now) && (
+          <AppText variant="small" muted>
+            {deviceClockWords(local.zone)}
+          </AppText>
+        )}
         {drops.map((drop) => (
           <Note key={drop.start} tone="amber" icon="trending-down" text={describeDrop(drop, local)} />
         ))}
         {drops.length === 0 && (
           <AppText variant="small" muted>
-            No fall of {DROP_HPA} hPa or more within {DROP_HOURS} h is forecast for this time.
+            No fall of {largeFallWords(local.units)} is forecast for this time.
           </AppText>
         )}
         {covered < range.hours - range.step && (
           <AppText variant="small" muted>
-            This forecast ends in {formatDurationInUnits(Math.max(1, covered) * 3600)}.
+            This forecast {endWords(covered)}.
           </AppText>
         )}
       </Card>

@@ -6,11 +6,13 @@ import { Note } from '@/components/common/Note';
 import { logged } from '@/services/failureLog';
 import { askToNotify, rebuildNotifications, useNotifications } from '@/stores/weather/notifications';
 import { PERMISSION_WORDS } from '@/wording/notifications';
+import { useRetry } from './useRetry';
 
 /** What stands between a planned notification and its being shown, and the way past that. */
 export function PermissionNote({ subject }: { subject: keyof typeof PERMISSION_WORDS }): ReactElement | null {
   const permission = useNotifications((state) => state.permission);
   const failed = useNotifications((state) => state.failed);
+  const retry = useRetry(rebuildNotifications);
   const inBrowser = Platform.OS === 'web';
   const words = PERMISSION_WORDS[subject];
   const muted = { tone: 'amber', icon: 'notifications-off-outline' } as const;
@@ -18,7 +20,7 @@ export function PermissionNote({ subject }: { subject: keyof typeof PERMISSION_W
   if (failed) {
     return (
       <Note tone="error" text={words.failed}>
-        <Button look="outline" label="Try again" onPress={() => void rebuildNotifications()} />
+        <Button look="outline" {...retry} />
       </Note>
     );
   }

@@ -5,15 +5,17 @@ import { AppText } from '@/components/common/AppText';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { typeStyles } from '@/constants/typography';
-import { HOUR_MS, clockOf, timestampAt } from '@/domain/time/timestamps';
+import { weekdayOf } from '@/domain/time/dates';
+import { HOUR_MS, twoDigits } from '@/domain/time/timestamps';
 import type { Drop } from '@/domain/weather/drops';
 import type { Hour } from '@/domain/weather/forecast';
-import { useCalendar } from '@/hooks/useCalendar';
+import { datesOf, instantOn } from '@/domain/weather/localDays';
 import { useWidth } from '@/hooks/useWidth';
 import { useTextScale } from '@/services/device/textScale';
-import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
-import { describeHours, shortClockAt, weekdayAt, type Local } from '@/wording/weather';
+import { SHORT_WEEKDAY_NAMES, formatHour } from '@/wording/formats';
+import { describeHours, type Local } from '@/wording/weather';
 import { pressureScale } from './pressureScale';
+import { useLocal } from './useLocal';
 
 const HEIGHT = 168;
 const LABEL_SCALE = 1.3;
@@ -25,17 +27,17 @@ interface Tick {
   label: string;
 }
 
-/** Every sixth hour of a single day; for longer, each noon with its weekday. */
-function ticksOf(hours: readonly Hour[], oneDay: boolean, local: Local): Tick[] {
-  return hours
-    .filter(
-      ({ at }) =>
-        Number(clockOf(timestampAt(at, local.zone)).slice(0, 2)) % (oneDay ? 6 : 24) === (oneDay ? 0 : 12),
+/** Every sixth hour of a single day; for longer, each noon with its weekday. In some zones these lie between points. */
+function ticksOf(hours: readonly Hour[], oneDay: boolean, { zone, conventions }: Local): Tick[] {
+  const [first, last] = [hours[0]?.at ?? 0, hours.at(-1)?.at ?? 0];
+  return datesOf(hours, zone)
+    .flatMap((date) =>
+      (oneDay ? [0, 6, 12, 18] : [12]).map((hour) => ({
+        at: instantOn(date, `${twoDigits(hour)}:00`, zone),
+        label: oneDay ? formatHour(hour, conventions) : (SHORT_WEEKDAY_NAMES[weekdayOf(date)] ?? ''),
+      })),
     )
-    .map(({ at }) => ({
-      at,
-      label: oneDay ? shortClockAt(at, local) : weekdayAt(at, local, SHORT_WEEKDAY_NAMES),
-    }));
+    .filter(({ at }) => at >= first && at <= last);
 }
 
 interface Props {
@@ -46,7 +48,7 @@ interface Props {
 }
 
 export function PressureChart({ hours, drops, chosen }: Props): ReactElement {
-  const local = useCalendar();
+  const local = useLocal();
   const [width, onLayout] = useWidth();
   const textScale = Math.min(useTextScale(), LABEL_SCALE);
   const lineHeight = typeStyles.caption.line * textScale;
@@ -58,7 +60,7 @@ export function PressureChart({ hours, drops, chosen }: Props): ReactElement {
     top: lineHeight / 2,
     bottom: HEIGHT - lineHeight - space.sm,
   };
-  const { x, y, levels, line, area } = pressureScale(hours, frame);
+  const { x, y, levels, line, area } = pressureScale(hours, frame, local.units.pressure);
   const tickWidth = LABEL_WIDTH[oneDay ? 'clock' : 'weekday'] * textScale;
   const tickGap = x((oneDay ? 6 : 24) * HOUR_MS) - x(0);
   const everyNth = Math.ceil(tickWidth / Math.max(1, tickGap));
@@ -84,7 +86,7 @@ export function PressureChart({ hours, drops, chosen }: Props): ReactElement {
           <Svg width={width} height={HEIGHT} style={styles.placed}>
             <G stroke={colors.divider}>
               {levels.map((level) => (
-                <Line key={level} x1={frame.left} x2={frame.right} y1={y(level)} y2={y(level)} />
+                <Line key={level.label} x1={frame.left} x2={frame.right} y1={level.y} y2={level.y} />
               ))}
             </G>
             <G stroke={colors.outline}>
@@ -118,8 +120,8 @@ export function PressureChart({ hours, drops, chosen }: Props): ReactElement {
             />
           </Svg>
           {levels.map((level) => (
-            <AppText key={level} {...label} style={[styles.placed, { top: y(level) - lineHeight / 2 }]}>
-              {level}
+            <AppText key={level.label} {...label} style={[styles.placed, { top: level.y - lineHeight / 2 }]}>
+              {level.label}
             </AppText>
           ))}
           {ticks

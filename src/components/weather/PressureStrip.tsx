@@ -6,13 +6,16 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
-import { hoursFrom, trendOf, type PressureTrend } from '@/domain/weather/forecast';
+import { NEAR_HOURS, hoursFrom, type PressureTrend } from '@/domain/weather/forecast';
 import { useStack } from '@/hooks/useScreen';
-import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST, formatHpa, PRESSURE_TREND_WORDS } from '@/wording/weather';
+import { stripWords, type StripWords } from '@/wording/pressureStrip';
+import { PRESSURE_UNAVAILABLE } from '@/wording/weather';
 import { Sparkline } from './Sparkline';
 import { useForecast } from './useForecast';
+import { useLocal } from './useLocal';
 
-const TREND_ICONS: Record<PressureTrend, IconName> = {
+const OUTLOOK_ICONS: Record<PressureTrend | 'drop', IconName> = {
+  drop: 'trending-down',
   rising: 'arrow-up',
   steady: 'arrow-forward',
   falling: 'arrow-down',
@@ -21,47 +24,45 @@ const TREND_ICONS: Record<PressureTrend, IconName> = {
 /** The strip's height is fixed, so that the log button never moves. Pressure has the same at full size. */
 const LINE = { maxScale: 1.2, numberOfLines: 1 };
 
+const plain = (title: string, detail: string): StripWords => ({
+  title,
+  detail,
+  spoken: `${title}. ${detail}`,
+});
+
 export function PressureStrip(): ReactElement {
   const navigation = useStack();
-  const { now, place, forecast, age, old, loading } = useForecast();
-  const hours = forecast ? hoursFrom(forecast.points, now, 24) : [];
-  const [current] = hours;
-  const trend = trendOf(hours);
+  const local = useLocal();
+  const { now, place, forecast, age, old, loading, failure } = useForecast();
 
-  function words(): [title: string, detail: string] {
-    if (!place) return [PRESSURE_UNAVAILABLE, 'Choose a place to see it'];
-    if (!current) return loading ? ['Getting the forecast', place] : [PRESSURE_UNAVAILABLE, place];
-    const source = forecast?.sample ? SAMPLE_FORECAST : undefined;
-    return [
-      formatHpa(current.pressureHpa),
-      old ? `${source ?? 'Forecast'} · ${age}` : `${source ?? place} · next 24 h`,
-    ];
+  function words(): StripWords {
+    if (!place) return plain(PRESSURE_UNAVAILABLE, 'Choose a place to see it');
+    if (forecast) return stripWords({ forecast, place, now, age: old ? age : undefined }, local);
+    if (loading) return plain('Getting the forecast', place);
+    return plain(PRESSURE_UNAVAILABLE, failure === 'outside' ? 'Outside the forecast’s area' : place);
   }
-  const [title, detail] = words();
+  const { title, outlook, detail, spoken } = words();
+  const ink = outlook?.kind === 'drop' ? colors.amber : colors.goldText;
 
   return (
     <Tap
-      label={
-        current
-          ? `Air pressure ${title}, ${PRESSURE_TREND_WORDS[trend].inSentence}. ${detail}`
-          : `${title}. ${detail}`
-      }
+      label={spoken}
       onPress={() => navigation.navigate('Tabs', { screen: 'Pressure' })}
       style={styles.strip}
     >
-      {!current && <Icon name="speedometer-outline" color={colors.secondary} size="large" />}
+      {!forecast && <Icon name="speedometer-outline" color={colors.secondary} size="large" />}
       <Column gap="none" fill>
         <Row gap="xs">
-          <AppText variant="cardTitle" digits={Boolean(current)} {...LINE}>
+          <AppText variant="cardTitle" digits={Boolean(forecast)} {...LINE}>
             {title}
           </AppText>
-          {current && (
+          {forecast && outlook && (
             <>
-              <Icon name={TREND_ICONS[trend]} size="small" />
-              <AppText variant="small" color={colors.goldText} {...LINE} style={styles.trend}>
-                {PRESSURE_TREND_WORDS[trend].label}
+              <Icon name={OUTLOOK_ICONS[outlook.kind]} color={ink} size="small" />
+              <AppText variant="small" color={ink} {...LINE} style={styles.trend}>
+                {outlook.text}
               </AppText>
-              <Sparkline hours={hours} height={space.xl + space.xs} />
+              <Sparkline hours={hoursFrom(forecast.points, now, NEAR_HOURS)} height={space.xl + space.xs} />
             </>
           )}
         </Row>

@@ -4,15 +4,14 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { space } from '@/constants/layout';
-import { timestampAt } from '@/domain/time/timestamps';
 import { daylightAt } from '@/domain/weather/daylight';
 import type { Hour } from '@/domain/weather/forecast';
 import type { Coordinates } from '@/domain/weather/place';
-import { useCalendar } from '@/hooks/useCalendar';
-import { formatMoment } from '@/wording/formats';
-import { CONDITION_WORDS, formatCelsius, formatHpa } from '@/wording/weather';
+import { formatPressure, formatTemperature } from '@/wording/units';
+import { CONDITION_WORDS, momentAt } from '@/wording/weather';
 import { Scrubber } from './Scrubber';
 import { SkyScene } from './SkyScene';
+import { useLocal } from './useLocal';
 
 interface Props {
   place: Coordinates;
@@ -23,11 +22,12 @@ interface Props {
 }
 
 export function SkyCard({ place, hours, chosen, step, onChoose }: Props): ReactElement {
-  const { today, zone, conventions } = useCalendar();
+  const local = useLocal();
   const index = hours.indexOf(chosen);
   const daylight = daylightAt(chosen.at, place);
-  const when = index === 0 ? 'Now' : formatMoment(timestampAt(chosen.at, zone), today, conventions);
-  const [pressure, temperature] = [formatHpa(chosen.pressureHpa), formatCelsius(chosen.tempC)];
+  const when = index === 0 ? 'Now' : momentAt(chosen.at, local);
+  const pressure = formatPressure(chosen.pressureHpa, local.units);
+  const temperature = formatTemperature(chosen.tempC, local.units);
   const sky = `${CONDITION_WORDS[chosen.conditions]}, ${daylight}`;
   // No line may wrap for one hour and not the next, or the buttons would move under the thumb.
   const line = { numberOfLines: 1, maxScale: 1.4, digits: true };

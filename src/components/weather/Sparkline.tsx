@@ -3,21 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import type { Hour } from '@/domain/weather/forecast';
+import { HOUR_MS } from '@/domain/time/timestamps';
+import { NEAR_HOURS, type Hour } from '@/domain/weather/forecast';
 import { useWidth } from '@/hooks/useWidth';
 import { pressureScale } from './pressureScale';
 
 const STROKE = 2;
 
-/** Fills the box that it is given, and never widens it. */
+/** The box that it is given stands for 24 h, however many there are. It never widens the box. */
 export function Sparkline({ hours, height }: { hours: readonly Hour[]; height: number }): ReactElement {
   const [width, onLayout] = useWidth();
-  const scale = pressureScale(hours, {
-    left: STROKE,
-    right: width - STROKE,
-    top: STROKE,
-    bottom: height - STROKE,
-  });
+  const frame = { left: STROKE, right: width - STROKE, top: STROKE, bottom: height - STROKE };
+  const scale = pressureScale(hours, frame, 'hPa', (hours[0]?.at ?? 0) + NEAR_HOURS * HOUR_MS);
   return (
     <View aria-hidden onLayout={onLayout} style={[styles.box, { height }]}>
       {width > 0 && (

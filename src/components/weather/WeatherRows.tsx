@@ -2,19 +2,20 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { Note } from '@/components/common/Note';
 import { SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
-import { DROP_HOURS, DROP_HPA } from '@/domain/weather/drops';
-import { EVENING_CLOCK } from '@/domain/weather/evenings';
+import { EVENING_CLOCK, SWING_C } from '@/domain/weather/evenings';
 import { LEAD_HOURS } from '@/domain/weather/notifications';
 import { useMay } from '@/hooks/useAccess';
-import { useCalendar } from '@/hooks/useCalendar';
 import { useStack } from '@/hooks/useScreen';
 import { useSetting } from '@/hooks/useSetting';
 import { changeSettings, useSettings } from '@/stores/diary/settings';
 import { askToNotify } from '@/stores/weather/notifications';
 import { formatClock } from '@/wording/formats';
-import { SAMPLE_FORECAST } from '@/wording/weather';
+import { formatTemperatureChange } from '@/wording/units';
+import { SAMPLE_FORECAST, deepLowWords, largeFallWords } from '@/wording/weather';
 import { PermissionNote } from './PermissionNote';
+import { UnitRows } from './UnitRows';
 import { useForecast } from './useForecast';
+import { useLocal } from './useLocal';
 
 interface AlertRowProps {
   setting: 'alertsOn' | 'eveningAlertsOn';
@@ -43,7 +44,7 @@ function AlertRow({ setting, ...row }: AlertRowProps): ReactElement {
 
 export function WeatherRows(): ReactElement {
   const navigation = useStack();
-  const { conventions } = useCalendar();
+  const { conventions, units } = useLocal();
   const { place, forecast } = useForecast();
   const wanted = useSettings(({ settings }) => settings.alertsOn || settings.eveningAlertsOn);
   const inUse = useMay('alerts') && wanted;
@@ -59,18 +60,19 @@ export function WeatherRows(): ReactElement {
         setting="alertsOn"
         icon="trending-down-outline"
         title="Pressure drop alerts"
-        subtitle={`${LEAD_HOURS} h before a fall of ${DROP_HPA} hPa or more in ${DROP_HOURS} h`}
+        subtitle={`${LEAD_HOURS} h before a fall of ${largeFallWords(units)}`}
       />
       <AlertRow
         setting="eveningAlertsOn"
         icon="moon-outline"
         title="Evening weather alerts"
-        subtitle={`At ${formatClock(EVENING_CLOCK, conventions)} before a deep low or a large temperature swing`}
+        subtitle={`At ${formatClock(EVENING_CLOCK, conventions)} before a low of ${deepLowWords(units)}, or a swing of ${formatTemperatureChange(SWING_C, units)} or more`}
       />
       {inUse && forecast?.sample && (
         <Note icon="flask-outline" text={`${SAMPLE_FORECAST}: alerts are not about real weather.`} />
       )}
       {inUse && <PermissionNote subject="alerts" />}
+      <UnitRows />
     </>
   );
 }

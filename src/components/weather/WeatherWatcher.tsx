@@ -11,18 +11,16 @@ import { onReconnect } from '@/services/weather/connection';
 import { notifier } from '@/services/weather/notifier';
 import { useClock } from '@/stores/clock';
 import { useSettings } from '@/stores/diary/settings';
-import { forecastAt, useForecastCache } from '@/stores/weather/forecast';
+import { closeSheet } from '@/stores/logging/sheets';
+import { useForecastCache } from '@/stores/weather/forecast';
 import { rebuildNotifications, useNotifications } from '@/stores/weather/notifications';
 import { refreshForecast, refreshStaleForecast } from '@/stores/weather/updates';
 
 function useFreshForecast(place: string | undefined, hour: number): void {
-  useEffect(() => void refreshForecast(), [place]);
+  // At the hour the last reply is some seconds short of an hour old, so its age is not asked.
+  useEffect(() => void refreshForecast(), [place, hour]);
   useEffect(() => onForeground(() => void refreshStaleForecast()), []);
   useEffect(() => onReconnect(() => void refreshForecast()), []);
-  useEffect(() => {
-    // Each new sample would move its drop ten hours on, and its alert would never come.
-    if (!forecastAt(Date.now())?.sample) void refreshStaleForecast();
-  }, [hour]);
 }
 
 /** Planning is too much work for every tap, so it follows only what can change the plan. */
@@ -33,6 +31,8 @@ function useCurrentNotifications(place: string | undefined, hour: number): void 
       settings.alertsOn,
       settings.eveningAlertsOn,
       settings.reminderTime,
+      settings.pressureUnit,
+      settings.temperatureUnit,
       accessEnd('alerts', settings),
     ].join(),
   );
@@ -54,6 +54,7 @@ function useNotificationPresses(): void {
   useEffect(
     () =>
       notifier.onPress((date) => {
+        closeSheet();
         if (typeof date === 'string' && isDateKey(date)) navigation.navigate('DailyLog', { date });
         else navigation.navigate('Tabs', { screen: 'Pressure' }, { pop: true });
       }),

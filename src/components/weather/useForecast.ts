@@ -1,5 +1,6 @@
 import { instantOf } from '@/domain/time/timestamps';
-import { isStale, usableForecast, type Forecast } from '@/domain/weather/forecast';
+import { isStale, usableForecast, type FetchFailure, type Forecast } from '@/domain/weather/forecast';
+import { placeOf, samePlace } from '@/domain/weather/place';
 import { useClock } from '@/stores/clock';
 import { useSettings } from '@/stores/diary/settings';
 import { useForecastCache } from '@/stores/weather/forecast';
@@ -17,7 +18,7 @@ export interface ShownForecast {
   /** The age is worth pointing out. */
   old: boolean;
   loading: boolean;
-  failed: boolean;
+  failure?: FetchFailure;
 }
 
 export function useForecast(): ShownForecast {
@@ -25,15 +26,20 @@ export function useForecast(): ShownForecast {
   const place = usePlaceLabel();
   const { cache, read } = useForecastCache();
   const forecast = useSettings(({ settings }) => usableForecast(cache, settings, now));
-  const { request, failed } = useForecastFetch();
+  const { request, failure: last } = useForecastFetch();
+  const failure = useSettings(({ settings }) =>
+    samePlace(last?.place, placeOf(settings)) ? last?.cause : undefined,
+  );
   return {
     now,
     place,
     forecast,
     age: forecast && formatAge(forecast.fetchedAt, now),
     // The clock's time can be a minute behind the fetch's.
-    old: failed || (forecast !== undefined && isStale(forecast, Math.max(now, forecast.fetchedAt))),
-    loading: place !== undefined && (!read || request !== undefined),
-    failed,
+    old:
+      failure !== undefined ||
+      (forecast !== undefined && isStale(forecast, Math.max(now, forecast.fetchedAt))),
+    loading: place !== undefined && !failure && (!read || request !== undefined),
+    failure,
   };
 }

@@ -12,6 +12,8 @@ const CARRIED = [
   'placeName',
   'alertsOn',
   'eveningAlertsOn',
+  'pressureUnit',
+  'temperatureUnit',
   'reminderTime',
   'timerDimmed',
   'customSymptoms',

@@ -1,8 +1,11 @@
 import * as v from 'valibot';
+import { PRESSURE_UNITS, TEMPERATURE_UNITS } from '@/domain/weather/units';
 import { answer, between, flag, id, oneOf, rule, text, texts, timestamp } from './fields';
 import { KINDS } from './records';
 
 export const EMERGENCY_NUMBER = /^\+?\d{2,15}$/;
+
+const clock = v.pipe(text, v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, rule('clock')));
 
 export const SETTINGS_SCHEMA = v.object({
   mode: v.nullish(oneOf(KINDS), 'vertigo'),
@@ -13,7 +16,13 @@ export const SETTINGS_SCHEMA = v.object({
   /** Pre-drop alerts. */
   alertsOn: v.nullish(flag, true),
   eveningAlertsOn: v.nullish(flag, true),
-  reminderTime: answer(v.pipe(text, v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, rule('clock')))),
+  pressureUnit: answer(oneOf(PRESSURE_UNITS)),
+  /** Follows the device's region until the user picks one. */
+  temperatureUnit: answer(oneOf(TEMPERATURE_UNITS)),
+  /** Missing while the reminder is off. */
+  reminderTime: answer(clock),
+  /** What the reminder's time was when it was switched off. */
+  lastReminderTime: answer(clock),
   usageOptIn: v.nullish(flag, false),
   /** The last entitlement that a receipt showed. */
   entitlement: v.nullish(oneOf(['free', 'pro']), 'free'),

@@ -11,12 +11,14 @@ export interface Drop {
   fallHpa: number;
 }
 
+export const isLargeFall = (fallHpa: number): boolean => difference(fallHpa, DROP_HPA) >= 0;
+
 /** Windows that overlap or lie close together, joined: each run's first and last index. */
 function fallingRuns(points: readonly Hour[]): { first: number; last: number }[] {
   const runs: { first: number; last: number }[] = [];
   points.forEach((point, first) => {
     const last = first + DROP_HOURS;
-    if (difference(point.pressureHpa, points[last]?.pressureHpa ?? Infinity) < DROP_HPA) return;
+    if (!isLargeFall(difference(point.pressureHpa, points[last]?.pressureHpa ?? Infinity))) return;
     const run = runs.at(-1);
     if (run && first - run.last <= JOINING_HOURS) run.last = last;
     else runs.push({ first, last });
@@ -42,3 +44,9 @@ export function findDrops(points: readonly Hour[]): Drop[] {
     return { start: start.at, end: lowest.at, fallHpa: difference(start.pressureHpa, lowest.pressureHpa) };
   });
 }
+
+/** The drops of a series that reach into some of its hours. */
+export const dropsAmong = (hours: readonly Hour[], points: readonly Hour[]): Drop[] =>
+  findDrops(points).filter(
+    ({ start, end }) => end > (hours[0]?.at ?? end) && start <= (hours.at(-1)?.at ?? 0),
+  );

@@ -6,6 +6,9 @@ import { placeOf, samePlace, type PlaceSettings } from './place';
 /** Far more than the eight days that the backend sends. */
 const MOST_HOURS = 1_000;
 
+/** What Home shows, and how far the pre-drop alert looks. */
+export const NEAR_HOURS = 24;
+
 /** Hourly points in order, with none missing. Each gains `at`, its instant. */
 export const SERIES = v.pipe(
   v.array(v.unknown()),
@@ -39,6 +42,9 @@ export const FORECAST = v.object({
 });
 export type Forecast = v.InferOutput<typeof FORECAST>;
 
+/** Why a request brought no forecast. Trying again does not help a place that is `outside` the server's grid. */
+export type FetchFailure = 'failed' | 'outside';
+
 /** Weather is compared in whole tenths, where 1024.1 − 1018.1 is exactly 6. */
 const tenths = (value: number): number => Math.round(value * 10);
 
@@ -60,6 +66,15 @@ export const usableForecast = (
   now: number,
 ): Forecast | undefined =>
   cache && samePlace(cache, placeOf(settings)) && hoursFrom(cache.points, now).length > 0 ? cache : undefined;
+
+const endOf = ({ points }: Forecast): number => points.at(-1)?.at ?? 0;
+
+/** A reply that ends sooner than the cache, and within a day, does not replace it. Real weather does replace a sample. */
+export const replaces = (reply: Forecast, cache: Forecast | undefined, now: number): boolean =>
+  !cache ||
+  (cache.sample && !reply.sample) ||
+  endOf(reply) >= endOf(cache) ||
+  hoursFrom(reply.points, now, NEAR_HOURS).length > NEAR_HOURS;
 
 /** A clock that was set back makes the age unknown, so that is stale too. */
 export const isStale = ({ fetchedAt }: Forecast, now: number): boolean =>

@@ -4,8 +4,9 @@ import type { Settings } from '@/domain/records/settings';
 import { DAY_MS, datesIn, shiftDate, type DateKey } from '@/domain/time/dates';
 import { HOUR_MS, dateOf, timestampAt } from '@/domain/time/timestamps';
 import { findDrops, type Drop } from './drops';
-import { EVENING_CLOCK, findEvenings, instantOn } from './evenings';
-import type { Evening, Forecast } from './forecast';
+import { EVENING_CLOCK, findEvenings } from './evenings';
+import { NEAR_HOURS, type Evening, type Forecast } from './forecast';
+import { instantOn } from './localDays';
 
 export const LEAD_HOURS = 3;
 const SAME_DROP_MS = 6 * HOUR_MS;
@@ -17,6 +18,8 @@ export const ALERT_LOG = v.array(
     id: v.string(),
     kind: v.picklist(['preDrop', 'eveningChange']),
     targetTime: v.number(),
+    /** Where a drop is. One that names no place counts for any. */
+    place: v.optional(v.string()),
     /** In the future while the phone's scheduler holds the alert. */
     firedAt: v.number(),
   }),
@@ -31,6 +34,7 @@ export type PlannedNotification = {
   time: number;
   /** When the weather that it announces comes. */
   targetTime: number;
+  place?: string;
 } & (
   | { kind: 'preDrop'; drop: Drop; sample: boolean }
   | { kind: 'eveningChange'; evening: Evening; sample: boolean }
@@ -52,22 +56,30 @@ export const wasAnnounced = ({ firedAt }: AlertLog[number], now: number): boolea
   firedAt <= now && firedAt > now - 7 * DAY_MS;
 
 /** The log with this notification in it, if it is an alert. */
-export const withAlert = (log: AlertLog, { id, kind, time, targetTime }: PlannedNotification): AlertLog =>
+export const withAlert = (
+  log: AlertLog,
+  { id, kind, time, targetTime, place }: PlannedNotification,
+): AlertLog =>
   kind === 'reminder'
     ? log
-    : [...log.filter((entry) => entry.id !== id), { id, kind, targetTime, firedAt: time }];
+    : [...log.filter((entry) => entry.id !== id), { id, kind, targetTime, place, firedAt: time }];
 
 function preDropAlerts(forecast: Forecast, { now, log }: Situation): PlannedNotification[] {
+  const here = `${forecast.lat},${forecast.lon}`;
   const isNew = (start: number): boolean =>
-    !log.some(({ kind, targetTime }) => kind === 'preDrop' && Math.abs(targetTime - start) <= SAME_DROP_MS);
+    !log.some(
+      ({ kind, targetTime, place = here }) =>
+        kind === 'preDrop' && place === here && Math.abs(targetTime - start) <= SAME_DROP_MS,
+    );
   return findDrops(forecast.points)
-    .filter(({ start }) => start > now && start <= now + DAY_MS && isNew(start))
+    .filter(({ start }) => start > now && start <= now + NEAR_HOURS * HOUR_MS && isNew(start))
     .slice(0, 1)
     .map((drop) => ({
-      id: `preDrop/${drop.start}`,
+      id: `preDrop/${drop.start}/${here}`,
       kind: 'preDrop',
       time: Math.max(now, drop.start - LEAD_HOURS * HOUR_MS),
       targetTime: drop.start,
+      place: here,
       drop,
       sample: forecast.sample,
     }));
@@ -86,13 +98,15 @@ function eveningAlerts(forecast: Forecast, { now, log, zone }: Situation): Plann
     .filter(({ id, time }) => time > now && !log.some((entry) => entry.id === id));
 }
 
+/** What the weather calls for, of the kinds that are switched on. */
 function alerts(situation: Situation): PlannedNotification[] {
-  const { forecast, settings } = situation;
+  const { forecast, settings, now } = situation;
   if (!forecast) return [];
+  const log = situation.log.filter((entry) => wasAnnounced(entry, now));
   return [
-    ...(settings.alertsOn ? preDropAlerts(forecast, situation) : []),
-    ...(settings.eveningAlertsOn ? eveningAlerts(forecast, situation) : []),
-  ].filter(({ time }) => time < accessEnd('alerts', settings));
+    ...(settings.alertsOn ? preDropAlerts(forecast, { ...situation, log }) : []),
+    ...(settings.eveningAlertsOn ? eveningAlerts(forecast, { ...situation, log }) : []),
+  ];
 }
 
 /** One for each date, where a repeating one could neither skip a logged day nor know its own date. */
@@ -108,8 +122,18 @@ function reminders({ now, zone, settings: { reminderTime }, loggedDates }: Situa
     .filter(({ time }) => time > now);
 }
 
-/** Everything that should be pending, earliest first. A notification whose time is `now` is to be shown at once. */
-export function planNotifications(situation: Situation): PlannedNotification[] {
-  const log = situation.log.filter((entry) => wasAnnounced(entry, situation.now));
-  return [...alerts({ ...situation, log }), ...reminders(situation)].sort((a, b) => a.time - b.time);
+export interface Plan {
+  /** Everything that should be pending, earliest first. A notification whose time is `now` is to be shown at once. */
+  notifications: PlannedNotification[];
+  /** An alert is left out, because the trial or Pro ends before it. */
+  cutShort: boolean;
+}
+
+export function planNotifications(situation: Situation): Plan {
+  const wanted = alerts(situation);
+  const allowed = wanted.filter(({ time }) => time < accessEnd('alerts', situation.settings));
+  return {
+    notifications: [...allowed, ...reminders(situation)].sort((a, b) => a.time - b.time),
+    cutShort: allowed.length < wanted.length,
+  };
 }

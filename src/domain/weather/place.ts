@@ -1,4 +1,5 @@
 import type { Settings } from '@/domain/records/settings';
+import { HOUR_MS, timestampAt, wallTimeOf } from '@/domain/time/timestamps';
 
 export interface Coordinates {
   lat: number;
@@ -22,3 +23,12 @@ export const placeOf = ({ locationLat: lat, locationLon: lon }: PlaceSettings): 
 
 export const samePlace = (a: Coordinates | undefined, b: Coordinates | undefined): boolean =>
   a?.lat === b?.lat && a?.lon === b?.lon;
+
+const FAR_HOURS = 2;
+
+/** Whether a zone's clock is far from the sun's time at a place, whose own zone the app does not know. */
+export function isFarFromZone({ lon }: Coordinates, zone: string, now: number): boolean {
+  const offsetHours = (Date.parse(`${wallTimeOf(timestampAt(now, zone))}Z`) - now) / HOUR_MS;
+  const apart = Math.abs(offsetHours - lon / 15) % 24;
+  return Math.min(apart, 24 - apart) >= FAR_HOURS;
+}

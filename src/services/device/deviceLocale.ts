@@ -5,6 +5,8 @@ export interface DeviceLocale {
   zone: string;
   /** The region that the user chose for the device, such as `DE`. */
   region?: string;
+  /** The same, or in a browser that of its language: it says how to write values, not where the user is. */
+  unitsRegion?: string;
   conventions: Conventions;
 }
 
@@ -20,5 +22,11 @@ function dateOrderOf(languageTag: string): Conventions['dateOrder'] {
 
 export function readDeviceLocale(): DeviceLocale {
   const { zone, region, languageTag, hour12, firstWeekday } = readPlatformLocale();
-  return { zone, region, conventions: { hour12, firstWeekday, dateOrder: dateOrderOf(languageTag) } };
+  const unitsRegion = region ?? /-([A-Z]{2})\b/.exec(languageTag)?.[1];
+  return {
+    zone,
+    region,
+    unitsRegion,
+    conventions: { hour12, firstWeekday, dateOrder: dateOrderOf(languageTag) },
+  };
 }

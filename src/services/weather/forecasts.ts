@@ -1,5 +1,6 @@
+import { isAxiosError } from 'axios';
 import * as v from 'valibot';
-import { SERIES, type Forecast } from '@/domain/weather/forecast';
+import { SERIES, type FetchFailure, type Forecast } from '@/domain/weather/forecast';
 import type { Coordinates } from '@/domain/weather/place';
 import { CREDIT_HEADER, SAMPLE_SOURCE, SOURCE_HEADER } from '@/domain/wire';
 import { backend, hasBackend } from '@/services/backend';
@@ -20,3 +21,9 @@ export async function fetchForecast({
     credit: header(CREDIT_HEADER).slice(0, LONGEST_CREDIT) || undefined,
   };
 }
+
+/** The backend's own refusal. A 404 from anything else says nothing about the place. */
+const OUTSIDE = v.object({ status: v.literal(404), data: v.object({ error: v.string() }) });
+
+export const fetchFailureOf = (error: unknown): FetchFailure =>
+  isAxiosError(error) && v.is(OUTSIDE, error.response) ? 'outside' : 'failed';

@@ -5,7 +5,7 @@ import { FORECAST, hoursFrom, usableForecast, type Forecast } from '@/domain/wea
 import { logged } from '@/services/failureLog';
 import { currentSettings } from '@/stores/diary/settings';
 
-// Logging uses this, so it is in the launch bundle. Fetching is in weatherUpdates.ts.
+// Logging uses this, so it is in the launch bundle. Fetching is in updates.ts.
 
 const CACHE = 'forecast';
 

@@ -9,6 +9,7 @@ import {
   type AlertLog,
   type PlannedNotification,
 } from '@/domain/weather/notifications';
+import { unitsOf } from '@/domain/weather/units';
 import { logFailure, logged } from '@/services/failureLog';
 import { notifier } from '@/services/weather/notifier';
 import type { Permission } from '@/services/weather/notifierTypes';
@@ -23,6 +24,8 @@ const LOG = 'alertLog';
 interface NotificationState {
   /** What is to come, whether or not notifications are allowed. Undefined until the first plan is made. */
   plan?: (PlannedNotification & NotificationWords)[];
+  /** The trial or Pro ends before an alert that the weather calls for. */
+  cutShort?: boolean;
   permission?: Permission;
   /** The last rebuild did not finish. */
   failed: boolean;
@@ -53,17 +56,24 @@ async function rebuild(): Promise<void> {
   const settings = currentSettings();
   const remembered = settings.firstLaunchAt ? useNotifications.getState().log : [];
   const known = [...new Map([...stored, ...remembered].map((entry) => [entry.id, entry])).values()];
-  const { zone, conventions } = useClock.getState();
+  const { today, zone, conventions, unitsRegion } = useClock.getState();
+  const local = { today, zone, conventions, units: unitsOf(settings, unitsRegion) };
   const loggedDates = recentRecords().dailyLogs.map(({ date }) => date);
   const forecast = forecastAt(now);
-  const plan = planNotifications({ now, zone, settings, log: known, loggedDates, forecast }).map((planned) =>
-    worded(planned, { zone, conventions }),
-  );
+  const { notifications, cutShort } = planNotifications({
+    now,
+    zone,
+    settings,
+    log: known,
+    loggedDates,
+    forecast,
+  });
+  const plan = notifications.map((planned) => worded(planned, local));
   const wanted = permission === 'granted' ? plan : [];
   const isWanted = (id: string): boolean => wanted.some((notification) => notification.id === id);
   const log = known.filter((entry) => wasAnnounced(entry, now) || isWanted(entry.id));
 
-  useNotifications.setState({ permission, plan, log });
+  useNotifications.setState({ permission, plan, cutShort, log });
   for (const id of pending) if (!isWanted(id)) await notifier.cancel(id);
   if (stored.some((entry) => !log.some(({ id }) => id === entry.id)))
     void keepLog(useNotifications.getState().log);
@@ -86,7 +96,7 @@ export async function rebuildNotifications(): Promise<void> {
   }
 }
 
-/** Only ever from a tap in Pressure or Settings, so that no prompt stands before logging. */
+/** Only ever from a tap that asks for it, so that no prompt stands before logging. */
 export async function askToNotify(): Promise<void> {
   if (useNotifications.getState().permission === 'undecided')
     await notifier.askPermission().catch(logged('asking to notify'));

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { findEvenings } from '@/domain/weather/evenings';
-import { isStale, usableForecast } from '@/domain/weather/forecast';
+import { isStale, replaces, usableForecast, type FetchFailure } from '@/domain/weather/forecast';
 import { placeOf, samePlace, type Coordinates } from '@/domain/weather/place';
 import { readDeviceLocale } from '@/services/device/deviceLocale';
-import { logged } from '@/services/failureLog';
-import { fetchForecast } from '@/services/weather/forecasts';
+import { logFailure } from '@/services/failureLog';
+import { fetchFailureOf, fetchForecast } from '@/services/weather/forecasts';
 import { checkEntitlement } from '@/stores/access/entitlement';
 import { syncClock, useClock } from '@/stores/clock';
 import { openDiary, useDiary } from '@/stores/diary/diary';
@@ -15,14 +15,14 @@ import { rebuildNotifications } from './notifications';
 interface FetchState {
   /** The request that is under way. */
   request?: { place: Coordinates; done: Promise<void> };
-  /** The last request brought no forecast. */
-  failed: boolean;
+  /** Why the last request for the place brought no forecast. It stands while the next is under way. */
+  failure?: { place: Coordinates; cause: FetchFailure };
 }
 
-export const useForecastFetch = create<FetchState>(() => ({ failed: false }));
+export const useForecastFetch = create<FetchState>(() => ({}));
 
-/** Resolves to whether the reply was kept. The place may have been changed, or erased, while it was awaited. */
-async function fetchAndCache(place: Coordinates): Promise<boolean> {
+/** Resolves to nothing if the reply was kept. The place may have been changed, or erased, while it was awaited. */
+async function fetchAndCache(place: Coordinates): Promise<FetchFailure | void> {
   const reply = await fetchForecast(place);
   const fetchedAt = Date.now();
   const earlier = forecastAt(fetchedAt);
@@ -33,8 +33,7 @@ async function fetchAndCache(place: Coordinates): Promise<boolean> {
     currentSettings(),
     fetchedAt,
   );
-  if (forecast) await cacheForecast(forecast);
-  return Boolean(forecast);
+  return forecast && replaces(forecast, earlier, fetchedAt) ? cacheForecast(forecast) : 'failed';
 }
 
 /** Fetches the place's forecast. Any failure leaves the cache as it was. With no place, nothing is asked or kept. */
@@ -45,13 +44,18 @@ export async function refreshForecast(): Promise<void> {
   const { request } = useForecastFetch.getState();
   if (request && samePlace(request.place, place)) return request.done;
   const done: Promise<void> = fetchAndCache(place)
-    .catch(logged('fetching the forecast'))
-    .then((kept) =>
+    .catch((error: unknown) => {
+      logFailure('fetching the forecast', error);
+      return fetchFailureOf(error);
+    })
+    .then((cause) =>
       useForecastFetch.setState((state) =>
-        state.request?.done === done ? { request: undefined, failed: !kept } : state,
+        state.request?.done === done
+          ? { request: undefined, failure: cause ? { place, cause } : undefined }
+          : state,
       ),
     );
-  useForecastFetch.setState({ request: { place, done }, failed: false });
+  useForecastFetch.setState({ request: { place, done } });
   return done;
 }
 

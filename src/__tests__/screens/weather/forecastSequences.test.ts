@@ -150,7 +150,7 @@ describe('mutated replies', () => {
     }
   }
 
-  test('3,000 cause no crash, change nothing unless valid, and never touch the diary', async () => {
+  test('3,000 cause no crash, change nothing unless valid and as long, and never touch the diary', async () => {
     await openWithoutScreens();
     await receive(whole);
     const diary = () => [...phone.storage.values].filter(([key]) => !key.startsWith('device/'));
@@ -162,7 +162,8 @@ describe('mutated replies', () => {
       const [cacheBefore, before] = [useForecastCache.getState().cache, state()];
       await receive(body);
       const replaced = useForecastCache.getState().cache !== cacheBefore;
-      expect({ body, replaced }).toEqual({ body, replaced: isValid(body) });
+      const endsAsLate = () => Date.parse(JSON.parse(body).at(-1).time) >= cacheBefore!.points.at(-1)!.at;
+      expect({ body, replaced }).toEqual({ body, replaced: isValid(body) && endsAsLate() });
       if (replaced) accepted++;
       else expect(state()).toBe(before);
     }

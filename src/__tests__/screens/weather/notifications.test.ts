@@ -1,8 +1,21 @@
 import { act } from '@testing-library/react-native';
 import '../../../../app/backgroundWork';
-import { control, launch, phone, pick, relaunch, returnAt, screen, settle, tap } from '../../support/app';
+import { sampleForecaster } from '../../../../server/forecast/sample';
+import {
+  control,
+  launch,
+  phone,
+  pick,
+  relaunch,
+  returnAt,
+  screen,
+  settle,
+  tap,
+  type,
+} from '../../support/app';
 import { BERLIN, START, fall, flat, hoursAfter, series, timeAfter } from '../../support/forecasts';
 import { runBackgroundTasks } from '../../support/native/backgroundTasks';
+import { network } from '../../support/native/network';
 import {
   notifications,
   pendingNotifications,
@@ -10,7 +23,7 @@ import {
   shownNotifications,
 } from '../../support/native/notifications';
 import { resetStores } from '../../support/restartableStores';
-import { launchWithForecast, serve } from '../../support/weather';
+import { SAMPLE, launchWithForecast, serve, shows } from '../../support/weather';
 
 const pendingTimes = () => pendingNotifications().map(({ at }) => at);
 
@@ -37,6 +50,45 @@ describe('alerts', () => {
     act(() => pressNotification(shownNotifications()[0]!.id));
     await settle();
     expect(screen.getByText('No alert is due.')).toBeOnTheScreen();
+  });
+
+  test("the server's sample, reopened every 3 h, keeps its promised time and alerts once", async () => {
+    const sample = sampleForecaster(hoursAfter(0));
+    network.reply = () => {
+      const reply = sample({ lat: 52.5, lon: 13.4 }, Date.now());
+      return { headers: SAMPLE, body: typeof reply === 'string' ? reply : reply.points };
+    };
+    notifications.permission = 'granted';
+    await launch({ now: START, settings: BERLIN, path: '/pressure' });
+    for (let hours = 3; hours <= 27; hours += 3) {
+      if (hours <= 9) shows('Next alert Today, 21:00');
+      await returnAt(timeAfter(hours));
+    }
+    expect([shownNotifications().map(({ at }) => at), pendingTimes()]).toEqual([[hoursAfter(7)], []]);
+  });
+
+  test("another place's drop has its own alert, and going back does not repeat the first", async () => {
+    const moveTo = async (city: string, points: unknown) => {
+      serve(points);
+      await tap('Change place', 'Enter a city');
+      await type('City', city);
+      await tap(`${city}, Germany`);
+    };
+    await launchWithForecast({ path: '/pressure', points: series(fall(2)) });
+    await moveTo('Munich', series(fall(7)));
+    expect(pendingTimes()).toEqual([hoursAfter(4)]);
+    await moveTo('Berlin', series(fall(2)));
+    expect([shownNotifications().length, pendingTimes()]).toEqual([1, []]);
+  });
+
+  test.each([
+    [{ firstLaunchAt: timeAfter(-163) }, 'No alert will come after the free trial ends (Today, 19:00).'],
+    [{ alertsOn: false }, 'Pressure drop alerts are switched off in Settings.'],
+    [{ alertsOn: false, eveningAlertsOn: false }, 'Alerts are switched off in Settings.'],
+  ])('with %j none comes, and Pressure gives the reason', async (settings, reason) => {
+    await launchWithForecast({ path: '/pressure', settings });
+    shows(reason);
+    expect([screen.queryByText('No alert is due.'), pendingTimes()]).toEqual([null, []]);
   });
 
   test('a near drop is announced once, even when the log cannot be stored', async () => {
@@ -69,7 +121,7 @@ describe('alerts', () => {
   test('after the trial none is scheduled, and Pressure says why', async () => {
     await launchWithForecast({ path: '/pressure', settings: { firstLaunchAt: timeAfter(-200) } });
     expect(pendingTimes()).toEqual([]);
-    expect(screen.getByText(/are part of Pro/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No alert will come: the free trial is over/)).toBeOnTheScreen();
   });
 
   test('a scheduler that fails is shown, and can be tried again', async () => {
@@ -111,13 +163,27 @@ describe('the daily reminder', () => {
     return launch({ now, settings: { reminderTime: '21:00', mode: 'headache' } });
   };
 
-  test('is switched on, moved and switched off in Settings', async () => {
+  test('is switched on and moved in Settings, and keeps its time while it is off', async () => {
     await launch({ now: START, path: '/settings' });
     await tap('Daily reminder');
     await pick('Reminder hour', '19');
     expect(pendingTimes().slice(0, 2)).toEqual([hoursAfter(5), hoursAfter(29)]);
     await tap('Daily reminder');
     expect(pendingTimes()).toEqual([]);
+    await relaunch({ path: '/settings' });
+    await tap('Daily reminder');
+    expect(pendingTimes()[0]).toBe(hoursAfter(5));
+  });
+
+  test('closes an open sheet, so that its log is seen', async () => {
+    await remindAt21(START);
+    await tap('Hurts now');
+    await returnAt(timeAfter(7.5));
+    shows('Add more?');
+    act(() => pressNotification(shownNotifications()[0]!.id));
+    await settle();
+    expect(screen.queryByText('Add more?')).toBeNull();
+    shows('Daily log');
   });
 
   test('a logged day has none tonight, and five launches leave one for tomorrow', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { repository } from '@/data/diary/deviceRepository';
 import { openDiary } from '@/stores/diary/diary';
 import {
@@ -19,10 +19,14 @@ import { BERLIN, START, fall, flat, series, timeAfter } from '../../support/fore
 import { location } from '../../support/native/location';
 import { BACKEND_URL, network, setConnected, type Reply } from '../../support/native/network';
 import { notifications, pendingNotifications } from '../../support/native/notifications';
-import { forecastRequests, launchWithForecast, serve } from '../../support/weather';
-
-const SAMPLE = { 'X-Forecast-Source': 'sample' };
-const shows = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+import {
+  SAMPLE,
+  drawnChart,
+  forecastRequests,
+  launchWithForecast,
+  serve,
+  shows,
+} from '../../support/weather';
 
 describe('the place', () => {
   test('without one nothing is requested, and a location is rounded before it is stored or sent', async () => {
@@ -46,6 +50,14 @@ describe('the place', () => {
     await tap('Tokyo, Japan', 'Vertigo');
     expect(control(/^Air pressure .* Tokyo/)).toBeOnTheScreen();
     expect(notifications.prompts).toBe(0);
+  });
+
+  test('a chosen city keeps its state', async () => {
+    await launch({ path: '/settings/place' });
+    await tap('Enter a city');
+    await type('City', 'Portland ME');
+    await tap('Portland, ME, United States');
+    expect(await storedSettings()).toMatchObject({ placeName: 'Portland, ME', locationLon: -70.3 });
   });
 
   test('a fix that never comes leads to city entry', async () => {
@@ -148,7 +160,7 @@ describe('pressure at onset', () => {
 describe('the Pressure screen', () => {
   test('speaks the chart, marks the drop, credits the data, and keeps a free user within 24 h', async () => {
     await launchWithForecast({ path: '/pressure', headers: { 'X-Forecast-Credit': 'Data: ECMWF' } });
-    fireEvent(control(/^Pressure chart/), 'layout', { nativeEvent: { layout: { width: 320 } } });
+    drawnChart();
     expect(
       control(/Highest 1016.0 hPa on Wednesday 14:00, lowest 1008.0 hPa on Thursday 06:00/),
     ).toHaveTextContent(/1008.*18:00/);

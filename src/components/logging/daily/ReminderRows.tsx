@@ -14,9 +14,10 @@ const FIRST_TIME = '21:00';
 
 export function ReminderRows(): ReactElement {
   const time = useSetting('reminderTime');
+  const lastTime = useSetting('lastReminderTime');
   const { conventions } = useCalendar();
   const change = (on: boolean): void => {
-    void changeSettings({ reminderTime: on ? FIRST_TIME : undefined });
+    void changeSettings({ reminderTime: on ? (lastTime ?? FIRST_TIME) : undefined, lastReminderTime: time });
     if (on) void askToNotify();
   };
   return (
