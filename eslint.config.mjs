@@ -44,6 +44,7 @@ const ZONES = [
     ),
   ),
   zone('server', ['server', 'src/domain/wire.ts'], 'The server shares only the wire types.'),
+  zone('worker', ['worker'], 'The service worker shares no code with the app.'),
   zone('src/domain/wire.ts', [], 'The installed command has no other file of src/.'),
   {
     target: ['index.ts', 'app', ...EVERY_LAYER.flatMap((layer) => (layer === 'data' ? [] : `src/${layer}`))],
@@ -134,7 +135,7 @@ export default defineConfig([
   },
   {
     // A production install has no devDependencies.
-    files: ['index.ts', '{app,src,server,plugins,bin}/**'],
+    files: ['index.ts', '{app,src,server,worker,plugins,bin}/**'],
     ignores: ['**/__tests__/**'],
     rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },

@@ -24,6 +24,7 @@ module.exports = {
     'app/navigation/laterCode.ts',
     'metro.config.js',
     'scripts/makeCities.ts',
+    'worker/main.ts',
     // The benchmarks hand these to Metro and to the browser by path.
     'bench/bare/{index.tsx,metro.config.js}',
     'bench/stopwatch.js',

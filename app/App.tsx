@@ -6,7 +6,9 @@ import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { SwitcherCover } from '@/components/common/SwitcherCover';
 import { TouchGuard } from '@/components/common/TouchGuard';
+import { NeedsHttps } from '@/components/install/NeedsHttps';
 import { colors } from '@/constants/colors';
+import { needsHttps } from '@/services/install/offline';
 import { followOtherTabs, useDiary } from '@/stores/diary/diary';
 import { guardUnstored } from '@/stores/diary/typing';
 import { watchSpell } from '@/stores/logging/spellWatch';
@@ -24,7 +26,7 @@ export function App(): ReactElement {
       <StatusBar style="light" />
       <TouchGuard>
         <ErrorBoundary during="showing the app" fallback={crashScreen}>
-          {fontsReady && !opening && <Navigation />}
+          {needsHttps ? <NeedsHttps /> : fontsReady && !opening && <Navigation />}
         </ErrorBoundary>
       </TouchGuard>
       <Contained quiet during="starting the app">

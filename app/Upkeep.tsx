@@ -7,6 +7,7 @@ import { repository } from '@/data/diary/deviceRepository';
 import { clearTemporaryFiles } from '@/services/device/files';
 import { onForeground } from '@/services/device/foreground';
 import { logged } from '@/services/failureLog';
+import { keepOffline } from '@/services/install/offline';
 import { installShortcuts } from '@/services/logging/shortcuts';
 import { checkEntitlement } from '@/stores/access/entitlement';
 import { watchFirstLaunch } from '@/stores/access/trial';
@@ -28,6 +29,7 @@ export function Upkeep(): ReactElement {
       <DiaryKeeper />
       <WeatherWatcher />
       <UsageReporter nameOf={usageNameOf} />
+      <Task run={keepOffline} />
       <Task run={installShortcuts} />
       <Task run={tidyStorage} />
       <Task run={tidyFiles} />

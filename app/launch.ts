@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { loadFonts } from '@/services/device/fonts';
+import { listenForInstall } from '@/services/install/homeScreen';
 import { logUncaught } from '@/services/recovery/uncaught';
 import { openDiary } from '@/stores/diary/diary';
 import { noteLaunchShortcut } from './navigation/links';
@@ -11,5 +12,6 @@ export function beginLaunch(): void {
   logUncaught();
   void openDiary();
   noteLaunchShortcut();
+  listenForInstall();
   void loadFonts().then(() => useFontsReady.setState(true));
 }

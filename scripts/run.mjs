@@ -14,6 +14,8 @@ const BUILD_INPUTS = [
   'src',
   'assets',
   'public',
+  'worker',
+  'scripts/finishSite.ts',
   'index.ts',
   'app.json',
   'babel.config.js',
@@ -63,6 +65,6 @@ const steps = process.argv.slice(2);
 
 if (lastChange('node_modules/.package-lock.json') < lastChange('package-lock.json') - 1000)
   npm('ci', '--include=dev');
-if (steps.includes('build') && lastChange('dist/index.html') <= Math.max(...BUILD_INPUTS.map(lastChange)))
+if (steps.includes('build') && lastChange('dist/worker.js') <= Math.max(...BUILD_INPUTS.map(lastChange)))
   npm('run', 'build');
 if (steps.includes('server')) serve();

@@ -27,6 +27,8 @@ const headers = secureHeaders({
   strictTransportSecurity: false,
 });
 
+export const isNamedByContent = (path: string): boolean => /^\/(_expo|assets)\/.*\.\w+$/.test(path);
+
 /** Serves the built app from `root`. Any path without a file extension is a screen, and gets the app's page. */
 export function siteRoute(root: string): Hono {
   const site = new Hono();
@@ -34,11 +36,11 @@ export function siteRoute(root: string): Hono {
     // Nothing here is fetched in parts, and serveStatic fails on a range that lies past the end of a file.
     context.req.raw.headers.delete('Range');
     await next();
-    const namedByContent = context.res.ok && /^\/(_expo|assets)\/.*\.\w+$/.test(context.req.path);
-    context.header('Cache-Control', namedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
+    const forGood = context.res.ok && isNamedByContent(context.req.path);
+    context.header('Cache-Control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
-  site.get('*', serveStatic({ root }));
-  const page = serveStatic({ root, path: 'index.html' });
+  site.get('*', serveStatic({ root, precompressed: true }));
+  const page = serveStatic({ root, path: 'index.html', precompressed: true });
   site.get('*', (context, next) => (/\.\w+$/.test(context.req.path) ? next() : page(context, next)));
   return site;
 }

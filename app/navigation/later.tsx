@@ -2,7 +2,8 @@ import { createElement, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Trouble } from '@/components/recovery/Trouble';
-import { logFailure } from '@/services/failureLog';
+import { logFailure, logged } from '@/services/failureLog';
+import { reloadIfRebuilt } from '@/services/install/offline';
 import { crashScreen } from './crashScreen';
 import type * as laterCode from './laterCode';
 
@@ -19,6 +20,11 @@ export function loadLaterCode(): void {
       useLater.setState({ failed: true });
     },
   );
+}
+
+function tryAgain(): void {
+  loadLaterCode();
+  reloadIfRebuilt().catch(logged('looking for a newer build'));
 }
 
 /** A component from the later code, which draws nothing until that has arrived. */
@@ -40,7 +46,7 @@ export function laterScreen(pick: (code: Later) => ComponentType): ComponentType
       <Trouble
         title="This screen needs a connection"
         message="The page went offline before it had finished loading. Logging still works, and what you logged is kept."
-        onRetry={loadLaterCode}
+        onRetry={tryAgain}
       />
     ) : (
       // The tabs share one stack screen, and none of them may take Home with it.

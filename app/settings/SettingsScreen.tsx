@@ -6,6 +6,7 @@ import { ModeSwitch } from '@/components/common/ModeSwitch';
 import { Screen } from '@/components/common/Screen';
 import { Section, SettingsRow, SwitchRow } from '@/components/common/SettingsRow';
 import { EmergencyNumberRow } from '@/components/emergency/EmergencyNumberRow';
+import { InstallSection } from '@/components/install/InstallOffer';
 import { ReminderRows } from '@/components/logging/daily/ReminderRows';
 import { WeatherRows } from '@/components/weather/WeatherRows';
 import { useStack } from '@/hooks/useScreen';
@@ -47,6 +48,7 @@ export function SettingsScreen(): ReactElement {
       <Section title="Data">
         <DataRows />
       </Section>
+      <InstallSection />
       <Section title="Privacy and about">
         <SwitchRow
           icon="analytics-outline"

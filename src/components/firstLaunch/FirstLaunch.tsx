@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { EmergencyNumberField } from '@/components/emergency/EmergencyNumberField';
 import { useEmergencyNumberForm } from '@/components/emergency/useEmergencyNumberForm';
+import { InstallFirstNote } from '@/components/install/InstallOffer';
 import { PlaceChooser } from '@/components/weather/PlaceChooser';
 import { accents } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
@@ -93,6 +94,7 @@ export function FirstLaunch(): ReactElement {
           </>
         }
       >
+        <InstallFirstNote />
         <EmergencyNumberField form={emergency} />
       </Step>
     );

@@ -10,7 +10,7 @@ import { space } from '@/constants/layout';
 interface Props {
   title: string;
   message: string;
-  onRetry: () => void;
+  onRetry?: () => void;
   children?: ReactNode;
 }
 
@@ -31,7 +31,7 @@ export function Trouble({ title, message, onRetry, children }: Props): ReactElem
       <AppText muted role="alert">
         {message}
       </AppText>
-      <Button label="Retry" onPress={onRetry} />
+      {onRetry && <Button label="Retry" onPress={onRetry} />}
       {children}
     </ScrollView>
   );

@@ -1,20 +1,16 @@
 import { MINUTE_MS } from '@/domain/time/timestamps';
+import { logged } from '@/services/failureLog';
 import type { Message, Notifier } from './notifierTypes';
 
 /** A timer that slept with the computer may wake in the middle of the drop that it was to announce. */
 const TOO_LATE_MS = 30 * MINUTE_MS;
 
 const timers = new Map<string, { time: number; handle: ReturnType<typeof setTimeout> }>();
-const pressListeners = new Set<(date: unknown) => void>();
 
-function show({ id, title, body, date }: Message): void {
-  // The tag lets two tabs show one notification.
-  const notification = new Notification(title, { body, tag: id });
-  notification.onclick = () => {
-    window.focus();
-    notification.close();
-    pressListeners.forEach((listener) => listener(date));
-  };
+/** Through the service worker, which is the only way on Android and iOS. The tag lets two tabs show one notification. */
+async function show({ id, title, body, date }: Message): Promise<void> {
+  const worker = await navigator.serviceWorker.ready;
+  await worker.showNotification(title, { body, tag: id, icon: '/icons/192.png', data: { date } });
 }
 
 function cancel(id: string): void {
@@ -22,8 +18,8 @@ function cancel(id: string): void {
   timers.delete(id);
 }
 
-/** Chrome on Android has the class, but lets only a service worker use it. */
-const isSupported = (): boolean => 'Notification' in window && !/Android.*Chrome/.test(navigator.userAgent);
+/** An iPhone has notifications only for the app on its Home Screen. */
+const isSupported = (): boolean => 'Notification' in window && 'serviceWorker' in navigator;
 
 /** A browser cannot schedule, so these are timers that last as long as the page. */
 export const notifier: Notifier = {
@@ -31,7 +27,7 @@ export const notifier: Notifier = {
     const fire = (): void => {
       cancel(message.id);
       if (Date.now() - time > TOO_LATE_MS) return;
-      show(message);
+      show(message).catch(logged('showing a notification'));
       onCertain();
     };
     cancel(message.id);
@@ -48,7 +44,9 @@ export const notifier: Notifier = {
     if (isSupported()) await Notification.requestPermission();
   },
   onPress(listener) {
-    pressListeners.add(listener);
-    return () => pressListeners.delete(listener);
+    if (!isSupported()) return () => undefined;
+    const onMessage = ({ data }: MessageEvent<{ date?: unknown }>): void => listener(data.date);
+    navigator.serviceWorker.addEventListener('message', onMessage);
+    return () => navigator.serviceWorker.removeEventListener('message', onMessage);
   },
 };
