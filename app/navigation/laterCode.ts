@@ -16,6 +16,7 @@ export { OwnChipsScreen } from '../logging/OwnChipsScreen';
 export { SpellMedicines } from '@/components/logging/spell/SpellMedicines';
 export { AboutScreen } from '../settings/AboutScreen';
 export { MedicinesScreen } from '../medicines/MedicinesScreen';
+export { ImportScreen } from '../import/ImportScreen';
 export { PaywallScreen } from '../access/PaywallScreen';
 export { PlaceScreen } from '../weather/PlaceScreen';
 export { HistoryScreen } from '../history/HistoryScreen';

@@ -119,6 +119,11 @@ export const STACK = {
     'settings',
     laterScreen((code) => code.PlaceScreen),
   ),
+  Import: screen(
+    'settings/import',
+    'settings',
+    laterScreen((code) => code.ImportScreen),
+  ),
   About: screen(
     'settings/about',
     'settings',

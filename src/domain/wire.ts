@@ -37,7 +37,16 @@ export const USAGE_SCREENS = [
   'settings',
   'paywall',
 ] as const;
-export const USAGE_FEATURES = ['open', 'log', 'backup', 'restore', 'csv', 'report', 'purchase'] as const;
+export const USAGE_FEATURES = [
+  'open',
+  'log',
+  'backup',
+  'restore',
+  'import',
+  'csv',
+  'report',
+  'purchase',
+] as const;
 
 const NOT_SHORT_TEXT = 'give a text of 1 to 64 characters.';
 const shortText = v.pipe(

@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { unparse } from 'papaparse';
 import { COLLECTIONS, type Collection, type Records } from '@/domain/records/records';
+import { FORMULA } from './csvColumns';
 import { tableOf } from './csvTables';
 
 const FILE_NAMES: Record<Collection, string> = {
@@ -15,8 +16,6 @@ const FILE_NAMES: Record<Collection, string> = {
 
 /** Without it, Excel reads UTF-8 as the system's own encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** The library's own pattern misses a cell of several lines. */
-const FORMULA = /^[=+\-@\t\r]/;
 /** The fastest level. Rows are so alike that higher ones save little. */
 const COMPRESSION = 1;
 

@@ -1,7 +1,29 @@
 import { EAR_SYMPTOMS, type Ear, type Records } from '@/domain/records/records';
 import { dateOf, wallTimeOf, type Timestamp } from '@/domain/time/timestamps';
-import { chipLabel } from '@/wording/chips';
+import {
+  PAIN_SITE_CHIPS,
+  SYMPTOM_CHIPS,
+  TRIGGER_CHIPS,
+  WARNING_SIGN_CHIPS,
+  chipLabel,
+} from '@/wording/chips';
 import { LEVEL_WORDS, YES_OR_NO } from '@/wording/labels';
+
+/**
+ * Text that gets a leading `'`. The library's own pattern misses a cell of several lines. Text that only looks
+ * escaped gets one too, so that an import can always take one off.
+ */
+export const FORMULA = /^'*[=+\-@\t\r\n]/;
+
+/** Each preset chip's key, by its label. */
+export const CHIP_KEYS: ReadonlyMap<string, string> = new Map(
+  [
+    PAIN_SITE_CHIPS,
+    ...[SYMPTOM_CHIPS, TRIGGER_CHIPS, WARNING_SIGN_CHIPS].flatMap((byKind) => Object.values(byKind)),
+  ]
+    .flat()
+    .map((key) => [chipLabel(key), key]),
+);
 
 /** Undefined is a blank cell. */
 export type Cell = string | number | undefined;
@@ -40,7 +62,7 @@ export function moment(
   ];
 }
 
-const EAR_HEADERS: Record<keyof Ear, string> = {
+export const EAR_HEADERS: Record<keyof Ear, string> = {
   ringing: 'ringing',
   hearing: 'hearing loss',
   fullness: 'fullness',

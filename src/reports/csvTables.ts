@@ -27,7 +27,9 @@ interface Table<R> {
 
 const severity = word(SEVERITY_WORDS);
 
-const COUNT_HEADERS: Record<LookBackCount, string> = {
+export const FACTOR_PREFIX = 'Factor: ';
+
+export const COUNT_HEADERS: Record<LookBackCount, string> = {
   vertigoDays: 'Vertigo days',
   vertigoFreeDays: 'Vertigo-free days',
   vertigoUnrecordedDays: 'Days not recorded (vertigo)',
@@ -55,7 +57,7 @@ function factorColumns({ dailyLogs }: Records): Column<DailyLog['factors'], Dail
   return [...names]
     .sort()
     .map((name) => [
-      `Factor: ${name}`,
+      FACTOR_PREFIX + name,
       (factors = {}) => (Object.hasOwn(factors, name) ? yesOrNo(factors[name]) : undefined),
     ]);
 }
@@ -102,7 +104,10 @@ const TABLES: { [C in Collection]: Table<RecordOf<C>> } = {
       episodeId: [['Episode id', asIs]],
       amount: [['Amount', asIs]],
       strength: [['Strength', asIs]],
-      id: [['Id', asIs]],
+      id: [
+        ['Id', asIs],
+        ['Medicine id', (_, { medicationId }) => medicationId],
+      ],
       updatedAt: 'leftOut',
     },
   },

@@ -2,14 +2,14 @@ import type { DataFailure, Position } from '@/data/backup/format';
 import { MAX_TEXT, type Rule } from '@/domain/records/fields';
 import { COLLECTION_WORDS } from './collections';
 import { andMore } from './formats';
-import { newerFormatWords } from './parts';
+import { describeParts, newerFormatWords } from './parts';
 
 export const DIARY_RESTORED = 'Diary restored';
 
 const UNKNOWN = 'The device reported an error. Try again.';
 const QUOTED_AT_MOST = 40;
 
-const quoted = (text: string): string =>
+export const quoted = (text: string): string =>
   `“${text.slice(0, QUOTED_AT_MOST)}${text.length > QUOTED_AT_MOST ? '…' : ''}”`;
 
 /** "Episode 3: “endedAt”". */
@@ -35,7 +35,7 @@ const RULE_WORDS: Record<Extract<Rule, string>, (value: string) => string> = {
   threeAnswers: (value) => `${value} must hold at most three answers.`,
 };
 
-function ruleWords(value: string, rule: Rule): string {
+export function ruleWords(value: string, rule: Rule): string {
   if (typeof rule === 'string') return RULE_WORDS[rule](value);
   return 'options' in rule
     ? `${value} must be one of ${rule.options.join(', ')}.`
@@ -48,11 +48,11 @@ export function failureWords(failure: DataFailure, otherwise = UNKNOWN): string 
     case 'empty':
       return 'The file is empty. Copy or download it again.';
     case 'notUtf8':
-      return 'The file is not UTF-8 text: it is not a backup from this app, or it is cut off, or an editor changed its encoding. In that case, save it again as UTF-8.';
+      return 'The file is not UTF-8 text: it is not a backup from this app, or it is cut off, or an editor changed its encoding. In that case, save it again as UTF-8. For a CSV file or a zip, use Import records.';
     case 'notJson':
       return 'The file is cut off or damaged: it is not valid JSON. Copy or download it again.';
     case 'foreign':
-      return 'The file is not a backup from this app.';
+      return 'The file is not a backup from this app. For a CSV file or a zip, use Import records.';
     case 'fileTooLarge':
       return `The file is over ${failure.megabytes} MB, which is the most that a backup can be.`;
     case 'diaryTooLarge':
@@ -77,6 +77,14 @@ export function failureWords(failure: DataFailure, otherwise = UNKNOWN): string 
       return otherwise;
   }
 }
+
+export const lacksWords = (parts: readonly string[]): string =>
+  `The file lacks what could not be read of ${describeParts(parts)}. Keep your earlier files too.`;
+
+export const onlyHereWords = (count: number): string =>
+  count === 1
+    ? '1 entry on this device is not in the file.'
+    : `${count} entries on this device are not in the file.`;
 
 const NAMED_AT_MOST = 20;
 const LONGEST_NAME = 60;

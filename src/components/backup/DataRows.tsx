@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { ImportRow } from '@/components/import/ImportControls';
 import { DiaryHealth } from '@/components/recovery/DiaryHealth';
 import { colors } from '@/constants/colors';
 import { useMay } from '@/hooks/useAccess';
@@ -36,6 +37,7 @@ export function DataRows(): ReactElement {
         One file with every record. It is not encrypted, so keep it somewhere private.
       </AppText>
       <RestoreRow />
+      <ImportRow />
       {mayExport ? (
         <ExportRow {...CSV} subtitle="All records for a spreadsheet, in one zip" share={exportCsv} />
       ) : (

@@ -3,7 +3,7 @@ import { Note } from '@/components/common/Note';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import type { PartName } from '@/data/diary/parts';
 import { useAttempt } from '@/hooks/useAttempt';
-import { describeParts } from '@/wording/parts';
+import { lacksWords } from '@/wording/backup';
 
 interface Props extends Pick<ComponentProps<typeof SettingsRow>, 'icon' | 'title' | 'subtitle'> {
   /** Makes and shares the file, and resolves to the parts of the diary that it lacks. */
@@ -18,12 +18,7 @@ export function ExportRow({ share, subtitle, ...row }: Props): ReactElement {
     <>
       <SettingsRow {...row} subtitle={busy ? 'Making the file…' : subtitle} disabled={busy} onPress={start} />
       {failure && <Note tone="error" text={`No file was saved. ${failure}`} />}
-      {!busy && !failure && lacks.length > 0 && (
-        <Note
-          tone="error"
-          text={`The file lacks what could not be read of ${describeParts(lacks)}. Keep your earlier files too.`}
-        />
-      )}
+      {!busy && !failure && lacks.length > 0 && <Note tone="error" text={lacksWords(lacks)} />}
     </>
   );
 }

@@ -4,8 +4,9 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Note } from '@/components/common/Note';
 import { failureOf } from '@/data/backup/format';
+import { entriesMissingFrom } from '@/domain/records/differences';
 import { useCalendar } from '@/hooks/useCalendar';
-import { failureWords, ignoredWords } from '@/wording/backup';
+import { failureWords, ignoredWords, onlyHereWords } from '@/wording/backup';
 import { formatMoment } from '@/wording/formats';
 import { describeParts } from '@/wording/parts';
 import { CountsTable } from './CountsTable';
@@ -50,6 +51,7 @@ export function RestoreDialog({ comparison, refusal, confirm, close }: Restoring
       </Dialog>
     );
   }
+  const onlyHere = current ? entriesMissingFrom(backup.records, current.records) : 0;
   return (
     <Dialog
       title="Restore this backup?"
@@ -70,7 +72,13 @@ export function RestoreDialog({ comparison, refusal, confirm, close }: Restoring
           text={`Could not count ${current ? describeParts(current.incomplete) : 'the diary'} on this device. What cannot be read is replaced too.`}
         />
       )}
-      <Button look="danger" label="Replace all data" onPress={confirm} />
+      {onlyHere > 0 && (
+        <>
+          <Note tone="amber" text={onlyHereWords(onlyHere)} />
+          <Button look="outline" label="Restore and keep them" onPress={() => confirm(true)} />
+        </>
+      )}
+      <Button look="danger" label="Replace all data" onPress={() => confirm(false)} />
       <Button look="quiet" label="Cancel" onPress={close} />
     </Dialog>
   );

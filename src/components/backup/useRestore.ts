@@ -18,7 +18,8 @@ export interface Restoring {
   comparison?: Comparison;
   refusal?: { during: 'checking' | 'storing'; error: unknown };
   choose: () => void;
-  confirm: () => void;
+  /** With `keep`, the device's entries stay beside the file's. */
+  confirm: (keep: boolean) => void;
   close: () => void;
 }
 
@@ -46,10 +47,10 @@ export function useRestore(): Restoring {
     }
   }
 
-  async function confirm(comparison: Comparison): Promise<void> {
+  async function confirm(comparison: Comparison, keep: boolean): Promise<void> {
     const show = (progress: number): void => setState({ comparison: { ...comparison, progress } });
     show(0);
-    await restore(comparison.backup, show).then(
+    await restore(comparison.backup, keep, show).then(
       () => setState({}),
       (error: unknown) => refuse('storing', error),
     );
@@ -58,7 +59,7 @@ export function useRestore(): Restoring {
   return {
     ...state,
     choose: () => void choose(),
-    confirm: () => void (state.comparison && confirm(state.comparison)),
+    confirm: (keep) => void (state.comparison && confirm(state.comparison, keep)),
     close: () => void (state.comparison?.progress === undefined && setState({})),
   };
 }

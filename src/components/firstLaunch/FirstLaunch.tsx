@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { EmergencyNumberField } from '@/components/emergency/EmergencyNumberField';
 import { useEmergencyNumberForm } from '@/components/emergency/useEmergencyNumberForm';
+import { ImportButton } from '@/components/import/ImportControls';
 import { PlaceChooser } from '@/components/weather/PlaceChooser';
 import { accents } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
@@ -94,6 +95,7 @@ export function FirstLaunch(): ReactElement {
         }
       >
         <EmergencyNumberField form={emergency} />
+        <ImportButton />
       </Step>
     );
   }

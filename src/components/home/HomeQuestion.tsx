@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackupQuestion } from '@/components/backup/BackupQuestion';
 import { AppText } from '@/components/common/AppText';
 import { DayRating } from '@/components/logging/daily/DayRating';
 import { EffectChoice } from '@/components/medicines/EffectChoice';
@@ -27,7 +28,13 @@ export function HomeQuestion(): ReactElement | null {
   const openEntry = useOpenEntry();
   const { records, loading, failed } = useRecentRecords();
   const dismissed = useSetting('dismissedQuestions');
-  const question = nextQuestion(records, useSetting('mode'), dismissed, clock.now);
+  const question = nextQuestion(
+    records,
+    useSetting('mode'),
+    dismissed,
+    clock.now,
+    useSetting('lastBackupAt'),
+  );
   if (!question || loading || failed.length > 0) return null;
 
   const onDismiss = (): void =>
@@ -43,6 +50,7 @@ export function HomeQuestion(): ReactElement | null {
     />
   );
 
+  if (question.type === 'backup') return <BackupQuestion onDismiss={onDismiss} />;
   if (question.type === 'yesterday') {
     const { date, kind } = question;
     return (

@@ -40,7 +40,9 @@ function checked<T>(schema: v.GenericSchema<unknown, T>, value: unknown, at: Pos
   throw new BackupError({ code: 'invalidValue', at: { ...at, field }, rule: brokenRule(issue) });
 }
 
-function textOf(bytes: Uint8Array): string {
+export const isZip = ([p, k, next = Infinity]: Uint8Array): boolean => p === 0x50 && k === 0x4b && next < 8;
+
+export function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
@@ -109,6 +111,7 @@ function ignoredIn(document: Document, beside: object, records: Records): string
 /** Checks the whole file. Whatever is wrong with it is thrown as a `BackupError`. */
 export function readBackup(bytes: Uint8Array): ReadBackup {
   checkSize(bytes.length);
+  if (isZip(bytes)) throw new BackupError({ code: 'foreign' });
   const document = documentOf(jsonOf(textOf(bytes)));
   const records = mapCollections((collection) => listOf(document, collection));
   checkMedicines(records);

@@ -2,7 +2,9 @@ import type { GenericSchema } from 'valibot';
 import type { Edit } from '@/domain/records/edits';
 import { noRecords, type Records } from '@/domain/records/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
+import type { Change } from '@/domain/records/undo';
 import { logFailure, logged } from '@/services/failureLog';
+import { planAmendment, type Amendment } from './amendment';
 import { planCommit } from './commit';
 import { clearShelf, dismissals, healthOf, mend, type CopyReader, type Health } from './damage';
 import { getDeviceValue, isDeviceKey, setDeviceValue } from './deviceValues';
@@ -52,6 +54,11 @@ export interface Repository {
    * taken effect; trying it `again` never stores a record twice.
    */
   commit(edits: readonly Edit[], options?: { again?: boolean }): Promise<PartReads>;
+  /**
+   * Changes any number of records at once, all or nothing, and gives back what it changed. It needs every part to be
+   * readable, and leaves what is damaged as it is. A call that rejects may still have taken effect.
+   */
+  amend(amendment: Amendment): Promise<Change[]>;
   changeSettings(update: (settings: Settings) => Settings): Promise<Settings>;
   /** Replaces the whole diary, all or nothing, even one that cannot be read. */
   replace(
@@ -179,6 +186,15 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
         );
         if (writes.length > 0) await diary.write(writes);
         return Object.fromEntries(slots.map(([name, slot]) => [name, asRead(slot)]));
+      }),
+    amend: (amendment) =>
+      store.exclusive(async () => {
+        const [{ writes, settings, changes }, diary] = await mendedLook(
+          (stored) => planAmendment(stored, amendment),
+          () => false,
+        );
+        if (writes.length > 0) await diary.write(writes, settings);
+        return changes;
       }),
     changeSettings: (update) =>
       store.exclusive(async () => {

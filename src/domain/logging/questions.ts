@@ -7,18 +7,24 @@ import {
   type Kind,
   type Records,
 } from '@/domain/records/records';
-import { inRange, shiftDate, windowEndingToday, type DateKey } from '@/domain/time/dates';
+import { daysBetween, inRange, shiftDate, windowEndingToday, type DateKey } from '@/domain/time/dates';
 import { HOUR_MS, dateOf, instantOf, msBetween, type Timestamp } from '@/domain/time/timestamps';
 import { openHeadaches, startDate } from './episodes';
 
 const EFFECT_AFTER_MS = 2 * HOUR_MS;
 const BOTH_WITHIN_DAYS = 30;
+const BACKUP_EVERY_DAYS = 30;
+const BACKUP_SUBJECT = 'backup ';
+
+/** A diary with fewer entries is not asked for a backup. */
+export const WORTH_A_BACKUP = 20;
 
 /** Dismissing a question dismisses each of its `subjects`. */
 export type Question = { subjects: string[] } & (
   | { type: 'headache'; headache: Episode; dose?: Dose }
   | { type: 'dose'; dose: Dose }
   | { type: 'yesterday'; date: DateKey; kind: Kind }
+  | { type: 'backup' }
 );
 
 const ratingOf = (log: DailyLog | undefined, kind: Kind): unknown =>
@@ -47,12 +53,27 @@ function dosesToRate({ doses, medications }: Records, now: Timestamp): Dose[] {
     .sort((a, b) => instantOf(a.takenAt) - instantOf(b.takenAt));
 }
 
-/** The one thing that Home asks. */
+/** Dismissing the question puts it off for as long as a backup does. */
+function isBackupDue(
+  lastBackupAt: Timestamp | undefined,
+  dismissed: readonly string[],
+  today: DateKey,
+): boolean {
+  const putOff = dismissed.flatMap((subject) =>
+    subject.startsWith(BACKUP_SUBJECT) ? subject.slice(BACKUP_SUBJECT.length) : [],
+  );
+  return [...putOff, ...(lastBackupAt ? [dateOf(lastBackupAt)] : [])].every(
+    (date) => daysBetween(date, today) >= BACKUP_EVERY_DAYS,
+  );
+}
+
+/** The one thing that Home asks. `records` are only the recent ones, so `backup` is still subject to `WORTH_A_BACKUP`. */
 export function nextQuestion(
   records: Records,
   mode: Kind,
   dismissed: readonly string[],
   now: Timestamp,
+  lastBackupAt: Timestamp | undefined,
 ): Question | undefined {
   const isLeft = ({ id }: { id: string }): boolean => !dismissed.includes(id);
   const doses = dosesToRate(records, now).filter(isLeft);
@@ -65,5 +86,8 @@ export function nextQuestion(
   const date = shiftDate(dateOf(now), -1);
   const log = records.dailyLogs.find((other) => other.date === date);
   const kind = conditionsInUse(records, mode, dateOf(now)).find((one) => ratingOf(log, one) === undefined);
-  return kind && isLeft({ id: date }) ? { type: 'yesterday', date, kind, subjects: [date] } : undefined;
+  if (kind && isLeft({ id: date })) return { type: 'yesterday', date, kind, subjects: [date] };
+  return isBackupDue(lastBackupAt, dismissed, dateOf(now))
+    ? { type: 'backup', subjects: [BACKUP_SUBJECT + dateOf(now)] }
+    : undefined;
 }

@@ -1,8 +1,17 @@
 import { byStart, isRunning } from '@/domain/logging/episodes';
-import { instantOf } from '@/domain/time/timestamps';
+import { MINUTE_MS, dateOf, instantOf } from '@/domain/time/timestamps';
 import { overlaid, sameAnswers } from './answers';
 import { besideRunningSpell } from './edits';
-import { keyOf, mapCollections, mergeRecords, type Collection, type RecordOf, type Records } from './records';
+import { folded } from './matching';
+import {
+  keyOf,
+  mapCollections,
+  mergeRecords,
+  type Collection,
+  type Episode,
+  type RecordOf,
+  type Records,
+} from './records';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 
 const changedAt = ({ updatedAt }: RecordOf<Collection>): number =>
@@ -33,6 +42,71 @@ export function combineRecords(...diaries: Records[]): Records {
     }),
   );
 }
+
+/** Gives each medicine the id that the device has for its name. Two that the file keeps apart stay apart. */
+function withDeviceMedicines(incoming: Records, device: Records): Records {
+  const [incomingIds, deviceIds] = [incoming, device].map(
+    ({ medications }) => new Set(medications.map(keyOf)),
+  );
+  const inUseFirst = ({ medications }: Records): Records['medications'] =>
+    [...medications].sort((a, b) => Number(a.archived) - Number(b.archived));
+  const unclaimed = new Map<string, string[]>();
+  for (const { id, name } of inUseFirst(device)) {
+    const key = folded(name.trim());
+    if (!incomingIds?.has(id)) unclaimed.set(key, [...(unclaimed.get(key) ?? []), id]);
+  }
+  const ids = new Map(
+    inUseFirst(incoming).map(({ id, name }) => [
+      id,
+      deviceIds?.has(id) ? id : unclaimed.get(folded(name.trim()))?.shift(),
+    ]),
+  );
+  return {
+    ...incoming,
+    medications: incoming.medications.map((medicine) => ({
+      ...medicine,
+      id: ids.get(medicine.id) ?? medicine.id,
+    })),
+    doses: incoming.doses.map((dose) => ({
+      ...dose,
+      medicationId: ids.get(dose.medicationId) ?? dose.medicationId,
+    })),
+  };
+}
+
+const onDate = ({ kind, startedAt }: Episode): string => `${kind} ${dateOf(startedAt)}`;
+const inMinute = ({ kind, startedAt }: Episode): string =>
+  `${kind} ${Math.floor(instantOf(startedAt) / MINUTE_MS)}`;
+
+/** Leaves out the episodes that the device has already, with their doses and the medicines that only those name. */
+function withoutRepeats(incoming: Records, device: Records): Records {
+  const known = new Set(device.episodes.flatMap((episode) => [onDate(episode), inMinute(episode)]));
+  const episodes = incoming.episodes.filter(
+    (episode) => !known.has(episode.timeUnknown ? onDate(episode) : inMinute(episode)),
+  );
+  const kept = new Set(episodes.map(keyOf));
+  const doses = incoming.doses.filter(({ episodeId }) => episodeId === undefined || kept.has(episodeId));
+  const taken = new Set(doses.map(({ medicationId }) => medicationId));
+  return {
+    ...incoming,
+    episodes,
+    doses,
+    medications: incoming.medications.filter(({ id }) => taken.has(id)),
+  };
+}
+
+/** Records on their way into the diary. Those from another app have no ids that the diary could know them by. */
+export interface Incoming {
+  records: Records;
+  fromAnotherApp?: boolean;
+}
+
+/** Combines records that were made elsewhere with the device's. Doing so twice adds nothing. */
+export const takeIn = ({ records, fromAnotherApp }: Incoming, device: Records): Records =>
+  combineRecords(
+    withDeviceMedicines(fromAnotherApp ? withoutRepeats(records, device) : records, device),
+    device,
+  );
 
 /** Choices made in a new first launch stand. The older diary supplies the rest, and the date of first use. */
 export function combineSettings(older: Settings, newer: Settings): Settings {

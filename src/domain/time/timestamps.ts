@@ -37,7 +37,7 @@ export const wallTimeOf = (at: Timestamp): string =>
 
 const zoneOffset = (zone: string, instant: number): number => Math.round(tzOffset(zone, new Date(instant)));
 
-function withOffset(instant: number, offset: number): Timestamp {
+export function withOffset(instant: number, offset: number): Timestamp {
   const wall = new Date(instant + offset * MINUTE_MS).toISOString().replace(/(\.000)?Z$/, '');
   const minutes = Math.abs(offset);
   return `${wall}${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;

@@ -4,19 +4,21 @@ import { readBackup } from '@/data/backup/readBackup';
 import { encodeBackup } from '@/data/backup/writeBackup';
 import { repository } from '@/data/diary/deviceRepository';
 import type { Progress } from '@/data/diary/generations';
+import { takeIn } from '@/domain/records/combining';
 import { timestamp } from '@/domain/records/fields';
+import type { Records } from '@/domain/records/records';
 import type { Settings } from '@/domain/records/settings';
 import type { Timestamp } from '@/domain/time/timestamps';
 import { clearTemporaryFiles, type PickedFile } from '@/services/device/files';
 import { logFailure, logged } from '@/services/failureLog';
 import { checkEntitlement } from '@/stores/access/entitlement';
 import { now } from '@/stores/clock';
-import { forgetOldDiary, openNewDiary, useDiary } from '@/stores/diary/diary';
-import { betweenSaves } from '@/stores/diary/saving';
+import { useDiary } from '@/stores/diary/diary';
 import { currentSettings } from '@/stores/diary/settings';
 import { showToast } from '@/stores/toast';
 import { countFeature } from '@/stores/usage';
 import { DIARY_RESTORED } from '@/wording/backup';
+import { amendDiary, switchDiary } from './wholeDiary';
 
 /** A restored diary's `firstLaunchAt` waits here until this device's own first launch is over. */
 const RESTORED_START = 'restoredStart';
@@ -33,37 +35,36 @@ export async function openBackup(file: PickedFile): Promise<ReadBackup> {
   }
 }
 
-/** Screens then show what storage holds, also after a failure, which may have come after the switch. */
-const switchDiary = (task: () => Promise<void>): Promise<void> =>
-  betweenSaves(async () => {
-    try {
-      await task();
-      forgetOldDiary();
-    } finally {
-      await openNewDiary();
-    }
-  });
-
 /** Those in force, unless the diary never opened and storage can be read now. */
 function deviceSettings(stored: Settings): Settings {
   return useDiary.getState().generation === undefined ? stored : currentSettings();
 }
 
-export async function restore(
-  { records, settings, exportedAt }: Backup,
+async function replaceAll(
+  records: Records,
+  settingsFrom: (stored: Settings) => Settings,
   onProgress: Progress,
 ): Promise<void> {
   const before = useDiary.getState().generation ?? Infinity;
-  await switchDiary(() =>
-    repository.replace(
-      records,
-      (stored) => ({ ...restoredSettings(deviceSettings(stored), settings), lastBackupAt: exportedAt }),
-      onProgress,
-    ),
-  ).catch((error: unknown) => {
+  await switchDiary(() => repository.replace(records, settingsFrom, onProgress)).catch((error: unknown) => {
     if ((useDiary.getState().generation ?? 0) <= before) throw error;
     logFailure('finishing a restore', error);
   });
+}
+
+/** With `keep`, the file's records join the device's and do not replace them. */
+export async function restore(
+  { records, settings, exportedAt }: Backup,
+  keep: boolean,
+  onProgress: Progress,
+): Promise<void> {
+  const restored = (stored: Settings): Settings => ({
+    ...restoredSettings(deviceSettings(stored), settings),
+    lastBackupAt: exportedAt,
+  });
+  if (keep)
+    await amendDiary({ records: (device) => takeIn({ records }, device), settings: restored, onProgress });
+  else await replaceAll(records, restored, onProgress);
   if (!currentSettings().firstLaunchAt)
     await repository
       .writeDeviceValue(RESTORED_START, settings.firstLaunchAt)

@@ -2,11 +2,11 @@ import { repository, secondCopy } from '@/data/diary/deviceRepository';
 import { partsCovering, withEdits, type PartName } from '@/data/diary/parts';
 import { readableParts } from '@/data/diary/repository';
 import { readCopies, type FoundCopy } from '@/data/diary/secondCopy/foundCopy';
-import { combineRecords, combineSettings } from '@/domain/records/combining';
+import { combineSettings, takeIn } from '@/domain/records/combining';
 import { countRecords, mergeRecords } from '@/domain/records/records';
+import { switchDiary } from '@/stores/backup/wholeDiary';
 import { useClock } from '@/stores/clock';
-import { openNewDiary, recentRange, useDiary } from '@/stores/diary/diary';
-import { betweenSaves } from '@/stores/diary/saving';
+import { recentRange, useDiary } from '@/stores/diary/diary';
 
 /** Replacing the diary would give up what cannot be read of these parts. */
 export class PartsAtRiskError extends Error {
@@ -32,21 +32,17 @@ export async function findLostDiary(): Promise<FoundCopy | undefined> {
 
 /** Adds the copy's records to whatever has been logged since, all or nothing. */
 export const bringBack = (found: FoundCopy): Promise<void> =>
-  betweenSaves(async () => {
+  switchDiary(async () => {
     const { parts } = await repository.read('all');
     const atRisk = Object.keys(parts).filter((name) => parts[name]?.state !== 'whole');
     if (atRisk.length > 0) throw new PartsAtRiskError(atRisk);
     // Replacing the diary drops the edits that failed, so they go in with it.
     const failed = useDiary.getState().unsaved.flatMap((entry) => (entry.failed ? entry.edits : []));
     const since = mergeRecords(Object.values(withEdits(readableParts(parts), failed)));
-    try {
-      await repository.replace(combineRecords(found.records, since), (current) =>
-        found.settings ? combineSettings(found.settings, current) : current,
-      );
-      // The old copy goes only once the new one has had its turn.
-      await secondCopy.catchUp([]);
-      found.removeRead();
-    } finally {
-      await openNewDiary();
-    }
+    await repository.replace(takeIn(found, since), (current) =>
+      found.settings ? combineSettings(found.settings, current) : current,
+    );
+    // The old copy goes only once the new one has had its turn.
+    await secondCopy.catchUp([]);
+    found.removeRead();
   });

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { countRecords } from '@/domain/records/records';
+import { useStack } from '@/hooks/useScreen';
+import { addToDiary, chooseFile, useImport } from '@/stores/import/importing';
+import { STEP_WORDS } from '@/wording/importing';
+import { size } from '@/constants/layout';
+import { Column } from '@/components/common/Box';
+import { StyleSheet } from 'react-native';
+
+/** The one thing to do next, or how far the work has come. */
+export function ImportFooter(): ReactElement {
+  const navigation = useStack();
+  const { source, preview, changes, busy, failure } = useImport();
+  if (busy) {
+    const percent = Math.round(busy.share * 100);
+    return (
+      <Column
+        role="progressbar"
+        aria-label={STEP_WORDS[busy.step]}
+        aria-valuenow={percent}
+        style={styles.progress}
+      >
+        <AppText variant="cardTitle" digits center maxScale={1.4}>
+          {STEP_WORDS[busy.step]}, {percent}%
+        </AppText>
+      </Column>
+    );
+  }
+  if (changes) return <Button label="Done" onPress={() => navigation.goBack()} />;
+  const addsNothing = preview && countRecords(preview.added) + preview.updated === 0;
+  if (!source || addsNothing || failure?.step === 'reading')
+    return (
+      <Button
+        look="outline"
+        label={source || failure ? 'Choose another file' : 'Choose a file'}
+        onPress={() => void chooseFile()}
+      />
+    );
+  return <Button label="Add to my diary" disabled={!preview} onPress={() => void addToDiary()} />;
+}
+
+// As high as the button whose place it takes.
+const styles = StyleSheet.create({ progress: { minHeight: size.button, justifyContent: 'center' } });
