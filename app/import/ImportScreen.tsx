@@ -26,8 +26,8 @@ const causeOf = (error: unknown): string =>
   error instanceof ImportError ? refusalWords(error.problem) : failureWords(failureOf(error));
 
 export function ImportScreen(): ReactElement {
-  const { source, answers, reading, preview, changes, busy, failure } = useImport();
-  const outcome = useMemo(() => changes && outcomeOf(changes), [changes]);
+  const { source, answers, reading, preview, done, busy, failure } = useImport();
+  const outcome = useMemo(() => done && outcomeOf(done.changes), [done]);
   useEffect(() => leaveImport, []);
   const note = failure && (
     <Note tone="error" text={importFailureWords(failure.step, causeOf(failure.error))} />

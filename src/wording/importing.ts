@@ -84,7 +84,7 @@ export function refusalWords(problem: ImportProblem): string {
     case 'severalTables':
       return 'It is a zip of several tables from another app. Unpack it, and import them one at a time.';
     case 'tooLarge':
-      return `It is over ${problem.megabytes} MB. Split it, and import each part.`;
+      return `It is over ${problem.megabytes} MB. Split the table, and import each part.`;
     case 'unpacksTooLarge':
       return `It is a zip that unpacks to over ${problem.megabytes} MB. Unpack it, and import each file.`;
     case 'tooManyRows':
@@ -110,6 +110,7 @@ const CAUSES: Record<CellCause, (value: string) => string> = {
   endBeforeStart: (value) => `The end, ${value}, is before the start.`,
   extraCells: (value) => `It has more cells than the header, from ${value} on.`,
   otherTable: () => 'It is above the table of attacks.',
+  sameRow: () => 'It is the same as an earlier row.',
   repeated: (value) => `An earlier row has ${value} too.`,
 };
 

@@ -22,6 +22,7 @@ const setUp = (settings: Settings) => ({ ...settings, firstLaunchAt: NOW, remind
 
 function perform(repository: Repository, action: Action) {
   if ('edits' in action) return repository.commit(action.edits, action);
+  if ('amend' in action) return repository.amend({ records: action.amend });
   return action.name === 'erase' ? repository.erase() : repository.replace(action.records, setUp);
 }
 
@@ -47,7 +48,7 @@ function spoil(values: Map<string, string>, int: Dice) {
   });
 }
 
-const tally = { saved: 0, refused: 0, refusedYetStored: 0, deaths: 0, restoresCutShort: 0, mended: 0 };
+const tally = { saved: 0, refused: 0, refusedYetStored: 0, deaths: 0, restoresCutShort: 0, importsCutShort: 0, mended: 0 };
 
 async function run(seed: number) {
   const random = xoroshiro128plus(seed);
@@ -83,8 +84,9 @@ async function run(seed: number) {
       story.push(`${action.name} ${saved ? 'saved' : 'failed'}`);
       tally[saved ? 'saved' : 'refused']++;
       if (!saved && action.name === 'restore') tally.restoresCutShort++;
+      if (!saved && 'amend' in action) tally.importsCutShort++;
       if ('records' in action) unsaved = [];
-      else if (!saved) unsaved.push({ ...action, again: true });
+      else if (!saved && 'edits' in action) unsaved.push({ ...action, again: true });
       // Only an erasure of a full store may stop halfway. A second try must then work, still with no room.
       if (!saved && action.name === 'erase' && app.storage.capacity < Infinity) {
         const { values, used } = app.storage;

@@ -1,11 +1,13 @@
+import { takeIn } from '@/domain/records/combining';
+import { changesBetween, withoutChanges } from '@/domain/records/differences';
 import { answerDay, change, logEpisode, put, remove, type Edit } from '@/domain/records/edits';
 import type { Collection, Episode, RecordOf, Records } from '@/domain/records/records';
 import { dose, headache, medicine, spell } from '../support/samples';
-import { EMPTY, altered, answered, holding, idOf, runs, tapped, without, type Effect } from './modelOracle';
+import { EMPTY, altered, answered, holding, idOf, joinedBy, lacking, runs, tapped, without, type Effect } from './modelOracle';
 
 /** What the model test's user does, and the `effect` that it must have. */
 export type Action = { effect: Effect } & (
-  { name: string; edits: Edit[]; again?: boolean } | { name: 'restore' | 'erase'; records: Records }
+  { name: string; edits: Edit[]; again?: boolean } | { name: 'restore' | 'erase'; records: Records } | { name: 'import' | 'undoImport'; amend: (stored: Records) => Records }
 );
 export type Dice = (min: number, max: number) => number;
 
@@ -84,7 +86,30 @@ export function randomUser(int: Dice) {
   };
   const names = [...Object.keys(STEPS), 'dizzy', 'move'];
 
+  let lastImport: Records | undefined;
+
+  /** A file of headaches across several months, each with a dose. One of the diary's own is in it too. */
+  function importing(seen: Records): Action {
+    const episodes = Array.from({ length: int(1, 4) }, () => headache(time()));
+    const added = {
+      ...EMPTY,
+      episodes,
+      medications: episodes.map(({ id }) => medicine(id, 'other')),
+      doses: episodes.map(({ id, startedAt }) => dose(id, startedAt, { episodeId: id })),
+    };
+    const known = seen.episodes.filter((episode) => !runs(episode)).slice(0, 1);
+    const records = { ...added, episodes: [...episodes, ...known] };
+    lastImport = added;
+    return { name: 'import', amend: (stored) => takeIn({ records }, stored), effect: joinedBy(records) };
+  }
+
+  function undoingImport(added: Records): Action {
+    const done = { before: EMPTY, changes: changesBetween(EMPTY, added) };
+    return { name: 'undoImport', amend: (stored) => withoutChanges(stored, done), effect: lacking(added) };
+  }
+
   return (seen: Records): Action => {
+    if (int(0, 7) === 0) return lastImport && int(0, 1) ? undoingImport(lastImport) : importing(seen);
     if (int(0, 9) > 0) {
       const name = pick(names);
       const steps = STEPS[name]!(seen);

@@ -58,10 +58,36 @@ export const answered =
     return (isBlank ? without('dailyLogs', date) : holding('dailyLogs', log))(diary);
   };
 
+const printOf = (record: RecordOf<Collection>) => JSON.stringify(record, Object.keys(record).sort());
+
+/** An import adds what the diary lacks, and changes nothing that it has. */
+export const joinedBy =
+  (file: Records): Effect =>
+  (diary) =>
+    (Object.keys(file) as Collection[]).reduce((joined, name) => {
+      const fresh = file[name].filter((record) => !diary[name].some((own) => idOf(own) === idOf(record)));
+      return { ...joined, [name]: [...diary[name], ...fresh] };
+    }, diary);
+
+/** Its Undo removes what it added, but for what was changed since. */
+export const lacking =
+  (added: Records): Effect =>
+  (diary) => {
+    const prints = fingerprint(added).split('\n');
+    const isKept = (record: RecordOf<Collection>) => !prints.includes(printOf(record));
+    const { episodes, doses, medications } = diary;
+    return {
+      ...diary,
+      episodes: episodes.filter(isKept),
+      doses: doses.filter(isKept),
+      medications: medications.filter(isKept),
+    };
+  };
+
 /** Equal for equal diaries, whatever the order of records and fields. A record stored twice shows twice. */
 export const fingerprint = (diary: Records) =>
   Object.values(diary)
     .flat()
-    .map((record) => JSON.stringify(record, Object.keys(record).sort()))
+    .map(printOf)
     .sort()
     .join('\n');

@@ -88,7 +88,7 @@ describe('the fields that version 2 adds', () => {
 
   test.each([
     ['episodes.csv', ['Notes', 'Headache type', 'Time unknown', 'Id']],
-    ['doses.csv', ['Episode id', 'Amount', 'Strength', 'Id']],
+    ['doses.csv', ['Episode id', 'Amount', 'Strength', 'Id', 'Medicine id']],
     ['medicines.csv', ['Deleted', 'Strength', 'Preventive until', 'Id']],
     ['daily-logs.csv', ['Menstruation', 'Note', 'Factor: Long drive', 'Factor: Salty meal']],
   ])('come after the older columns of %s', (name, last) => {

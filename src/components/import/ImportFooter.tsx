@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 /** The one thing to do next, or how far the work has come. */
 export function ImportFooter(): ReactElement {
   const navigation = useStack();
-  const { source, preview, changes, busy, failure } = useImport();
+  const { source, preview, done, busy, failure } = useImport();
   if (busy) {
     const percent = Math.round(busy.share * 100);
     return (
@@ -28,7 +28,7 @@ export function ImportFooter(): ReactElement {
       </Column>
     );
   }
-  if (changes) return <Button label="Done" onPress={() => navigation.goBack()} />;
+  if (done) return <Button label="Done" onPress={() => navigation.goBack()} />;
   const addsNothing = preview && countRecords(preview.added) + preview.updated === 0;
   if (!source || addsNothing || failure?.step === 'reading')
     return (

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { changesBetween } from '@/domain/records/differences';
+import { changesBetween, type Amended } from '@/domain/records/differences';
 import { RECORD_SCHEMAS, mergeRecords, noRecords, type Records } from '@/domain/records/records';
 import type { Settings } from '@/domain/records/settings';
 import type { Change } from '@/domain/records/undo';
@@ -17,7 +17,7 @@ export interface Amendment {
 
 interface PlannedAmendment {
   writes: Write[];
-  changes: Change[];
+  amended: Amended;
   settings?: Settings;
 }
 
@@ -57,8 +57,9 @@ export async function planAmendment(diary: StoredDiary, amendment: Amendment): P
     for (const { collection, after } of own) if (after) v.assert(RECORD_SCHEMAS[collection], after);
     writes.push(partWrite(slot.key, parts[name] ?? noRecords()));
   }
-  if (!amendment.settings) return { writes, changes };
+  const amended = { before: stored, changes };
+  if (!amendment.settings) return { writes, amended };
   const { key, value } = await diary.settings();
   const settings = amendment.settings(value);
-  return { writes: [...writes, [key, settingsCodec.encode(settings)]], changes, settings };
+  return { writes: [...writes, [key, settingsCodec.encode(settings)]], amended, settings };
 }

@@ -1,8 +1,8 @@
 import type { GenericSchema } from 'valibot';
+import type { Amended } from '@/domain/records/differences';
 import type { Edit } from '@/domain/records/edits';
 import { noRecords, type Records } from '@/domain/records/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
-import type { Change } from '@/domain/records/undo';
 import { logFailure, logged } from '@/services/failureLog';
 import { planAmendment, type Amendment } from './amendment';
 import { planCommit } from './commit';
@@ -58,7 +58,7 @@ export interface Repository {
    * Changes any number of records at once, all or nothing, and gives back what it changed. It needs every part to be
    * readable, and leaves what is damaged as it is. A call that rejects may still have taken effect.
    */
-  amend(amendment: Amendment): Promise<Change[]>;
+  amend(amendment: Amendment): Promise<Amended>;
   changeSettings(update: (settings: Settings) => Settings): Promise<Settings>;
   /** Replaces the whole diary, all or nothing, even one that cannot be read. */
   replace(
@@ -189,12 +189,12 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
       }),
     amend: (amendment) =>
       store.exclusive(async () => {
-        const [{ writes, settings, changes }, diary] = await mendedLook(
+        const [{ writes, settings, amended }, diary] = await mendedLook(
           (stored) => planAmendment(stored, amendment),
           () => false,
         );
         if (writes.length > 0) await diary.write(writes, settings);
-        return changes;
+        return amended;
       }),
     changeSettings: (update) =>
       store.exclusive(async () => {

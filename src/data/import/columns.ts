@@ -26,7 +26,7 @@ export const ROLES = [
 export type Role = (typeof ROLES)[number];
 
 /** Only one column can be each of these. */
-export const SINGLE_ROLES: readonly Role[] = [
+const SINGLE_ROLES: readonly Role[] = [
   'date',
   'start',
   'length',
@@ -77,7 +77,8 @@ export const isMigraineBuddy = (headers: readonly string[]): boolean =>
 
 /** In another language it has the same columns under other names. */
 export const hasMigraineBuddyLayout = (headers: readonly string[]): boolean =>
-  headers.length === MIGRAINE_BUDDY.size && headers[0]?.trim() === '#';
+  headers[0]?.trim() === '#' &&
+  (headers.filter((header) => header.trim()).length === MIGRAINE_BUDDY.size || isMigraineBuddy(headers));
 
 /** Coordinates are never stored, whatever the user says of the column. */
 export const isCoordinates = (header: string): boolean =>

@@ -1,9 +1,9 @@
 import { isFigure, readNumber, severityOn, type Scale } from '@/domain/import/numberCells';
 import { checkedRecord, refuse } from '@/domain/import/problems';
-import { MAX_LABEL } from '@/domain/records/fields';
 import { folded } from '@/domain/records/matching';
 import {
   noRecords,
+  type DailyLog,
   type Dose,
   type Effect,
   type Kind,
@@ -42,7 +42,7 @@ const EFFECTS: [Role, Effect | undefined][] = [
   ['medicine', undefined],
 ];
 const COORDINATES = /^-?\d{1,3}\.\d{3,}[,; ]+-?\d{1,3}\.\d{3,}$/;
-const NO_NAME = /^(yes|y|x|true|[\d.\s]+)$/i;
+const ATTACK_ROLES: Role[] = ['severity', 'start', 'end', 'length', 'kind'];
 
 /** `note` is what the severity alone would lose. */
 function severityIn(cell: string | undefined, scale: Scale): { severity?: Severity; note?: string } {
@@ -56,6 +56,12 @@ function severityIn(cell: string | undefined, scale: Scale): { severity?: Severi
   return { severity, note: severity === undefined ? cell : undefined };
 }
 
+function doseOf(name: string, dose: Partial<Dose>): [Dose, Medication] {
+  const id = `import ${folded(name)}`;
+  const medicine = checkedRecord('medications', { id, name, type: 'other', ...knownMedicine(name) });
+  return [checkedRecord('doses', { ...dose, medicationId: id }), medicine];
+}
+
 /** Gathers the records in the rows of another diary's table. A row that throws adds nothing. */
 export function rowReader(rules: RowRules): { read(row: string[]): void; records(): Records } {
   const { headers, roles } = rules;
@@ -65,75 +71,67 @@ export function rowReader(rules: RowRules): { read(row: string[]): void; records
       roles.flatMap((other, at) => (other === role && !isCoordinates(headers[at] ?? '') ? at : [])),
     ]),
   );
-  const ratesKind = kindNamed(headers[roles.indexOf('severity')] ?? '');
+  const rating = headers[roles.indexOf('severity')]?.trim() ?? '';
+  const ratesKind = kindNamed(rating);
+  const asksWhether = ratesKind !== undefined && /^[^\s]+\s*(\(.*\))?$/.test(rating);
   const records = noRecords();
+  const days = new Map<string, DailyLog>();
   const medicines = new Map<string, Medication>();
-  const timesSeen = new Map<string, number>();
+  const rowsAt = new Map<string, string[][]>();
 
   function read(row: string[]): void {
-    const at = (column: number): string => row[column]?.trim() ?? '';
+    const at = (column: number): string => row[column]?.trim().replace(/\r\n?/g, '\n') ?? '';
     const filled = (role: Role): number[] =>
       (columns.get(role) ?? []).filter((column) => !isBlank(at(column)));
     const cells: Cells = (role) => filled(role).map(at);
     const noted = (column: number, text = at(column)): string =>
       [headers[column]?.trim(), text].filter(Boolean).join(': ');
 
-    const { endUnused, ...times } = timesOf(cells, rules);
+    const { unused, ...times } = timesOf(cells, rules);
     const [label = ''] = cells('kind');
     const kind = (!rules.oneKind && kindNamed(label)) || (rules.kind ?? refuse('unknownKind', label));
     const headacheType = kind === 'headache' ? itemsIn(label).map(typeNamed).find(Boolean) : undefined;
     const { severity, note } = severityIn(cells('severity')[0], rules.scale);
     const extras = [
       ...filled('other').filter((column) => !COORDINATES.test(at(column))),
-      ...(endUnused ? filled('end') : []),
+      ...unused.flatMap(filled),
     ];
     if (label && !typeNamed(label) && folded(label) !== kind) extras.push(...filled('kind'));
 
     // The same file must give the same ids, so that a record is known again after the user has edited it.
     const start = `import ${kind} ${times.startedAt}`;
-    const id = `${start} ${timesSeen.get(start) ?? 0}`.replace(/\W+/g, '-');
-    // "Headache: none" is a day without one.
+    const earlier = rowsAt.get(start) ?? [];
+    // Only a time of day can show that two rows are of one attack.
+    if (!times.timeUnknown && earlier[0]?.join() === row.join()) refuse('sameRow');
+    const id = `${start} ${earlier.length}`.replace(/\W+/g, '-');
+    // "Headache: none" is a day without one, and an empty answer to "Headache" says nothing of the day.
     const isFreeDay = severity === 0 && ratesKind === kind;
-    const taken: [Dose, Medication][] = [];
-    for (const [role, effect] of EFFECTS) {
-      for (const column of filled(role)) {
-        for (const item of itemsIn(at(column))) {
-          const { name, amount, strength, rest } =
-            item.length > MAX_LABEL || NO_NAME.test(item)
-              ? { name: '', rest: item, amount: undefined, strength: undefined }
-              : readDose(item);
+    const isDay = isFreeDay || (asksWhether && ATTACK_ROLES.every((role) => cells(role).length === 0));
+    const taken = EFFECTS.flatMap(([role, effect]) =>
+      filled(role).flatMap((column) =>
+        itemsIn(at(column)).flatMap((item) => {
+          const { rest, ...dose } = readDose(item);
           if (rest) extras.push(column);
-          if (!name) continue;
-          const medicine = checkedRecord('medications', {
-            id: `import ${folded(name)}`,
-            name,
-            type: 'other',
-            ...knownMedicine(name),
-          });
-          const dose = {
-            id: `${id}-${taken.length}`,
-            medicationId: medicine.id,
-            takenAt: times.startedAt,
-            amount,
-            strength,
-            effect,
-          };
-          taken.push([checkedRecord('doses', { ...dose, episodeId: isFreeDay ? undefined : id }), medicine]);
-        }
-      }
-    }
-    if (isFreeDay) extras.push(...(['symptoms', 'triggers', 'sites'] as const).flatMap(filled));
+          return dose.name ? { ...dose, effect } : [];
+        }),
+      ),
+    ).map(({ name, ...dose }, index) =>
+      doseOf(name, { ...dose, id: `${id}-${index}`, takenAt: times.startedAt, episodeId: isDay ? undefined : id }),
+    );
+    if (isDay) extras.push(...(['symptoms', 'triggers', 'sites', 'length'] as const).flatMap(filled));
     const notes = [
       ...cells('notes'),
       ...(note && !isFreeDay ? [noted(roles.indexOf('severity'), note)] : []),
       ...[...new Set(extras)].map((column) => noted(column)),
     ].join('\n');
 
-    if (isFreeDay) {
-      const rating = kind === 'headache' ? { headacheLevel: 'none' as const } : { dizziness: 0 as const };
-      records.dailyLogs.push(
-        checkedRecord('dailyLogs', { date: dateOf(times.startedAt), ...rating, note: notes || undefined }),
-      );
+    if (isDay) {
+      const free = kind === 'headache' ? { headacheLevel: 'none' as const } : { dizziness: 0 as const };
+      const date = dateOf(times.startedAt);
+      const log = days.get(date);
+      const note = [log?.note, notes].filter(Boolean).join('\n') || undefined;
+      if (isFreeDay || note)
+        days.set(date, checkedRecord('dailyLogs', { ...log, date, ...(isFreeDay && free), note }));
     } else {
       const chips = {
         symptoms: chipsIn(cells('symptoms')),
@@ -144,12 +142,13 @@ export function rowReader(rules: RowRules): { read(row: string[]): void; records
         checkedRecord('episodes', { id, kind, ...times, headacheType, severity, ...chips, notes }),
       );
     }
-    timesSeen.set(start, (timesSeen.get(start) ?? 0) + 1);
+    earlier.push(row);
+    rowsAt.set(start, earlier);
     for (const [dose, medicine] of taken) {
       records.doses.push(dose);
       if (!medicines.has(medicine.id)) medicines.set(medicine.id, medicine);
     }
   }
 
-  return { read, records: () => ({ ...records, medications: [...medicines.values()] }) };
+  return { read, records: () => ({ ...records, dailyLogs: [...days.values()], medications: [...medicines.values()] }) };
 }

@@ -30,14 +30,27 @@ export interface OwnTable extends Table {
 const LEAST_SHARE = 0.7;
 const DATE_HEADER = /date$|^(from|to)$|^preventive (since|until)$/i;
 
-export function ownTable(table: Table): OwnTable | undefined {
-  const names = table.headers.map(plain);
-  for (const collection of COLLECTIONS) {
-    const headers = (tableOf(collection, noRecords())[0] ?? []).map(String);
+const OWN_HEADERS = COLLECTIONS.map((collection) => ({
+  collection,
+  headers: (tableOf(collection, noRecords())[0] ?? []).map((header) => [String(header), plain(String(header))] as const),
+}));
+
+/** Which of the export's tables a row is the header of. */
+export function ownColumns(cells: readonly string[]): { collection: Collection; columns: Map<string, number> } | undefined {
+  const names = cells.map(plain);
+  for (const { collection, headers } of OWN_HEADERS) {
     const columns = new Map(
-      headers.map((header) => [header, names.indexOf(plain(header))] as const).filter(([, at]) => at >= 0),
+      headers.map(([header, name]) => [header, names.indexOf(name)] as const).filter(([, at]) => at >= 0),
     );
-    if (columns.size < headers.length * LEAST_SHARE) continue;
+    if (columns.size >= headers.length * LEAST_SHARE) return { collection, columns };
+  }
+  return undefined;
+}
+
+export function ownTable(table: Table): OwnTable | undefined {
+    const own = ownColumns(table.headers);
+    if (!own) return undefined;
+    const { collection, columns } = own;
     const factors: [string, string][] = [];
     const unknown: string[] = [];
     const known = new Set(columns.values());
@@ -49,8 +62,6 @@ export function ownTable(table: Table): OwnTable | undefined {
       } else if (header && !known.has(index)) unknown.push(header);
     });
     return { ...table, collection, columns, factors, unknown };
-  }
-  return undefined;
 }
 
 export const ownDates = (tables: readonly OwnTable[], when: WhenReader): (When | undefined)[] =>

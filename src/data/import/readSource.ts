@@ -1,6 +1,6 @@
 import type { PartName } from '@/data/diary/parts';
 import { orderOf, type DateOrder, type When } from '@/domain/import/dateCells';
-import { SCALES, isFigure, lacksUnit, unitNamed } from '@/domain/import/numberCells';
+import { SCALES, isFigure, lacksUnit, unitInHeader } from '@/domain/import/numberCells';
 import type { Incoming } from '@/domain/records/combining';
 import { plain, type Role } from './columns';
 import type { Answers, Questions, Surroundings, Unreadable } from './format';
@@ -61,10 +61,7 @@ async function readOtherDiary(
     ? 'headache'
     : kindNamed(table.headers.filter((_, at) => !['other', 'leftOut'].includes(roles[at] ?? '')).join());
   const labels = values('kind');
-  const unit = header('length')
-    .split(/[^a-z]+/)
-    .map(unitNamed)
-    .find(Boolean);
+  const unit = unitInHeader(header('length'));
   const scale = buddyLayout
     ? 10
     : SCALES.find((top) => new RegExp(`([01] ?(-|–|to) ?|/|of )${top}\\b`).test(header('severity')));

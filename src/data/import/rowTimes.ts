@@ -35,6 +35,8 @@ export interface TimeRules {
 
 export type Times = Pick<Episode, 'startedAt' | 'endedAt' | 'endUnknown' | 'timeUnknown'>;
 
+/** The roles whose cells are kept in the notes when they give no time, as “morning” and “all day” do not. */
+const TIME_ROLES = ['start', 'end', 'length'] as const;
 const MOST_OFFSET_MINUTES = 14 * 60;
 
 function minutesIn([cell]: string[]): number | undefined {
@@ -76,8 +78,9 @@ function writtenEnd(
     : momentOf(shiftDate(startedAt.slice(0, 10), 1), time, zone);
 }
 
-/** `endUnused` is true when the row has an end that gives no length, such as a date alone. */
-export function timesOf(cells: Cells, rules: TimeRules): Times & { endUnused: boolean } {
+/** `unused` are the roles that have a cell which gives no time. */
+export function timesOf(all: Cells, rules: TimeRules): Times & { unused: Role[] } {
+  const cells: Cells = (role) => all(role).filter((cell) => role === 'date' || /\d/.test(cell));
   const start = startOf(cells, rules);
   if (isFuture(start.startedAt, rules.now)) refuse('future', cells('date').join());
   const [length] = cells('length');
@@ -87,7 +90,7 @@ export function timesOf(cells: Cells, rules: TimeRules): Times & { endUnused: bo
   if (end && !start.timeUnknown && isFuture(end, rules.now))
     refuse('future', length ?? cells('end').join(' '));
   const minutes = minutesIn(cells('endOffset'));
-  const endUnused = !written && cells('end').length > 0;
-  if (!end) return { ...start, endUnknown: true, endUnused };
-  return { ...start, endedAt: minutes === undefined ? end : withOffset(instantOf(end), minutes), endUnused };
+  const unused = TIME_ROLES.filter((role) => (role === 'end' ? !written : cells(role).length === 0));
+  if (!end) return { ...start, endUnknown: true, unused };
+  return { ...start, endedAt: minutes === undefined ? end : withOffset(instantOf(end), minutes), unused };
 }

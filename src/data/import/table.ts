@@ -1,7 +1,7 @@
 import { parse, type ParseResult } from 'papaparse';
 import { dateIn, type WhenReader } from '@/domain/import/dateCells';
 import { RowError, refuse } from '@/domain/import/problems';
-import { hasMigraineBuddyLayout, isMigraineBuddy, roleNamed } from './columns';
+import { hasMigraineBuddyLayout, roleNamed } from './columns';
 import { ImportError, MOST_LINES, checkRows, type Surroundings, type Unreadable } from './format';
 
 export interface Row {
@@ -23,14 +23,23 @@ export interface Table {
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for in so many rows. */
 const TOP_ROWS = 30;
+const TOP_CHARACTERS = 20_000;
 const MOST_COLUMNS = 200;
 const ROWS_PER_REPORT = 2000;
 
 const filled = (cells: readonly string[]): string[] => cells.filter((cell) => cell.trim());
 const isDated = (cells: readonly string[], when: WhenReader): boolean =>
   cells.slice(0, MOST_COLUMNS).some((cell) => dateIn(when(cell)));
-const parsed = (text: string, delimiter: string, preview: number): ParseResult<string[]> =>
-  parse<string[]>(text, { delimiter, newline: '\n', preview });
+
+/** Rows may end in LF and CRLF in one file. Line breaks inside a cell stay as they are. */
+function parsed(text: string, delimiter: string, preview: number): ParseResult<string[]> {
+  const newline = parse(text.slice(0, TOP_CHARACTERS), { delimiter, preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
+  const result = parse<string[]>(text, { delimiter, newline, preview });
+  for (const cells of result.data) cells.push(cells.pop()?.replace(/\r$/, '') ?? '');
+  return result;
+}
+
+type IsOwnHeader = (cells: string[]) => boolean;
 
 /** The row above the dates that looks most like a header. A title has fewer cells, and fewer known names. */
 function findHeader(rows: readonly string[][], when: WhenReader): { index: number; score: number } {
@@ -48,17 +57,17 @@ function findHeader(rows: readonly string[][], when: WhenReader): { index: numbe
 }
 
 /** The library's own guess is misled by a title and by decimal commas. */
-function delimiterOf(text: string, when: WhenReader): string {
+function delimiterOf(text: string, when: WhenReader, isOwnHeader: IsOwnHeader): string {
   const scores = DELIMITERS.map((delimiter) => {
     const rows = parsed(text, delimiter, TOP_ROWS).data;
+    if (rows.some((cells) => isOwnHeader(cells) || hasMigraineBuddyLayout(cells))) return Infinity;
     return findHeader(rows, when).score + rows.filter((cells) => isDated(cells, when)).length;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export function readTable(content: string, when: WhenReader, file?: string): Table {
-  const text = content.replace(/\r\n?/g, '\n');
-  const { data, errors } = parsed(text, delimiterOf(text, when), MOST_LINES);
+function filledRows(text: string, delimiter: string): Row[] {
+  const { data, errors } = parsed(text, delimiter, MOST_LINES);
   if (data.length >= MOST_LINES) checkRows(data.length);
   const rows: Row[] = [];
   let line = 1;
@@ -66,27 +75,22 @@ export function readTable(content: string, when: WhenReader, file?: string): Tab
     // The rows after an unpaired quote would vanish into one cell.
     if (index === errors[0]?.row) throw new ImportError({ code: 'openQuote', line });
     if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
-    line += cells.reduce(
-      (breaks, cell) => breaks + (cell.includes('\n') ? cell.split('\n').length - 1 : 0),
-      1,
-    );
+    line += cells.reduce((breaks, cell) => breaks + (cell.match(/\r\n?|\n/g)?.length ?? 0), 1);
   }
+  return rows;
+}
 
+export function readTable(text: string, when: WhenReader, isOwnHeader: IsOwnHeader, file?: string): Table {
+  const rows = filledRows(text, delimiterOf(text, when, isOwnHeader));
+  const top = rows.slice(0, TOP_ROWS).map(({ cells }) => cells);
   // Migraine Buddy puts a table of any length above its attacks.
-  const attacks = rows.findIndex(
-    ({ cells }) =>
-      cells.length > 4 &&
-      !isDated(cells.slice(0, 2), when) &&
-      (hasMigraineBuddyLayout(cells) || (cells[0]?.trim() === '#' && isMigraineBuddy(cells))),
+  const known = Math.max(
+    top.findIndex(isOwnHeader),
+    rows.findIndex(({ cells }) => hasMigraineBuddyLayout(cells)),
   );
-  const index =
-    attacks >= 0
-      ? attacks
-      : findHeader(
-          rows.slice(0, TOP_ROWS).map(({ cells }) => cells),
-          when,
-        ).index;
-  const headers = rows[index]?.cells ?? rows[0]?.cells.map(() => '') ?? [];
+  const index = known >= 0 ? known : findHeader(top, when).index;
+  const widest = top.reduce((most, cells) => Math.max(most, cells.length), 0);
+  const headers = rows[index]?.cells ?? Array.from({ length: widest }, () => '');
   const header = headers.join();
   const below = rows
     .slice(index + 1)

@@ -1,6 +1,7 @@
 import { KNOWN_MEDICINES } from '@/data/bundled/knownMedicines';
 import { readNumber } from '@/domain/import/numberCells';
 import type { KnownMedicine } from '@/domain/medicines/medicines';
+import { MAX_LABEL } from '@/domain/records/fields';
 import { folded } from '@/domain/records/matching';
 import { KINDS, SEVERITIES, type HeadacheType, type Kind, type Severity } from '@/domain/records/records';
 import { CHIP_KEYS } from '@/reports/csvColumns';
@@ -29,7 +30,7 @@ const TYPES: [HeadacheType, RegExp][] = [
 export const typeNamed = (text: string): HeadacheType | undefined =>
   TYPES.find(([, pattern]) => pattern.test(folded(text.trim())))?.[0];
 
-const NOTHING = /^(|-+|–|0|no|none|nil|nothing|n\/a|false|no medications?|no symptoms?)$/i;
+const NOTHING = /^(|-+|–|0|no|none|nil|nothing|n\/a|false|nein|non)$|^(no|kein\w*|aucune?|nessun\w?|ning[uú]na?|sin) ?(m[eé]di[ck]\w*|meds|farmac\w|s[iy]m?[np]t\S+)?$/i;
 const SEVERITY_NAMES: Record<Severity, RegExp> = {
   0: /^(none|no|false)$/i,
   1: /^(mild|light|slight|leicht)$/i,
@@ -86,18 +87,22 @@ const MEDICINES = new Map(KNOWN_MEDICINES.map((medicine) => [folded(medicine.nam
 
 export const knownMedicine = (name: string): KnownMedicine | undefined => MEDICINES.get(folded(name));
 
-export interface DoseText {
+interface DoseText {
+  /** Empty for a text that names no medicine, such as “yes”. */
   name: string;
   amount?: number;
   strength?: string;
-  /** What followed the strength, such as the route. */
+  /** What has no field, such as the route. */
   rest?: string;
 }
 
 const DOSE = /^(?:(\d[\d.]*) ?[x×] ?)?(.+?)(?: ?(\d[\d.]*) ?(mg|mcg|µg|g|ml)\b(.*))?$/i;
 
+const NO_NAME = /^(yes|y|x|true|ja|oui|s[iíì]|[\d.\s]+)$/i;
+
 /** Reads `2x Rizatriptan 5mg Oral`. */
 export function readDose(item: string): DoseText {
+  if (item.length > MAX_LABEL || NO_NAME.test(item)) return { name: '', rest: item };
   const [, amount, name = item, figure, unit, rest] = DOSE.exec(item.replace(/\s+/g, ' ')) ?? [];
   return {
     name,

@@ -10,17 +10,25 @@ export type Scale = (typeof SCALES)[number];
 
 const SECONDS: Record<LengthUnit, number> = { seconds: 1, minutes: 60, hours: 3600, days: 86_400 };
 const UNIT_NAMES: Record<LengthUnit, RegExp> = {
-  seconds: /^(s|secs?|seconds?|sek\w*)$/,
-  minutes: /^(m|mins?|minut\w+)$/,
-  hours: /^(h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae])$/,
+  seconds: /^(ss?|secs?|seconds?|sek\w*)$/,
+  minutes: /^(mm?|mins?|minut\w+)$/,
+  hours: /^(hh?|hrs?|hours?|std|stunden?|heures?|horas?|or[ae])$/,
   days: /^(d|days?|t|tage?|j|jours?|dias?|g|giorn[oi])$/,
 };
 const LONGEST_SEC = 366 * SECONDS.days;
 const LONGEST_CELL = 60;
 const AMOUNT_OF_UNIT = /(\d[\d.,]*) ?([a-z]+)\.?,? ?(?:and )?/g;
 
-export const unitNamed = (word: string): LengthUnit | undefined =>
+const unitNamed = (word: string): LengthUnit | undefined =>
   LENGTH_UNITS.find((unit) => UNIT_NAMES[unit].test(word));
+
+/** Of `Length (min)`. Neither `spell(s)` nor `d’attaque` names one. */
+export const unitInHeader = (header: string): LengthUnit | undefined =>
+  header
+    .replace(/(\w)\(s\)/g, '$1s')
+    .split(/[^a-z'’]+/)
+    .map(unitNamed)
+    .find(Boolean);
 
 export const isFigure = (cell: string): boolean => /^[+-]?[.,]?\d[\d.,]*(e[+-]?\d+)?$/i.test(cell.trim());
 

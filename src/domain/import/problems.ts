@@ -17,6 +17,7 @@ export type CellCause =
   | 'endBeforeStart'
   | 'extraCells'
   | 'otherTable'
+  | 'sameRow'
   | 'repeated';
 
 /** Why a row cannot be read. */

@@ -23,6 +23,13 @@ export function withOneRunningSpell(records: Records): Records {
   return { ...records, episodes: records.episodes.map((episode) => besideRunningSpell(episode, latest)) };
 }
 
+/** A copy that says nothing new leaves the device's record exactly as it is. */
+function combined<R extends RecordOf<Collection>>(collection: Collection, copy: R, own: R): R {
+  const [older, newer] = changedAt(copy) > changedAt(own) ? [own, copy] : [copy, own];
+  const result = collection === 'dailyLogs' ? overlaid(older, newer) : newer;
+  return sameAnswers(result, own) ? own : result;
+}
+
 /**
  * Makes one diary of several, of which the device's comes last. Of two records with one id the one that was changed
  * later stays, or else the device's. A date's answers are joined by the same rule.
@@ -33,17 +40,15 @@ export function combineRecords(...diaries: Records[]): Records {
     mapCollections(<C extends Collection>(collection: C) => {
       const byKey = new Map<string, RecordOf<C>>();
       for (const record of all[collection]) {
-        const other = byKey.get(keyOf(record)) ?? record;
-        const [older, newer]: [RecordOf<C>, RecordOf<C>] =
-          changedAt(other) > changedAt(record) ? [record, other] : [other, record];
-        byKey.set(keyOf(record), collection === 'dailyLogs' ? overlaid<RecordOf<C>>(older, newer) : newer);
+        const other = byKey.get(keyOf(record));
+        byKey.set(keyOf(record), other ? combined<RecordOf<C>>(collection, other, record) : record);
       }
       return [...byKey.values()];
     }),
   );
 }
 
-/** Gives each medicine the id that the device has for its name. Two that the file keeps apart stay apart. */
+/** The device's medicine of the same name takes a medicine's doses, and its place. Two that the file keeps apart stay apart. */
 function withDeviceMedicines(incoming: Records, device: Records): Records {
   const [incomingIds, deviceIds] = [incoming, device].map(
     ({ medications }) => new Set(medications.map(keyOf)),
@@ -63,10 +68,7 @@ function withDeviceMedicines(incoming: Records, device: Records): Records {
   );
   return {
     ...incoming,
-    medications: incoming.medications.map((medicine) => ({
-      ...medicine,
-      id: ids.get(medicine.id) ?? medicine.id,
-    })),
+    medications: incoming.medications.filter(({ id }) => (ids.get(id) ?? id) === id),
     doses: incoming.doses.map((dose) => ({
       ...dose,
       medicationId: ids.get(dose.medicationId) ?? dose.medicationId,
@@ -80,7 +82,7 @@ const inMinute = ({ kind, startedAt }: Episode): string =>
 
 /** Leaves out the episodes that the device has already, with their doses and the medicines that only those name. */
 function withoutRepeats(incoming: Records, device: Records): Records {
-  const known = new Set(device.episodes.flatMap((episode) => [onDate(episode), inMinute(episode)]));
+  const known = new Set(device.episodes.flatMap((episode) => episode.timeUnknown ? onDate(episode) : [onDate(episode), inMinute(episode)]));
   const episodes = incoming.episodes.filter(
     (episode) => !known.has(episode.timeUnknown ? onDate(episode) : inMinute(episode)),
   );
@@ -108,15 +110,19 @@ export const takeIn = ({ records, fromAnotherApp }: Incoming, device: Records): 
     device,
   );
 
-/** Choices made in a new first launch stand. The older diary supplies the rest, and the date of first use. */
-export function combineSettings(older: Settings, newer: Settings): Settings {
-  if (!newer.firstLaunchAt) return older;
-  const lists = Object.entries(older).flatMap(([name, value]) =>
+/** The user's own chips and factors, of both. */
+export function joinedLists(older: Settings, newer: Settings): Partial<Settings> {
+  return Object.fromEntries(Object.entries(older).flatMap(([name, value]) =>
     Array.isArray(value)
       ? [[name, [...new Set([...value, ...(newer[name as keyof Settings] as string[])])]]]
       : [],
-  );
-  return { ...overlaid(older, newer), ...Object.fromEntries(lists), firstLaunchAt: older.firstLaunchAt };
+  ));
+}
+
+/** Choices made in a new first launch stand. The older diary supplies the rest, and the date of first use. */
+export function combineSettings(older: Settings, newer: Settings): Settings {
+  if (!newer.firstLaunchAt) return older;
+  return { ...overlaid(older, newer), ...joinedLists(older, newer), firstLaunchAt: older.firstLaunchAt };
 }
 
 /** A setting that damage has taken reads as its default, so the copy supplies those. */

@@ -11,7 +11,7 @@ import {
   type RecordOf,
   type Records,
 } from './records';
-import { undoing, type Change } from './undo';
+import { takingBack, type Change } from './undo';
 
 type Index = Record<Collection, Map<string, RecordOf<Collection>>>;
 
@@ -49,23 +49,35 @@ export function entriesMissingFrom(file: Records, device: Records): number {
   );
 }
 
+/** What a change to the whole diary did. */
+export interface Amended {
+  before: Records;
+  changes: readonly Change[];
+}
+
 /** Undo for any number of changes at once. As with one, whatever was answered since is kept. */
-export function withoutChanges(records: Records, changes: readonly Change[]): Records {
+export function withoutChanges(records: Records, { before: { doses: earlierDoses }, changes }: Amended): Records {
   const index = indexOf(records);
   const around = { ...noRecords(), medications: records.medications };
   function takeBack(some: readonly Change[], doseOf?: ReadonlyMap<string | undefined, Dose>): void {
-    for (const { collection, record, apply } of undoing(some)) {
+    for (const change of some) {
+      const { collection, record, before, after } = change;
       const key = keyOf(record);
-      const dose = doseOf?.get(key);
-      const earlier = apply(index[collection].get(key), { ...around, doses: dose ? [dose] : [] });
+      const [current, dose] = [index[collection].get(key), doseOf?.get(key)];
+      const earlier =
+        before && sameAnswers(current, after)
+          ? before
+          : takingBack(change).apply(current, { ...around, doses: dose ? [dose] : [] });
       if (earlier) index[collection].set(key, earlier);
       else index[collection].delete(key);
     }
   }
 
-  // Doses go first, because one that stays keeps its episode and its medicine.
+  // Doses go first, because one that was given since keeps its episode and its medicine.
   takeBack(changes.filter(({ collection }) => collection === 'doses'));
-  const doses = [...index.doses.values()] as Dose[];
+  const linkOf = ({ id, episodeId, medicationId }: Dose): string => [id, episodeId, medicationId].join();
+  const earlierLinks = new Set(earlierDoses.map(linkOf));
+  const doses = ([...index.doses.values()] as Dose[]).filter((dose) => !earlierLinks.has(linkOf(dose)));
   const taken = new Set(doses.map(({ medicationId }) => medicationId));
   const isNeeded = ({ collection, record, before }: Change): boolean =>
     collection === 'medications' && !before && taken.has(keyOf(record));

@@ -36,7 +36,7 @@ const fits = (collection: Collection, record: AnyRecord, { medications }: Record
   v.is(RECORD_SCHEMAS[collection], record) &&
   !('archived' in record && !record.archived && isNameTaken(medications, record.name, record.id));
 
-function takingBack({ collection, record, before, after }: Change): Edit {
+export function takingBack({ collection, record, before, after }: Change): Edit {
   // A daily log is no more than its answers, so the ones that were given since it was deleted join the old ones.
   if ('date' in record) {
     const blank = { date: record.date };

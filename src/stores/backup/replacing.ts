@@ -4,7 +4,7 @@ import { readBackup } from '@/data/backup/readBackup';
 import { encodeBackup } from '@/data/backup/writeBackup';
 import { repository } from '@/data/diary/deviceRepository';
 import type { Progress } from '@/data/diary/generations';
-import { takeIn } from '@/domain/records/combining';
+import { joinedLists, takeIn } from '@/domain/records/combining';
 import { timestamp } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/records';
 import type { Settings } from '@/domain/records/settings';
@@ -62,8 +62,12 @@ export async function restore(
     ...restoredSettings(deviceSettings(stored), settings),
     lastBackupAt: exportedAt,
   });
+  const kept = (stored: Settings): Settings => ({
+    ...restored(stored),
+    ...joinedLists(restored(stored), deviceSettings(stored)),
+  });
   if (keep)
-    await amendDiary({ records: (device) => takeIn({ records }, device), settings: restored, onProgress });
+    await amendDiary({ records: (device) => takeIn({ records }, device), settings: kept, onProgress });
   else await replaceAll(records, restored, onProgress);
   if (!currentSettings().firstLaunchAt)
     await repository

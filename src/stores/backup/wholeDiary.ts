@@ -1,9 +1,8 @@
 import type { Amendment } from '@/data/diary/amendment';
 import { repository } from '@/data/diary/deviceRepository';
 import { readableParts } from '@/data/diary/repository';
-import { countEntries } from '@/domain/records/differences';
+import { countEntries, type Amended } from '@/domain/records/differences';
 import { mergeRecords } from '@/domain/records/records';
-import type { Change } from '@/domain/records/undo';
 import { forgetOldDiary, openDiary, openNewDiary, recentRecords, storedMonths } from '@/stores/diary/diary';
 import { betweenSaves } from '@/stores/diary/saving';
 
@@ -19,7 +18,7 @@ export const switchDiary = (task: () => Promise<void>): Promise<void> =>
   });
 
 /** The diary stays the same one, so earlier Undos, drafts and unsaved entries all stand. */
-export const amendDiary = (amendment: Amendment): Promise<Change[]> =>
+export const amendDiary = (amendment: Amendment): Promise<Amended> =>
   betweenSaves(() => repository.amend(amendment).finally(openDiary));
 
 /** Reads no further back than it must. A month is stored only while it holds an entry. */

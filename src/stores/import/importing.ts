@@ -1,13 +1,12 @@
 import { create } from 'zustand';
-import { BackupError, checkSize } from '@/data/backup/format';
-import { ImportError, type Answers } from '@/data/import/format';
+import { BackupError, MAX_BYTES } from '@/data/backup/format';
+import { ImportError, checkBytes, type Answers } from '@/data/import/format';
 import { openFile, type Source } from '@/data/import/openFile';
 import { readSource, type Reading } from '@/data/import/readSource';
 import { previewOf, type Preview } from '@/domain/import/preview';
 import { takeIn } from '@/domain/records/combining';
-import { withoutChanges } from '@/domain/records/differences';
+import { withoutChanges, type Amended } from '@/domain/records/differences';
 import type { MedicationType } from '@/domain/records/records';
-import type { Change } from '@/domain/records/undo';
 import { pickFile } from '@/services/device/files';
 import { afterPaint } from '@/services/device/paint';
 import { logFailure } from '@/services/failureLog';
@@ -29,7 +28,7 @@ export interface ImportState {
   reading?: Reading;
   preview?: Preview;
   /** What the import did, for as long as it can be taken back. */
-  changes?: readonly Change[];
+  done?: Amended;
   busy?: { step: ImportStep; share: number };
   failure?: { step: ImportStep; error: unknown };
   /** Marks the task whose result the screen is waiting for. */
@@ -93,7 +92,8 @@ export async function chooseFile(onChosen?: () => void): Promise<void> {
   if (!file) return;
   useImport.setState(IDLE, true);
   const reading = work('reading', async (report) => {
-    checkSize(file.size);
+    // Up to here it could be a backup, which only its content tells.
+    if (file.size > MAX_BYTES) checkBytes(file.size);
     return previewWith(openFile(await file.bytes()), {}, report);
   });
   onChosen?.();
@@ -111,14 +111,14 @@ export async function answer(more: Answers): Promise<void> {
 export const chooseType = (id: string, type: MedicationType): void =>
   useImport.setState(({ types }) => ({ types: { ...types, [id]: type } }));
 
-const takeBack = (changes: readonly Change[], onProgress?: Report): Promise<void> =>
-  amendDiary({ records: (stored) => withoutChanges(stored, changes), onProgress }).then(() =>
+const takeBack = (done: Amended, onProgress?: Report): Promise<void> =>
+  amendDiary({ records: (stored) => withoutChanges(stored, done), onProgress }).then(() =>
     showToast(IMPORT_UNDONE),
   );
 
-function offerUndo(changes: readonly Change[]): void {
+function offerUndo(done: Amended): void {
   const revert = (): void =>
-    void takeBack(changes).catch((error: unknown) => {
+    void takeBack(done).catch((error: unknown) => {
       logFailure('undoing an import', error);
       showToast(importFailureWords('undoing'), { subject: 'Import', changes: [], revert });
     });
@@ -126,7 +126,7 @@ function offerUndo(changes: readonly Change[]): void {
 }
 
 export async function addToDiary(): Promise<void> {
-  const { reading, types, busy, changes: done } = useImport.getState();
+  const { reading, types, busy, done } = useImport.getState();
   const found = reading?.found;
   if (!found || busy || done) return;
   const medications = found.records.medications.map((medicine) => ({
@@ -135,25 +135,25 @@ export async function addToDiary(): Promise<void> {
   }));
   const incoming = { ...found, records: { ...found.records, medications } };
   await work('adding', async (onProgress, isShown) => {
-    const changes = await amendDiary({ records: (stored) => takeIn(incoming, stored), onProgress });
+    const amended = await amendDiary({ records: (stored) => takeIn(incoming, stored), onProgress });
     countFeature('import');
-    if (!isShown()) offerUndo(changes);
-    return { changes };
+    if (!isShown()) offerUndo(amended);
+    return { done: amended };
   });
 }
 
 /** Goes back to the preview, so that a wrong answer can be put right. */
 export async function undoImport(): Promise<void> {
-  const { changes, busy } = useImport.getState();
-  if (changes && !busy)
-    await work('undoing', (report) => takeBack(changes, report).then(() => ({ changes: undefined })));
+  const { done, busy } = useImport.getState();
+  if (done && !busy)
+    await work('undoing', (report) => takeBack(done, report).then(() => ({ done: undefined })));
 }
 
 /** Lets go of the file. Its Undo lasts a little longer, as a message. */
 export function leaveImport(): void {
-  const { changes, busy } = useImport.getState();
+  const { done, busy } = useImport.getState();
   useImport.setState(IDLE, true);
-  if (changes && !busy) offerUndo(changes);
+  if (done && !busy) offerUndo(done);
 }
 
 // An Undo must not reach into a diary that has been replaced since.
