@@ -1,5 +1,5 @@
 import { momentOf, readOffset, type When } from '@/domain/import/dateCells';
-import { readDecimal, readNumber } from '@/domain/import/numberCells';
+import { readDecimal, readWhole } from '@/domain/import/numberCells';
 import { checkedRecord, refuse } from '@/domain/import/problems';
 import { sameText } from '@/domain/records/matching';
 import {
@@ -97,7 +97,7 @@ function moment(row: OwnRow, date = 'Date', time = 'Time', zone = 'Time zone'): 
 
 function times(row: OwnRow): Partial<Episode> {
   const timeUnknown = flag(row, 'Time unknown');
-  const seconds = number(row, 'Duration (seconds)', readNumber);
+  const seconds = number(row, 'Duration (seconds)', readWhole);
   if (timeUnknown) {
     const startedAt = momentOf(row.date('Start date') ?? refuse('noDate'), {}, row.zone);
     if (seconds !== undefined && Math.abs(seconds) > 2 ** 32) refuse('notLength', String(seconds));
@@ -220,7 +220,7 @@ export const OWN_ROWS: Record<Collection, (row: OwnRow) => Partial<Records>> = {
       periodStart: row.date('From'),
       periodEnd,
       answers: [
-        Object.entries(TREND_WORDS).find(([, words]) => words === trend)?.[0] ?? trend,
+        Object.entries(TREND_WORDS).find(([, words]) => sameText(words, trend))?.[0] ?? trend,
         row.text('What helped'),
         row.text('To ask the doctor'),
       ],

@@ -70,12 +70,15 @@ test.each([TABLE, Buffer.from(TABLE, 'latin1'), csvArchive(DIARY)])(
   (content) => expect(refusalOf(content, readBackup)).toContain('use Import records'),
 );
 
-test.each(Object.keys(FILES))('%s alone is recognised, and adds nothing to the diary it came from', async (name) => {
-  expect(openFile(FILES[name]!).type).toBe('ownCsv');
-  const found = await foundIn(FILES[name]!, {});
-  expect(found.unreadable).toEqual([]);
-  expect(changesBetween(DIARY, takeIn(found, DIARY))).toEqual([]);
-});
+test.each(Object.keys(FILES))(
+  '%s alone is recognised, and adds nothing to the diary it came from',
+  async (name) => {
+    expect(openFile(FILES[name]!).type).toBe('ownCsv');
+    const found = await foundIn(FILES[name]!, {});
+    expect(found.unreadable).toEqual([]);
+    expect(changesBetween(DIARY, takeIn(found, DIARY))).toEqual([]);
+  },
+);
 
 test('our CSV gives the same after a German spreadsheet has saved it and macOS has zipped it', async () => {
   const saved = Object.entries(FILES).map(([name, bytes]) => {
@@ -84,6 +87,7 @@ test('our CSV gives the same after a German spreadsheet has saved it and macOS h
         cell
           .replace(/^20(\d\d)-(\d\d)-(\d\d)$/, '$3.$2.$1')
           .replace(/^(\d+)\.(\d+)$/, '$1,$2')
+          .replace(/^(\d{3})(\d{3})$/, '$1.$2')
           .replace(/^0(\d:\d\d:\d\d)$/, '$1'),
       ),
     );

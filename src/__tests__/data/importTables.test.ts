@@ -51,6 +51,8 @@ test.each(
     'a title': `My diary; so far\nPrinted,2027-03-01\n\n${CLEAN}`,
     'empty rows': unparse(TABLE.flatMap((row) => [row, [], row.map(() => '')])),
     spaces: unparse(withCells((cell) => ` ${cell} `)),
+    'full-width digits': CLEAN.replace(',7,', ',７,').replace('14:30', '１４:３０'),
+    'a full stop': CLEAN.replace('50mg', '50mg.'),
     capitals: CLEAN.replace(/Date|Migraine|Sumatriptan|spinning/g, (word) => word.toUpperCase()),
     'month names': withDates('14 Jan 2027', 'Wednesday, February 3rd, 2027', '25. Februar 2027'),
     'two-digit years, day first': withDates('14.1.27', '3.2.27', '25.2.27'),
@@ -126,6 +128,10 @@ test('each unreadable row has its line and cause, and the others are read', asyn
     'Line 11: It has no date.',
     'Line 12: It is the same as an earlier row.',
   ]);
+});
+
+test('a row of totals is listed, and leads to no question', async () => {
+  expect((await readFile(`${CLEAN}\nTotal,,,95`)).found?.unreadable).toMatchObject([{ line: 6 }]);
 });
 
 test('coordinates are never stored, whatever their column is said to be', async () => {

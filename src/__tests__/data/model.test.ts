@@ -48,7 +48,15 @@ function spoil(values: Map<string, string>, int: Dice) {
   });
 }
 
-const tally = { saved: 0, refused: 0, refusedYetStored: 0, deaths: 0, restoresCutShort: 0, importsCutShort: 0, mended: 0 };
+const tally = {
+  saved: 0,
+  refused: 0,
+  refusedYetStored: 0,
+  deaths: 0,
+  restoresCutShort: 0,
+  importsCutShort: 0,
+  mended: 0,
+};
 
 async function run(seed: number) {
   const random = xoroshiro128plus(seed);

@@ -3,11 +3,25 @@ import { changesBetween, withoutChanges } from '@/domain/records/differences';
 import { answerDay, change, logEpisode, put, remove, type Edit } from '@/domain/records/edits';
 import type { Collection, Episode, RecordOf, Records } from '@/domain/records/records';
 import { dose, headache, medicine, spell } from '../support/samples';
-import { EMPTY, altered, answered, holding, idOf, joinedBy, lacking, runs, tapped, without, type Effect } from './modelOracle';
+import {
+  EMPTY,
+  altered,
+  answered,
+  holding,
+  idOf,
+  joinedBy,
+  lacking,
+  runs,
+  tapped,
+  without,
+  type Effect,
+} from './modelOracle';
 
 /** What the model test's user does, and the `effect` that it must have. */
 export type Action = { effect: Effect } & (
-  { name: string; edits: Edit[]; again?: boolean } | { name: 'restore' | 'erase'; records: Records } | { name: 'import' | 'undoImport'; amend: (stored: Records) => Records }
+  | { name: string; edits: Edit[]; again?: boolean }
+  | { name: 'restore' | 'erase'; records: Records }
+  | { name: 'import' | 'undoImport'; amend: (stored: Records) => Records }
 );
 export type Dice = (min: number, max: number) => number;
 

@@ -85,9 +85,4 @@ export const lacking =
   };
 
 /** Equal for equal diaries, whatever the order of records and fields. A record stored twice shows twice. */
-export const fingerprint = (diary: Records) =>
-  Object.values(diary)
-    .flat()
-    .map(printOf)
-    .sort()
-    .join('\n');
+export const fingerprint = (diary: Records) => Object.values(diary).flat().map(printOf).sort().join('\n');

@@ -3,7 +3,18 @@ import { unparse } from 'papaparse';
 /** A spreadsheet with most kinds of column. */
 export const TABLE = [
   ['Date', 'Start', 'End', 'Length (min)', 'Type', 'Pain (0-10)', 'Medicine', 'Symptoms', 'Sleep', 'Notes'],
-  ['2027-01-14', '14:30', '18:00', '', 'Migraine', '7', 'Sumatriptan 50mg', 'photophobia, Hiccups', '', 'Café, "loud"'],
+  [
+    '2027-01-14',
+    '14:30',
+    '18:00',
+    '',
+    'Migraine',
+    '7',
+    'Sumatriptan 50mg',
+    'photophobia, Hiccups',
+    '',
+    'Café, "loud"',
+  ],
   ['2027-02-03', '08:05', '', '1.5', 'Dizzy spell', '3', '', 'spinning', '6', ''],
   ['2027-02-25', '23:10', '01:00', '', 'Headache', '', 'Grandma’s drops', '', '', 'two\nlines'],
 ];

@@ -71,14 +71,14 @@ const MIGRAINE_BUDDY = new Map<string, Role>([
 ]);
 
 export const isMigraineBuddy = (headers: readonly string[]): boolean =>
-  ['started', 'lasted', 'pain level', 'helpful medication'].every((name) =>
-    headers.some((header) => plain(header) === name),
+  [/^\s*lasted\s*$/i, /^\s*started\s*$/i, /^\s*pain.level\s*$/i, /^\s*helpful.medication\s*$/i].every((name) =>
+    headers.some((header) => name.test(header)),
   );
 
 /** In another language it has the same columns under other names. */
 export const hasMigraineBuddyLayout = (headers: readonly string[]): boolean =>
-  headers[0]?.trim() === '#' &&
-  (headers.filter((header) => header.trim()).length === MIGRAINE_BUDDY.size || isMigraineBuddy(headers));
+  isMigraineBuddy(headers) ||
+  (headers[0]?.trim() === '#' && headers.filter((header) => header.trim()).length === MIGRAINE_BUDDY.size);
 
 /** Coordinates are never stored, whatever the user says of the column. */
 export const isCoordinates = (header: string): boolean =>

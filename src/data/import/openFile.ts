@@ -71,9 +71,7 @@ function otherDiary(table: Table, when: WhenReader): OtherDiary {
 /** Judges a file by its content. What is wrong with it is thrown as an `ImportError` or a `BackupError`. */
 export function openFile(bytes: Uint8Array): Source {
   if (!isJson(bytes)) checkBytes(bytes.length);
-  const files: [string | undefined, Uint8Array][] = isZip(bytes)
-    ? unpacked(bytes)
-    : [[undefined, bytes]];
+  const files: [string | undefined, Uint8Array][] = isZip(bytes) ? unpacked(bytes) : [[undefined, bytes]];
   const only = files.length === 1 ? files[0]?.[1] : undefined;
   if (only && isJson(only)) return { type: 'backup', backup: inImportsWords(() => readBackup(only)) };
 

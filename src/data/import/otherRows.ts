@@ -116,7 +116,12 @@ export function rowReader(rules: RowRules): { read(row: string[]): void; records
         }),
       ),
     ).map(({ name, ...dose }, index) =>
-      doseOf(name, { ...dose, id: `${id}-${index}`, takenAt: times.startedAt, episodeId: isDay ? undefined : id }),
+      doseOf(name, {
+        ...dose,
+        id: `${id}-${index}`,
+        takenAt: times.startedAt,
+        episodeId: isDay ? undefined : id,
+      }),
     );
     if (isDay) extras.push(...(['symptoms', 'triggers', 'sites', 'length'] as const).flatMap(filled));
     const notes = [
@@ -150,5 +155,8 @@ export function rowReader(rules: RowRules): { read(row: string[]): void; records
     }
   }
 
-  return { read, records: () => ({ ...records, dailyLogs: [...days.values()], medications: [...medicines.values()] }) };
+  return {
+    read,
+    records: () => ({ ...records, dailyLogs: [...days.values()], medications: [...medicines.values()] }),
+  };
 }

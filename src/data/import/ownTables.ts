@@ -12,7 +12,6 @@ import {
 import { FORMULA } from '@/reports/csvColumns';
 import { OWN_ROWS, type OwnRow } from '@/reports/csvRecords';
 import { FACTOR_PREFIX, tableOf } from '@/reports/csvTables';
-import { plain } from './columns';
 import type { Surroundings, Unreadable } from './format';
 import { eachRow, type Table } from './table';
 
@@ -30,14 +29,20 @@ export interface OwnTable extends Table {
 const LEAST_SHARE = 0.7;
 const DATE_HEADER = /date$|^(from|to)$|^preventive (since|until)$/i;
 
+const lettersOf = (header: string): string => folded(header).replace(/[^a-z\d]/g, '');
+
 const OWN_HEADERS = COLLECTIONS.map((collection) => ({
   collection,
-  headers: (tableOf(collection, noRecords())[0] ?? []).map((header) => [String(header), plain(String(header))] as const),
+  headers: (tableOf(collection, noRecords())[0] ?? []).map(
+    (header) => [String(header), lettersOf(String(header))] as const,
+  ),
 }));
 
 /** Which of the export's tables a row is the header of. */
-export function ownColumns(cells: readonly string[]): { collection: Collection; columns: Map<string, number> } | undefined {
-  const names = cells.map(plain);
+export function ownColumns(
+  cells: readonly string[],
+): { collection: Collection; columns: Map<string, number> } | undefined {
+  const names = cells.map(lettersOf);
   for (const { collection, headers } of OWN_HEADERS) {
     const columns = new Map(
       headers.map(([header, name]) => [header, names.indexOf(name)] as const).filter(([, at]) => at >= 0),
@@ -48,20 +53,25 @@ export function ownColumns(cells: readonly string[]): { collection: Collection; 
 }
 
 export function ownTable(table: Table): OwnTable | undefined {
-    const own = ownColumns(table.headers);
-    if (!own) return undefined;
-    const { collection, columns } = own;
-    const factors: [string, string][] = [];
-    const unknown: string[] = [];
-    const known = new Set(columns.values());
-    table.headers.forEach((written, index) => {
-      const header = written.trimStart();
-      if (collection === 'dailyLogs' && header.toLowerCase().startsWith(FACTOR_PREFIX.toLowerCase())) {
-        columns.set(header, index);
-        factors.push([header.slice(FACTOR_PREFIX.length), header]);
-      } else if (header && !known.has(index)) unknown.push(header);
-    });
-    return { ...table, collection, columns, factors, unknown };
+  const own = ownColumns(table.headers);
+  if (!own) return undefined;
+  const { collection, columns } = own;
+  const factors: [string, string][] = [];
+  const unknown: string[] = [];
+  const known = new Set(columns.values());
+  // Spaces around a cell belong to it, unless the headers have them too.
+  const padded = [...known].some((index) => /^\s|\s$/.test(table.headers[index] ?? ''));
+  table.headers.forEach((written, index) => {
+    const header = padded ? written.trim() : written;
+    if (collection === 'dailyLogs' && header.toLowerCase().startsWith(FACTOR_PREFIX.toLowerCase())) {
+      columns.set(header, index);
+      factors.push([header.slice(FACTOR_PREFIX.length), header]);
+    } else if (header && !known.has(index)) unknown.push(header);
+  });
+  const rows = padded
+    ? table.rows.map(({ line, cells }) => ({ line, cells: cells.map((cell) => cell.trim()) }))
+    : table.rows;
+  return { ...table, rows, collection, columns, factors, unknown };
 }
 
 export const ownDates = (tables: readonly OwnTable[], when: WhenReader): (When | undefined)[] =>

@@ -1,5 +1,5 @@
 import type { PartName } from '@/data/diary/parts';
-import { orderOf, type DateOrder, type When } from '@/domain/import/dateCells';
+import { dateIn, orderOf, type DateOrder, type When } from '@/domain/import/dateCells';
 import { SCALES, isFigure, lacksUnit, unitInHeader } from '@/domain/import/numberCells';
 import type { Incoming } from '@/domain/records/combining';
 import { plain, type Role } from './columns';
@@ -50,9 +50,11 @@ async function readOtherDiary(
   const roles = answers.roles ?? source.roles;
   if (!roles.includes('date')) return { questions: {} };
   const header = (role: Role): string => plain(table.headers[roles.indexOf(role)] ?? '');
+  // A row such as a total is no reason to ask anything.
+  const dated = table.rows.filter(({ cells }) => dateIn(when(cells[roles.indexOf('date')] ?? '')));
   const values = (role: Role): string[] =>
     roles.flatMap((other, column) =>
-      other === role ? table.rows.flatMap(({ cells }) => cells[column]?.trim() || []) : [],
+      other === role ? dated.flatMap(({ cells }) => cells[column]?.trim() || []) : [],
     );
 
   const dates = values('date').map(when);

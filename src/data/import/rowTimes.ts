@@ -80,7 +80,7 @@ function writtenEnd(
 
 /** `unused` are the roles that have a cell which gives no time. */
 export function timesOf(all: Cells, rules: TimeRules): Times & { unused: Role[] } {
-  const cells: Cells = (role) => all(role).filter((cell) => role === 'date' || /\d/.test(cell));
+  const cells: Cells = (role) => all(role).filter((cell) => role === 'date' || /[\d０-９]/.test(cell));
   const start = startOf(cells, rules);
   if (isFuture(start.startedAt, rules.now)) refuse('future', cells('date').join());
   const [length] = cells('length');

@@ -33,7 +33,8 @@ const isDated = (cells: readonly string[], when: WhenReader): boolean =>
 
 /** Rows may end in LF and CRLF in one file. Line breaks inside a cell stay as they are. */
 function parsed(text: string, delimiter: string, preview: number): ParseResult<string[]> {
-  const newline = parse(text.slice(0, TOP_CHARACTERS), { delimiter, preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
+  const newline =
+    parse(text.slice(0, TOP_CHARACTERS), { delimiter, preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
   const result = parse<string[]>(text, { delimiter, newline, preview });
   for (const cells of result.data) cells.push(cells.pop()?.replace(/\r$/, '') ?? '');
   return result;

@@ -30,7 +30,8 @@ const TYPES: [HeadacheType, RegExp][] = [
 export const typeNamed = (text: string): HeadacheType | undefined =>
   TYPES.find(([, pattern]) => pattern.test(folded(text.trim())))?.[0];
 
-const NOTHING = /^(|-+|–|0|no|none|nil|nothing|n\/a|false|nein|non)$|^(no|kein\w*|aucune?|nessun\w?|ning[uú]na?|sin) ?(m[eé]di[ck]\w*|meds|farmac\w|s[iy]m?[np]t\S+)?$/i;
+const NOTHING =
+  /^(|-+|–|0|no|none|nil|nothing|n\/a|false|nein|non)$|^(no|kein\w*|aucune?|nessun\w?|ning[uú]na?|sin) ?(m[eé]di[ck]\w*|meds|farmac\w|s[iy]m?[np]t\S+)?$/i;
 const SEVERITY_NAMES: Record<Severity, RegExp> = {
   0: /^(none|no|false)$/i,
   1: /^(mild|light|slight|leicht)$/i,
@@ -48,7 +49,7 @@ export const itemsIn = (cell: string): string[] =>
   cell
     .replace(/(\d),(\d)/g, '$1.$2')
     .split(/[;\n]|,(?![^()]{0,80}\))/)
-    .map((item) => item.trim())
+    .map((item) => item.trim().replace(/\.$/, ''))
     .filter((item) => !NOTHING.test(item));
 
 /** Only words that plainly mean the same as a chip. */

@@ -30,11 +30,14 @@ export const unitInHeader = (header: string): LengthUnit | undefined =>
     .map(unitNamed)
     .find(Boolean);
 
-export const isFigure = (cell: string): boolean => /^[+-]?[.,]?\d[\d.,]*(e[+-]?\d+)?$/i.test(cell.trim());
+/** Also turns full-width digits and no-break spaces into plain ones. */
+const tidy = (cell: string): string => cell.normalize('NFKC').trim();
+
+export const isFigure = (cell: string): boolean => /^[+-]?[.,]?\d([\d.,]| \d{3})*(e[+-]?\d+)?$/i.test(tidy(cell));
 
 /** Reads `0.5`, `0,5`, `1,013.2` or `1.013,2`. */
 export function readDecimal(cell: string): number {
-  const text = cell.trim();
+  const text = tidy(cell).replace(/(\d) (?=\d{3}\b)/g, '$1');
   const ungrouped = /^\d{1,3}(,\d{3})+\.\d+$|^\d{1,3}(\.\d{3})+,\d+$/.test(text)
     ? text.replace(/[.,](?=.*[.,])/g, '')
     : text;
@@ -44,10 +47,13 @@ export function readDecimal(cell: string): number {
 
 /** The same, where `1,500` could as well be thousands. */
 export const readNumber = (cell: string): number =>
-  /^[1-9]\d{0,2}[.,]\d{3}$/.test(cell.trim()) ? refuse('thousands', cell) : readDecimal(cell);
+  /^[1-9]\d{0,2}[.,]\d{3}$/.test(tidy(cell)) ? refuse('thousands', cell) : readDecimal(cell);
+
+/** For a column that can hold no fraction. */
+export const readWhole = (cell: string): number => readDecimal(cell.replace(/[.,](?=\d{3}\b)/g, ''));
 
 /** True for `90` and for `1:30`, which could be hours or minutes. */
-export const lacksUnit = (cell: string): boolean => isFigure(cell) || /^\d+:[0-5]\d$/.test(cell.trim());
+export const lacksUnit = (cell: string): boolean => isFigure(cell) || /^\d+:[0-5]\d$/.test(tidy(cell));
 
 function secondsIn(text: string, unit: LengthUnit): number {
   if (isFigure(text)) return readNumber(text) * SECONDS[unit];
@@ -66,7 +72,7 @@ function secondsIn(text: string, unit: LengthUnit): number {
 
 /** Whole seconds. `unit` is for a length that names none. */
 export function readLength(cell: string, unit: LengthUnit): number {
-  const seconds = Math.round(secondsIn(cell.trim().toLowerCase().replace(/\s+/g, ' '), unit));
+  const seconds = Math.round(secondsIn(tidy(cell).toLowerCase().replace(/\s+/g, ' '), unit));
   return seconds >= 0 && seconds <= LONGEST_SEC ? seconds : refuse('notLength', cell);
 }
 

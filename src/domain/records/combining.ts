@@ -82,7 +82,11 @@ const inMinute = ({ kind, startedAt }: Episode): string =>
 
 /** Leaves out the episodes that the device has already, with their doses and the medicines that only those name. */
 function withoutRepeats(incoming: Records, device: Records): Records {
-  const known = new Set(device.episodes.flatMap((episode) => episode.timeUnknown ? onDate(episode) : [onDate(episode), inMinute(episode)]));
+  const known = new Set(
+    device.episodes.flatMap((episode) =>
+      episode.timeUnknown ? onDate(episode) : [onDate(episode), inMinute(episode)],
+    ),
+  );
   const episodes = incoming.episodes.filter(
     (episode) => !known.has(episode.timeUnknown ? onDate(episode) : inMinute(episode)),
   );
@@ -112,11 +116,13 @@ export const takeIn = ({ records, fromAnotherApp }: Incoming, device: Records): 
 
 /** The user's own chips and factors, of both. */
 export function joinedLists(older: Settings, newer: Settings): Partial<Settings> {
-  return Object.fromEntries(Object.entries(older).flatMap(([name, value]) =>
-    Array.isArray(value)
-      ? [[name, [...new Set([...value, ...(newer[name as keyof Settings] as string[])])]]]
-      : [],
-  ));
+  return Object.fromEntries(
+    Object.entries(older).flatMap(([name, value]) =>
+      Array.isArray(value)
+        ? [[name, [...new Set([...value, ...(newer[name as keyof Settings] as string[])])]]]
+        : [],
+    ),
+  );
 }
 
 /** Choices made in a new first launch stand. The older diary supplies the rest, and the date of first use. */

@@ -56,7 +56,10 @@ export interface Amended {
 }
 
 /** Undo for any number of changes at once. As with one, whatever was answered since is kept. */
-export function withoutChanges(records: Records, { before: { doses: earlierDoses }, changes }: Amended): Records {
+export function withoutChanges(
+  records: Records,
+  { before: { doses: earlierDoses }, changes }: Amended,
+): Records {
   const index = indexOf(records);
   const around = { ...noRecords(), medications: records.medications };
   function takeBack(some: readonly Change[], doseOf?: ReadonlyMap<string | undefined, Dose>): void {

@@ -2,16 +2,39 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { unparse } from 'papaparse';
 import { countRecords, noRecords } from '@/domain/records/records';
-import { control, launch, openLink, phone, pick, relaunch, screen, stored, storedSettings, tap } from '../../support/app';
+import {
+  control,
+  launch,
+  openLink,
+  phone,
+  pick,
+  relaunch,
+  screen,
+  stored,
+  storedSettings,
+  tap as touch,
+  wait,
+} from '../../support/app';
 import { backupFile, inOrder } from '../../support/backups';
 import { FULL } from '../../support/faultyStorage';
 import { headache, medicine } from '../../support/samples';
 import { BUDDY_ATTACK, DOUBTFUL_TABLE, TABLE, buddyTable } from '../../support/tables';
 
 const OWN = headache('2027-01-14T14:30:40+01:00', { notes: 'Logged here' });
-const START = { records: { episodes: [OWN], medications: [medicine('SUMATRIPTAN', 'triptan')] }, path: '/settings' };
+const START = {
+  records: { episodes: [OWN], medications: [medicine('SUMATRIPTAN', 'triptan')] },
+  path: '/settings',
+};
 
 const shows = (text: string | RegExp) => expect(screen.getByText(text)).toBeTruthy();
+
+/** The work goes on in steps, with a frame drawn between them. */
+async function tap(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await touch(name);
+    await wait(20);
+  }
+}
 
 async function choose(content: string | Uint8Array, action = 'Import records') {
   phone.storage.disk.toPick = Buffer.from(content);
@@ -41,6 +64,7 @@ test('a table’s questions come first, and its columns and medicine types can b
   await tap('Vertigo', '1 February 2027 and 3 February 2027');
   shows(/^Line 4: “last winter” is not a date/);
   await pick('Notes', 'Triggers');
+  await wait(20);
   await pick('Type of Vertigon', 'Combination');
   await tap('Add to my diary');
   const { episodes, medications } = await stored();
@@ -133,8 +157,17 @@ const folder = process.env.IMPORT_SAMPLES;
     ]);
     expect(episodes[2]?.severity).toBeUndefined();
     expect(JSON.stringify(episodes)).not.toContain('zzzzzz');
-    expect(doses.map((dose) => ({ ...dose, ...medications.find(({ id }) => id === dose.medicationId) }))).toMatchObject([
-      { name: 'Rizatriptan', type: 'triptan', amount: 2, strength: '5 mg', effect: 'good', episodeId: episodes[0]?.id },
+    expect(
+      doses.map((dose) => ({ ...dose, ...medications.find(({ id }) => id === dose.medicationId) })),
+    ).toMatchObject([
+      {
+        name: 'Rizatriptan',
+        type: 'triptan',
+        amount: 2,
+        strength: '5 mg',
+        effect: 'good',
+        episodeId: episodes[0]?.id,
+      },
       { name: 'Paracetamol', effect: 'none', episodeId: episodes[0]?.id },
       { name: 'Naproxen', effect: 'partial', episodeId: episodes[2]?.id },
     ]);
@@ -146,8 +179,18 @@ const folder = process.env.IMPORT_SAMPLES;
     await tap('Vertigo');
     shows(/^Line 8: .* is not a date/);
     expect((await added()).episodes).toMatchObject([
-      { kind: 'vertigo', startedAt: '2026-09-28T06:45:00+02:00', endedAt: '2026-09-28T06:45:30+02:00', severity: 3 },
-      { startedAt: '2026-10-02T00:00:00+02:00', endedAt: '2026-10-02T01:30:00+02:00', timeUnknown: true, severity: 2 },
+      {
+        kind: 'vertigo',
+        startedAt: '2026-09-28T06:45:00+02:00',
+        endedAt: '2026-09-28T06:45:30+02:00',
+        severity: 3,
+      },
+      {
+        startedAt: '2026-10-02T00:00:00+02:00',
+        endedAt: '2026-10-02T01:30:00+02:00',
+        timeUnknown: true,
+        severity: 2,
+      },
       { startedAt: '2026-10-05T21:30:00+02:00', endUnknown: true, notes: expect.stringMatching(/^=loud/) },
     ]);
   });
