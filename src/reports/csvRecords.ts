@@ -67,7 +67,7 @@ const severity = (row: OwnRow, header: string): Episode['severity'] =>
   word(row, header, SEVERITIES, SEVERITY_WORDS);
 const number = (row: OwnRow, header: string, read = readDecimal): number | undefined =>
   row.text(header).trim() ? read(row.text(header)) : undefined;
-const list = (row: OwnRow, header: string, separator: string | RegExp): string[] =>
+const list = (row: OwnRow, header: string, separator: string): string[] =>
   filled(row, header)?.split(separator) ?? [];
 const chips = (row: OwnRow, header: string): string[] =>
   list(row, header, '; ').map((label) => CHIP_KEYS.get(label) ?? label);
@@ -237,7 +237,7 @@ export const OWN_ROWS: Record<Collection, (row: OwnRow) => Partial<Records>> = {
           id: idOf(row, 'visit', at),
           at,
           place: row.text('Clinic'),
-          questions: list(row, 'Questions', /\r?\n/),
+          questions: list(row, 'Questions', '\n'),
         }),
       ],
     };
