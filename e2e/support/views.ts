@@ -4,7 +4,8 @@ import { BERLIN } from '@/__tests__/support/forecasts';
 import { LIGHT_DIARY } from '@/__tests__/support/reportSamples';
 import { dose, headache, medicine, spell } from '@/__tests__/support/samples';
 import type { Start } from '@/__tests__/support/startingDiary';
-import { tap } from './app';
+import { DOUBTFUL_TABLE } from '@/__tests__/support/tables';
+import { giveFile, tap } from './app';
 import { front } from './reach';
 
 /** One thing that can be on screen, and the way there from the one before it. */
@@ -36,10 +37,8 @@ const failEveryWrite = (page: Page) =>
 
 const throwUncaught = (page: Page) => page.evaluate(`reportError(new Error('Out of memory'))`);
 
-const chooseFile = (buffer: Buffer) => async (page: Page) => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^Restore from backup/)]);
-  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
-};
+const chooseFile = (action: string, content: Buffer | string) => (page: Page) =>
+  giveFile(page, action, content);
 
 export const proofOf = (page: Page, { shows }: View) =>
   front(page).getByText(shows).filter({ visible: true }).first();
@@ -159,15 +158,28 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
       { name: 'Reports', path: '/reports', taps: ['Headache'], shows: 'Print or save PDF' },
     ],
   },
+  importing: {
+    start: {
+      records: { episodes: Array.from({ length: 20 }, (_, day) => headache(`2027-01-${day + 10}T09:00:00+01:00`)) },
+      settings: { ...settings, dismissedQuestions: ['2027-03-09'] },
+    },
+    views: [
+      { name: 'backup question', shows: 'Time for a backup?' },
+      { name: 'refused import', path: '/settings', arrange: chooseFile('Import records', '%PDF-1.7'), shows: /It is a PDF/ },
+      { name: 'import questions', arrange: chooseFile('Choose another file', DOUBTFUL_TABLE), shows: 'Which kind are these?' },
+      { name: 'import preview', taps: ['Vertigo', /^1 February/], shows: '3 new, 0 already here' },
+      { name: 'finished import', taps: ['Add to my diary'], shows: 'Records added' },
+    ],
+  },
   Settings: {
     start: { pro: true, records: today, settings: { ...settings, customSigns: ['Hiccups'] } },
     views: [
       { name: 'Settings', path: '/settings', shows: 'Default mode' },
       { name: 'emergency number', taps: [/^Emergency number/], shows: 'Calling for help', overlay: true },
-      { name: 'restore', arrange: chooseFile(backupFile()), shows: 'Restore this backup?', overlay: true },
+      { name: 'restore', arrange: chooseFile('Restore from backup', backupFile()), shows: 'Restore this backup?', overlay: true },
       {
         name: 'refused restore',
-        arrange: chooseFile(Buffer.from('Not a backup')),
+        arrange: chooseFile('Restore from backup', 'Not a backup'),
         shows: 'Not restored',
         overlay: true,
       },
