@@ -3,6 +3,7 @@ import { BackupQuestion } from '@/components/backup/BackupQuestion';
 import { AppText } from '@/components/common/AppText';
 import { DayRating } from '@/components/logging/daily/DayRating';
 import { EffectChoice } from '@/components/medicines/EffectChoice';
+import { AlertsQuestion, useAlertsNeedAllowing } from '@/components/weather/AlertsQuestion';
 import { nextQuestion } from '@/domain/logging/questions';
 import { answerDay, patch } from '@/domain/records/edits';
 import { type Dose } from '@/domain/records/records';
@@ -34,6 +35,7 @@ export function HomeQuestion(): ReactElement | null {
     dismissed,
     clock.now,
     useSetting('lastBackupAt'),
+    useAlertsNeedAllowing(),
   );
   if (!question || loading || failed.length > 0) return null;
 
@@ -50,6 +52,7 @@ export function HomeQuestion(): ReactElement | null {
     />
   );
 
+  if (question.type === 'alerts') return <AlertsQuestion onDismiss={onDismiss} />;
   if (question.type === 'backup') return <BackupQuestion onDismiss={onDismiss} />;
   if (question.type === 'yesterday') {
     const { date, kind } = question;

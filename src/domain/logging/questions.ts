@@ -24,6 +24,7 @@ export type Question = { subjects: string[] } & (
   | { type: 'headache'; headache: Episode; dose?: Dose }
   | { type: 'dose'; dose: Dose }
   | { type: 'yesterday'; date: DateKey; kind: Kind }
+  | { type: 'alerts' }
   | { type: 'backup' }
 );
 
@@ -74,6 +75,7 @@ export function nextQuestion(
   dismissed: readonly string[],
   now: Timestamp,
   lastBackupAt: Timestamp | undefined,
+  alertsNeedAllowing = false,
 ): Question | undefined {
   const isLeft = ({ id }: { id: string }): boolean => !dismissed.includes(id);
   const doses = dosesToRate(records, now).filter(isLeft);
@@ -83,6 +85,8 @@ export function nextQuestion(
     return { type: 'headache', headache, dose: own[0], subjects: [headache, ...own].map(({ id }) => id) };
   }
   if (doses[0]) return { type: 'dose', dose: doses[0], subjects: doses.map(({ id }) => id) };
+  // Ahead of what comes back every day, or the trial could end before its turn.
+  if (alertsNeedAllowing && isLeft({ id: 'alerts' })) return { type: 'alerts', subjects: ['alerts'] };
   const date = shiftDate(dateOf(now), -1);
   const log = records.dailyLogs.find((other) => other.date === date);
   const kind = conditionsInUse(records, mode, dateOf(now)).find((one) => ratingOf(log, one) === undefined);
