@@ -12,6 +12,7 @@ const FILE_NAMES: Record<Collection, string> = {
   warningSigns: 'warning-signs.csv',
   lookBacks: 'look-backs.csv',
   appointments: 'appointments.csv',
+  weatherDays: 'weather.csv',
 };
 
 /** Without it, Excel reads UTF-8 as the system's own encoding. */

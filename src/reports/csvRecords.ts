@@ -199,6 +199,16 @@ export const OWN_ROWS: Record<Collection, (row: OwnRow) => Partial<Records>> = {
       }),
     ],
   }),
+  weatherDays: (row) => ({
+    weatherDays: [
+      checkedRecord('weatherDays', {
+        date: row.date('Date') ?? refuse('noDate'),
+        lowHpa: number(row, 'Lowest pressure (hPa)'),
+        highHpa: number(row, 'Highest pressure (hPa)'),
+        largestFallHpa: number(row, 'Largest 6-hour fall (hPa)'),
+      }),
+    ],
+  }),
   warningSigns(row) {
     const at = moment(row);
     return {

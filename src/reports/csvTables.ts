@@ -163,6 +163,16 @@ const TABLES: { [C in Collection]: Table<RecordOf<C>> } = {
       updatedAt: 'leftOut',
     },
   },
+  weatherDays: {
+    at: ({ date }) => date,
+    fields: {
+      date: [['Date', asIs]],
+      lowHpa: [['Lowest pressure (hPa)', asIs]],
+      highHpa: [['Highest pressure (hPa)', asIs]],
+      largestFallHpa: [['Largest 6-hour fall (hPa)', asIs]],
+      updatedAt: 'leftOut',
+    },
+  },
   lookBacks: {
     at: ({ periodEnd }) => periodEnd,
     fields: {

@@ -24,4 +24,9 @@ export const COLLECTION_WORDS: Record<Collection, CollectionWords> = {
     nth: (n) => `Appointment ${n}`,
     count: (n) => counted(n, 'appointment'),
   },
+  weatherDays: {
+    title: 'Weather days',
+    nth: (n) => `Weather day ${n}`,
+    count: (n) => counted(n, 'weather day'),
+  },
 };

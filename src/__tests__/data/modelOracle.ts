@@ -11,6 +11,7 @@ export const EMPTY: Records = {
   warningSigns: [],
   lookBacks: [],
   appointments: [],
+  weatherDays: [],
 };
 
 export const idOf = (record: RecordOf<Collection>) => ('id' in record ? record.id : record.date);

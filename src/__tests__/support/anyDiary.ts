@@ -32,6 +32,7 @@ const at = fc
   .tuple(fc.integer({ min: Date.UTC(2025, 0), max: Date.UTC(2028, 0) }), oneOf(ZONES))
   .map(([instant, zone]) => timestampAt(instant, zone));
 const date = at.map(dateOf);
+const pressure = fc.double({ min: 800, max: 1200, noNaN: true });
 const updatedAt = maybe(at);
 const [level, severity, flag] = [maybe(oneOf(LEVELS)), maybe(oneOf(SEVERITIES)), maybe(fc.boolean())];
 const ear = maybe(fc.record({ ringing: level, hearing: level, fullness: level }));
@@ -50,7 +51,7 @@ const episode = fc
     triggers: texts,
     earLeft: ear,
     earRight: ear,
-    pressureHpa: maybe(fc.double({ min: 800, max: 1200, noNaN: true })),
+    pressureHpa: maybe(pressure),
     notes: text,
     createdAt: maybe(at),
     updatedAt,
@@ -106,6 +107,15 @@ export const anyDiary: fc.Arbitrary<Records> = several(medication, 1).chain((med
     medications: fc.constant(medications),
     episodes: several(episode),
     dailyLogs: several(dailyLog),
+    weatherDays: several(
+      fc.record({
+        date,
+        lowHpa: pressure,
+        highHpa: pressure,
+        largestFallHpa: fc.nat(4000).map((tenths) => tenths / 10),
+        updatedAt,
+      }),
+    ),
     doses: several(
       fc.record({
         id,

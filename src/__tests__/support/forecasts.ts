@@ -44,5 +44,6 @@ export const forecastOf = (points: ForecastPoint[], more: Partial<Forecast> = {}
   sample: false,
   points: v.parse(SERIES, points),
   earlierEvenings: [],
+  earlierDays: [],
   ...more,
 });

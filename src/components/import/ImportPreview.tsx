@@ -9,7 +9,7 @@ import type { Found } from '@/data/import/readSource';
 import { knownMedicine } from '@/data/import/vocabulary';
 import type { Entry } from '@/domain/history/entries';
 import type { Preview } from '@/domain/import/preview';
-import { countEntries } from '@/domain/records/differences';
+import { countBesideMedicines } from '@/domain/records/differences';
 import { MEDICATION_TYPES, type Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { chooseType, useImport } from '@/stores/import/importing';
@@ -56,7 +56,7 @@ export function ImportPreview({ found, preview }: { found: Found; preview: Previ
   const untyped = found.fromAnotherApp ? added.medications.filter(({ name }) => !knownMedicine(name)) : [];
   return (
     <>
-      <Card title={`${countEntries(added)} new, ${alreadyHere} already here`}>
+      <Card title={`${countBesideMedicines(added)} new, ${alreadyHere} already here`}>
         <OutcomeLines {...preview} />
       </Card>
       {incomplete.length > 0 && (

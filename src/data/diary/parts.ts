@@ -42,6 +42,7 @@ const PLACES: { [C in Collection]: (record: RecordOf<C>) => PartName } = {
   dailyLogs: ({ date }) => monthOf(date),
   warningSigns: ({ at }) => monthOf(at),
   lookBacks: ({ periodEnd }) => monthOf(periodEnd),
+  weatherDays: ({ date }) => monthOf(date),
   medications: () => 'medications',
   appointments: () => 'appointments',
 };

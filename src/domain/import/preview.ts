@@ -1,6 +1,6 @@
 import type { Entry } from '@/domain/history/entries';
 import { takeIn, type Incoming } from '@/domain/records/combining';
-import { changesBetween, countEntries } from '@/domain/records/differences';
+import { changesBetween, countBesideMedicines } from '@/domain/records/differences';
 import {
   doseDate,
   mapCollections,
@@ -65,7 +65,7 @@ export function previewOf(incoming: Incoming, device: Records): Preview {
   const outcome = outcomeOf(changesBetween(device, merged));
   return {
     ...outcome,
-    alreadyHere: countEntries(incoming.records) - countEntries(outcome.added),
+    alreadyHere: countBesideMedicines(incoming.records) - countBesideMedicines(outcome.added),
     examples: examplesOf(outcome.added),
     medications: merged.medications,
   };

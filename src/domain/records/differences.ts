@@ -39,8 +39,13 @@ export function changesBetween(earlier: Records, later: Records): Change[] {
   });
 }
 
-/** A medicine is no entry: it is only what doses are of. */
-export const countEntries = (records: Records): number => countRecords(records) - records.medications.length;
+/** A medicine is only what doses are of. */
+export const countBesideMedicines = (records: Records): number =>
+  countRecords(records) - records.medications.length;
+
+/** Nor is weather an entry: the user did not make it. */
+export const countEntries = (records: Records): number =>
+  countBesideMedicines(records) - records.weatherDays.length;
 
 export function entriesMissingFrom(file: Records, device: Records): number {
   const inFile = indexOf(file);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { dateOf, msBetween } from '@/domain/time/timestamps';
+import { PRESSURE_LIMITS_HPA } from '@/domain/wire';
 import { answer, between, date, flag, id, note, oneOf, rule, text, texts, timestamp } from './fields';
 
 export const KINDS = ['vertigo', 'headache'] as const;
@@ -39,6 +40,7 @@ const severity = answer(oneOf(SEVERITIES));
 const yesOrNo = answer(flag);
 /** When the user last changed the record. Of two copies, the later one wins. */
 const updatedAt = answer(timestamp);
+const pressure = between(...PRESSURE_LIMITS_HPA);
 const ear = v.object({ ringing: level, hearing: level, fullness: level });
 
 const episode = v.pipe(
@@ -58,7 +60,7 @@ const episode = v.pipe(
     triggers: texts,
     earLeft: answer(ear),
     earRight: answer(ear),
-    pressureHpa: answer(between(800, 1200)),
+    pressureHpa: answer(pressure),
     notes: note,
     createdAt: answer(timestamp),
     updatedAt,
@@ -141,6 +143,16 @@ const lookBack = v.object({
 
 const appointment = v.object({ id, at: timestamp, place: note, questions: texts, updatedAt });
 
+/** A weather model's values for a date that is over. It is no entry. `updatedAt` is when its forecast was fetched. */
+const weatherDay = v.object({
+  date,
+  lowHpa: pressure,
+  highHpa: pressure,
+  /** Within 6 hours. */
+  largestFallHpa: between(0, PRESSURE_LIMITS_HPA[1] - PRESSURE_LIMITS_HPA[0]),
+  updatedAt,
+});
+
 /** What a record must be, on the device and in a backup alike. */
 export const RECORD_SCHEMAS = {
   episodes: episode,
@@ -150,6 +162,7 @@ export const RECORD_SCHEMAS = {
   warningSigns: warningSign,
   lookBacks: lookBack,
   appointments: appointment,
+  weatherDays: weatherDay,
 };
 
 export type Collection = keyof typeof RECORD_SCHEMAS;
@@ -165,6 +178,7 @@ export type DailyLog = RecordOf<'dailyLogs'>;
 export type WarningSign = RecordOf<'warningSigns'>;
 export type LookBack = RecordOf<'lookBacks'>;
 export type Appointment = RecordOf<'appointments'>;
+export type WeatherDay = RecordOf<'weatherDays'>;
 
 export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
 

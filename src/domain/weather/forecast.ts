@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { RECORD_SCHEMAS } from '@/domain/records/records';
 import { HOUR_MS, instantOf } from '@/domain/time/timestamps';
 import { FORECAST_POINT } from '@/domain/wire';
 import { placeOf, samePlace, type PlaceSettings } from './place';
@@ -39,6 +40,8 @@ export const FORECAST = v.object({
   points: SERIES,
   /** What earlier series found, for the evenings that this one cannot judge. */
   earlierEvenings: v.array(EVENING),
+  /** What earlier real series gave for dates that are not in the diary yet. A new one may begin after today does. */
+  earlierDays: v.optional(v.array(RECORD_SCHEMAS.weatherDays), []),
 });
 export type Forecast = v.InferOutput<typeof FORECAST>;
 

@@ -21,11 +21,10 @@ export const switchDiary = (task: () => Promise<void>): Promise<void> =>
 export const amendDiary = (amendment: Amendment): Promise<Amended> =>
   betweenSaves(() => repository.amend(amendment).finally(openDiary));
 
-/** Reads no further back than it must. A month is stored only while it holds an entry. */
+/** Reads no further back than it must. */
 export async function hasEntries(atLeast: number): Promise<boolean> {
   if (countEntries(recentRecords()) >= atLeast) return true;
   const months = await storedMonths();
-  if (months.length >= atLeast) return true;
   let count = 0;
   for (const month of months.reverse()) {
     const { parts } = await repository.read([month]);

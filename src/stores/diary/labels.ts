@@ -17,6 +17,7 @@ const LABELS: { [C in Collection]: (record: RecordOf<C>) => string } = {
   warningSigns: ({ at }) => `Warning sign at ${clockTime(at)}`,
   lookBacks: () => 'Look-back',
   appointments: () => 'Appointment',
+  weatherDays: () => 'Weather',
 };
 
 /** What a message calls a record, such as "Headache at 14:32". */

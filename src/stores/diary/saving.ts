@@ -33,17 +33,22 @@ function markFailed(entry: Unsaved, failed: WriteFailure): void {
   if (failed === 'invalid') showToast(`Not saved: ${entry.label} would not be a valid entry.`);
 }
 
+/** Stores edits and shows the result, in place of the unsaved `entry` that they come from. Call it `betweenSaves`. */
+export async function commitShown(edits: readonly Edit[], entry?: Unsaved): Promise<void> {
+  const parts = await repository.commit(edits, { again: Boolean(entry?.failed) });
+  updateDiary(({ reads, unsaved, revision }) => ({
+    reads: { ...reads, ...parts },
+    unsaved: unsaved.filter((other) => other !== entry),
+    revision: revision + 1,
+  }));
+}
+
 /** Gives why it failed, if it did. */
 async function write(entry: Unsaved): Promise<WriteFailure | undefined> {
   // Another tab may have replaced the diary meanwhile.
   if (!unsavedNow().includes(entry)) return undefined;
   try {
-    const parts = await repository.commit(entry.edits, { again: Boolean(entry.failed) });
-    updateDiary(({ reads, unsaved, revision }) => ({
-      reads: { ...reads, ...parts },
-      unsaved: unsaved.filter((other) => other !== entry),
-      revision: revision + 1,
-    }));
+    await commitShown(entry.edits, entry);
     return undefined;
   } catch (error) {
     logFailure('storing an entry', error);

@@ -11,6 +11,7 @@ import { openDiary, useDiary } from '@/stores/diary/diary';
 import { currentSettings } from '@/stores/diary/settings';
 import { cacheForecast, forecastAt, readForecastCache, useForecastCache } from './forecast';
 import { rebuildNotifications } from './notifications';
+import { cachedWeatherDays, keepFinishedDays } from './weatherDays';
 
 interface FetchState {
   /** The request that is under way. */
@@ -23,17 +24,22 @@ export const useForecastFetch = create<FetchState>(() => ({}));
 
 /** Resolves to nothing if the reply was kept. The place may have been changed, or erased, while it was awaited. */
 async function fetchAndCache(place: Coordinates): Promise<FetchFailure | void> {
+  const kept = await keepFinishedDays();
   const reply = await fetchForecast(place);
   const fetchedAt = Date.now();
   const earlier = forecastAt(fetchedAt);
   const earlierEvenings =
     earlier?.sample === reply.sample ? findEvenings(earlier, useClock.getState().zone) : [];
+  const earlierDays = cachedWeatherDays().filter(({ date }) => !kept.some((day) => day.date === date));
   const forecast = usableForecast(
-    { ...place, ...reply, fetchedAt, earlierEvenings },
+    { ...place, ...reply, fetchedAt, earlierEvenings, earlierDays },
     currentSettings(),
     fetchedAt,
   );
-  return forecast && replaces(forecast, earlier, fetchedAt) ? cacheForecast(forecast) : 'failed';
+  if (!forecast || !replaces(forecast, earlier, fetchedAt)) return 'failed';
+  await cacheForecast(forecast);
+  // Around midnight, the reply covers all of yesterday.
+  await keepFinishedDays();
 }
 
 /** Fetches the place's forecast. Any failure leaves the cache as it was. With no place, nothing is asked or kept. */
