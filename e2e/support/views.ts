@@ -160,13 +160,24 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
   },
   importing: {
     start: {
-      records: { episodes: Array.from({ length: 20 }, (_, day) => headache(`2027-01-${day + 10}T09:00:00+01:00`)) },
+      records: {
+        episodes: Array.from({ length: 20 }, (_, day) => headache(`2027-01-${day + 10}T09:00:00+01:00`)),
+      },
       settings: { ...settings, dismissedQuestions: ['2027-03-09'] },
     },
     views: [
       { name: 'backup question', shows: 'Time for a backup?' },
-      { name: 'refused import', path: '/settings', arrange: chooseFile('Import records', '%PDF-1.7'), shows: /It is a PDF/ },
-      { name: 'import questions', arrange: chooseFile('Choose another file', DOUBTFUL_TABLE), shows: 'Which kind are these?' },
+      {
+        name: 'refused import',
+        path: '/settings',
+        arrange: chooseFile('Import records', '%PDF-1.7'),
+        shows: /It is a PDF/,
+      },
+      {
+        name: 'import questions',
+        arrange: chooseFile('Choose another file', DOUBTFUL_TABLE),
+        shows: 'Which kind are these?',
+      },
       { name: 'import preview', taps: ['Vertigo', /^1 February/], shows: '3 new, 0 already here' },
       { name: 'finished import', taps: ['Add to my diary'], shows: 'Records added' },
     ],
@@ -176,7 +187,12 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
     views: [
       { name: 'Settings', path: '/settings', shows: 'Default mode' },
       { name: 'emergency number', taps: [/^Emergency number/], shows: 'Calling for help', overlay: true },
-      { name: 'restore', arrange: chooseFile('Restore from backup', backupFile()), shows: 'Restore this backup?', overlay: true },
+      {
+        name: 'restore',
+        arrange: chooseFile('Restore from backup', backupFile()),
+        shows: 'Restore this backup?',
+        overlay: true,
+      },
       {
         name: 'refused restore',
         arrange: chooseFile('Restore from backup', 'Not a backup'),

@@ -5,6 +5,7 @@ import type { LengthUnit, Scale } from '@/domain/import/numberCells';
 import type { CellCause } from '@/domain/import/problems';
 import type { ImportStep } from '@/stores/import/importing';
 import { quoted, ruleWords } from './backup';
+import { counted } from './formats';
 
 export const IMPORT_RECORDS = 'Import records';
 export const RECORDS_ADDED = 'Records added';
@@ -60,6 +61,11 @@ const FAILED: Record<ImportStep, string> = {
 
 export const importFailureWords = (step: ImportStep, cause?: string): string =>
   cause ? `${FAILED[step]} ${cause}` : FAILED[step];
+
+export const previewBelowWords = (entries: number, unreadable: number): string =>
+  unreadable > 0
+    ? `Previewed below: ${counted(entries, 'record')} to add, ${counted(unreadable, 'row')} left out`
+    : `Previewed below: ${counted(entries, 'record')} to add`;
 
 export function refusalWords(problem: ImportProblem): string {
   switch (problem.code) {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { countEntries } from '@/domain/records/differences';
 import { countRecords } from '@/domain/records/records';
 import { useStack } from '@/hooks/useScreen';
 import { addToDiary, chooseFile, useImport } from '@/stores/import/importing';
-import { STEP_WORDS } from '@/wording/importing';
+import { STEP_WORDS, previewBelowWords } from '@/wording/importing';
 import { size } from '@/constants/layout';
 import { Column } from '@/components/common/Box';
 import { StyleSheet } from 'react-native';
@@ -12,7 +13,7 @@ import { StyleSheet } from 'react-native';
 /** The one thing to do next, or how far the work has come. */
 export function ImportFooter(): ReactElement {
   const navigation = useStack();
-  const { source, preview, done, busy, failure } = useImport();
+  const { source, reading, preview, done, busy, failure } = useImport();
   if (busy) {
     const percent = Math.round(busy.share * 100);
     return (
@@ -38,7 +39,17 @@ export function ImportFooter(): ReactElement {
         onPress={() => void chooseFile()}
       />
     );
-  return <Button label="Add to my diary" disabled={!preview} onPress={() => void addToDiary()} />;
+  return (
+    <>
+      {/* A table's preview lies below its columns, out of sight. */}
+      {source.type === 'table' && preview && (
+        <AppText variant="small" muted center maxScale={1.4}>
+          {previewBelowWords(countEntries(preview.added), reading?.found?.unreadable.length ?? 0)}
+        </AppText>
+      )}
+      <Button label="Add to my diary" disabled={!preview} onPress={() => void addToDiary()} />
+    </>
+  );
 }
 
 // As high as the button whose place it takes.

@@ -71,8 +71,8 @@ const MIGRAINE_BUDDY = new Map<string, Role>([
 ]);
 
 export const isMigraineBuddy = (headers: readonly string[]): boolean =>
-  [/^\s*lasted\s*$/i, /^\s*started\s*$/i, /^\s*pain.level\s*$/i, /^\s*helpful.medication\s*$/i].every((name) =>
-    headers.some((header) => name.test(header)),
+  [/^\s*lasted\s*$/i, /^\s*started\s*$/i, /^\s*pain.level\s*$/i, /^\s*helpful.medication\s*$/i].every(
+    (name) => headers.some((header) => name.test(header)),
   );
 
 /** In another language it has the same columns under other names. */

@@ -1,3 +1,4 @@
+import { remembering } from '@/domain/import/dateCells';
 import { isFigure, readNumber, severityOn, type Scale } from '@/domain/import/numberCells';
 import { checkedRecord, refuse } from '@/domain/import/problems';
 import { folded } from '@/domain/records/matching';
@@ -5,25 +6,16 @@ import {
   noRecords,
   type DailyLog,
   type Dose,
-  type Effect,
   type Kind,
   type Medication,
   type Records,
   type Severity,
 } from '@/domain/records/records';
 import { dateOf } from '@/domain/time/timestamps';
-import { ROLES, isCoordinates, type Role } from './columns';
+import { isCoordinates, type Role } from './columns';
+import { EFFECT_OF, dosesIn } from './rowDoses';
 import { timesOf, type Cells, type TimeRules } from './rowTimes';
-import {
-  chipsIn,
-  isBlank,
-  itemsIn,
-  kindNamed,
-  knownMedicine,
-  readDose,
-  severityNamed,
-  typeNamed,
-} from './vocabulary';
+import { chipsIn, isBlank, itemsIn, kindNamed, severityNamed, typeNamed } from './vocabulary';
 
 export interface RowRules extends TimeRules {
   headers: readonly string[];
@@ -35,14 +27,15 @@ export interface RowRules extends TimeRules {
   scale: Scale;
 }
 
-const EFFECTS: [Role, Effect | undefined][] = [
-  ['helpful', 'good'],
-  ['partlyHelpful', 'partial'],
-  ['unhelpful', 'none'],
-  ['medicine', undefined],
-];
+interface Cell {
+  header: string;
+  text: string;
+}
+
 const COORDINATES = /^-?\d{1,3}\.\d{3,}[,; ]+-?\d{1,3}\.\d{3,}$/;
+/** A row with none of these need not be an attack. */
 const ATTACK_ROLES: Role[] = ['severity', 'start', 'end', 'length', 'kind'];
+const CHIP_ROLES: Role[] = ['symptoms', 'triggers', 'sites'];
 
 /** `note` is what the severity alone would lose. */
 function severityIn(cell: string | undefined, scale: Scale): { severity?: Severity; note?: string } {
@@ -56,107 +49,114 @@ function severityIn(cell: string | undefined, scale: Scale): { severity?: Severi
   return { severity, note: severity === undefined ? cell : undefined };
 }
 
-function doseOf(name: string, dose: Partial<Dose>): [Dose, Medication] {
-  const id = `import ${folded(name)}`;
-  const medicine = checkedRecord('medications', { id, name, type: 'other', ...knownMedicine(name) });
-  return [checkedRecord('doses', { ...dose, medicationId: id }), medicine];
-}
+const noted = ({ header, text }: Cell): string => (header ? `${header}: ${text}` : text);
 
 /** Gathers the records in the rows of another diary's table. A row that throws adds nothing. */
 export function rowReader(rules: RowRules): { read(row: string[]): void; records(): Records } {
-  const { headers, roles } = rules;
-  const columns = new Map(
-    ROLES.map((role) => [
-      role,
-      roles.flatMap((other, at) => (other === role && !isCoordinates(headers[at] ?? '') ? at : [])),
-    ]),
-  );
-  const rating = headers[roles.indexOf('severity')]?.trim() ?? '';
+  const columns = rules.headers.map((header, index) => ({
+    header: header.trim(),
+    role: isCoordinates(header) ? 'leftOut' : (rules.roles[index] ?? 'other'),
+  }));
+  const rating = columns.find(({ role }) => role === 'severity')?.header ?? '';
   const ratesKind = kindNamed(rating);
-  const asksWhether = ratesKind !== undefined && /^[^\s]+\s*(\(.*\))?$/.test(rating);
-  const records = noRecords();
+  const asksWhether = ratesKind !== undefined && /^\S+\s*(\(.*\))?$/.test(rating);
+  // The same few words come up in most rows.
+  const [dosesOf, chipsOf, kindOf] = [remembering(dosesIn), remembering(chipsIn), remembering(kindNamed)];
+  const { episodes, doses } = noRecords();
   const days = new Map<string, DailyLog>();
   const medicines = new Map<string, Medication>();
   const rowsAt = new Map<string, string[][]>();
 
-  function read(row: string[]): void {
-    const at = (column: number): string => row[column]?.trim().replace(/\r\n?/g, '\n') ?? '';
-    const filled = (role: Role): number[] =>
-      (columns.get(role) ?? []).filter((column) => !isBlank(at(column)));
-    const cells: Cells = (role) => filled(role).map(at);
-    const noted = (column: number, text = at(column)): string =>
-      [headers[column]?.trim(), text].filter(Boolean).join(': ');
+  function byRole(row: string[]): (role: Role) => Cell[] {
+    const found: Partial<Record<Role, Cell[]>> = {};
+    columns.forEach(({ header, role }, index) => {
+      const text = row[index]?.trim().replace(/\r\n?/g, '\n') ?? '';
+      if (!isBlank(text) && !COORDINATES.test(text)) (found[role] ??= []).push({ header, text });
+    });
+    return (role) => found[role] ?? [];
+  }
 
-    const { unused, ...times } = timesOf(cells, rules);
+  function addToDay(date: string, free: Kind | undefined, notes: string): void {
+    const log = days.get(date);
+    const note = [log?.note, notes].filter(Boolean).join('\n') || undefined;
+    const answer =
+      free && ({ headache: { headacheLevel: 'none' }, vertigo: { dizziness: 0 } } as const)[free];
+    if (free || note) days.set(date, checkedRecord('dailyLogs', { ...log, date, ...answer, note }));
+  }
+
+  function read(row: string[]): void {
+    const filled = byRole(row);
+    const cells: Cells = (role) => filled(role).map(({ text }) => text);
+    const { unused, times } = timesOf(cells, rules);
     const [label = ''] = cells('kind');
-    const kind = (!rules.oneKind && kindNamed(label)) || (rules.kind ?? refuse('unknownKind', label));
-    const headacheType = kind === 'headache' ? itemsIn(label).map(typeNamed).find(Boolean) : undefined;
+    const kind = (!rules.oneKind && kindOf(label)) || (rules.kind ?? refuse('unknownKind', label));
     const { severity, note } = severityIn(cells('severity')[0], rules.scale);
-    const extras = [
-      ...filled('other').filter((column) => !COORDINATES.test(at(column))),
-      ...unused.flatMap(filled),
-    ];
-    if (label && !typeNamed(label) && folded(label) !== kind) extras.push(...filled('kind'));
+    // "Headache: none" is a day without one, and an empty answer to "Headache" says nothing of the day.
+    const isFree = severity === 0 && ratesKind === kind;
+    const isDay = isFree || (asksWhether && ATTACK_ROLES.every((role) => filled(role).length === 0));
 
     // The same file must give the same ids, so that a record is known again after the user has edited it.
-    const start = `import ${kind} ${times.startedAt}`;
+    const start = `import-${kind}-${times.startedAt.replace(/\W/g, '')}`;
     const earlier = rowsAt.get(start) ?? [];
     // Only a time of day can show that two rows are of one attack.
     if (!times.timeUnknown && earlier[0]?.join() === row.join()) refuse('sameRow');
-    const id = `${start} ${earlier.length}`.replace(/\W+/g, '-');
-    // "Headache: none" is a day without one, and an empty answer to "Headache" says nothing of the day.
-    const isFreeDay = severity === 0 && ratesKind === kind;
-    const isDay = isFreeDay || (asksWhether && ATTACK_ROLES.every((role) => cells(role).length === 0));
-    const taken = EFFECTS.flatMap(([role, effect]) =>
-      filled(role).flatMap((column) =>
-        itemsIn(at(column)).flatMap((item) => {
-          const { rest, ...dose } = readDose(item);
-          if (rest) extras.push(column);
-          return dose.name ? { ...dose, effect } : [];
-        }),
-      ),
-    ).map(({ name, ...dose }, index) =>
-      doseOf(name, {
-        ...dose,
-        id: `${id}-${index}`,
-        takenAt: times.startedAt,
-        episodeId: isDay ? undefined : id,
-      }),
-    );
-    if (isDay) extras.push(...(['symptoms', 'triggers', 'sites', 'length'] as const).flatMap(filled));
-    const notes = [
-      ...cells('notes'),
-      ...(note && !isFreeDay ? [noted(roles.indexOf('severity'), note)] : []),
-      ...[...new Set(extras)].map((column) => noted(column)),
-    ].join('\n');
+    const id = `${start}-${earlier.length}`;
 
-    if (isDay) {
-      const free = kind === 'headache' ? { headacheLevel: 'none' as const } : { dizziness: 0 as const };
-      const date = dateOf(times.startedAt);
-      const log = days.get(date);
-      const note = [log?.note, notes].filter(Boolean).join('\n') || undefined;
-      if (isFreeDay || note)
-        days.set(date, checkedRecord('dailyLogs', { ...log, date, ...(isFreeDay && free), note }));
-    } else {
-      const chips = {
-        symptoms: chipsIn(cells('symptoms')),
-        triggers: chipsIn(cells('triggers')),
-        painSites: chipsIn(cells('sites')),
-      };
-      records.episodes.push(
-        checkedRecord('episodes', { id, kind, ...times, headacheType, severity, ...chips, notes }),
+    const extras = new Set(filled('other'));
+    const keep = (role: Role): void => filled(role).forEach((cell) => extras.add(cell));
+    (isDay ? [...unused, ...CHIP_ROLES, 'length' as const] : unused).forEach(keep);
+    if (label && !typeNamed(label) && folded(label) !== kind) keep('kind');
+    const given: [Dose, Medication][] = [];
+    const attack = { takenAt: times.startedAt, episodeId: isDay ? undefined : id };
+    for (const [role, effect] of EFFECT_OF) {
+      for (const cell of filled(role)) {
+        const { taken, saysMore } = dosesOf(cell.text);
+        if (saysMore) extras.add(cell);
+        for (const { dose, medicine } of taken)
+          given.push([
+            checkedRecord('doses', { id: `${id}-${given.length}`, effect, ...attack, ...dose }),
+            medicine,
+          ]);
+      }
+    }
+    const figure = note && !isFree ? [{ header: rating, text: note }] : [];
+    const notes = [...cells('notes'), ...[...figure, ...extras].map(noted)].join('\n');
+
+    if (isDay) addToDay(dateOf(times.startedAt), isFree ? kind : undefined, notes);
+    else {
+      const [symptoms, triggers, painSites] = CHIP_ROLES.map((role) => chipsOf(cells(role).join('\n')));
+      const headacheType =
+        label && kind === 'headache' ? itemsIn(label).map(typeNamed).find(Boolean) : undefined;
+      episodes.push(
+        checkedRecord('episodes', {
+          id,
+          kind,
+          headacheType,
+          severity,
+          symptoms,
+          triggers,
+          painSites,
+          notes,
+          ...times,
+        }),
       );
     }
     earlier.push(row);
     rowsAt.set(start, earlier);
-    for (const [dose, medicine] of taken) {
-      records.doses.push(dose);
+    for (const [dose, medicine] of given) {
+      doses.push(dose);
       if (!medicines.has(medicine.id)) medicines.set(medicine.id, medicine);
     }
   }
 
   return {
     read,
-    records: () => ({ ...records, dailyLogs: [...days.values()], medications: [...medicines.values()] }),
+    records: () => ({
+      ...noRecords(),
+      episodes,
+      doses,
+      dailyLogs: [...days.values()],
+      medications: [...medicines.values()],
+    }),
   };
 }

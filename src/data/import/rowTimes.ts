@@ -33,7 +33,7 @@ export interface TimeRules {
   now: Timestamp;
 }
 
-export type Times = Pick<Episode, 'startedAt' | 'endedAt' | 'endUnknown' | 'timeUnknown'>;
+type Times = Pick<Episode, 'startedAt' | 'endedAt' | 'endUnknown' | 'timeUnknown'>;
 
 /** The roles whose cells are kept in the notes when they give no time, as “morning” and “all day” do not. */
 const TIME_ROLES = ['start', 'end', 'length'] as const;
@@ -79,7 +79,7 @@ function writtenEnd(
 }
 
 /** `unused` are the roles that have a cell which gives no time. */
-export function timesOf(all: Cells, rules: TimeRules): Times & { unused: Role[] } {
+export function timesOf(all: Cells, rules: TimeRules): { times: Times; unused: Role[] } {
   const cells: Cells = (role) => all(role).filter((cell) => role === 'date' || /[\d０-９]/.test(cell));
   const start = startOf(cells, rules);
   if (isFuture(start.startedAt, rules.now)) refuse('future', cells('date').join());
@@ -91,6 +91,7 @@ export function timesOf(all: Cells, rules: TimeRules): Times & { unused: Role[] 
     refuse('future', length ?? cells('end').join(' '));
   const minutes = minutesIn(cells('endOffset'));
   const unused = TIME_ROLES.filter((role) => (role === 'end' ? !written : cells(role).length === 0));
-  if (!end) return { ...start, endUnknown: true, unused };
-  return { ...start, endedAt: minutes === undefined ? end : withOffset(instantOf(end), minutes), unused };
+  if (!end) return { times: { endUnknown: true, ...start }, unused };
+  const endedAt = minutes === undefined ? end : withOffset(instantOf(end), minutes);
+  return { times: { endedAt, ...start }, unused };
 }

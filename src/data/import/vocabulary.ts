@@ -80,8 +80,8 @@ const CHIPS = new Map<string, readonly string[]>([
 ]);
 
 /** Any other word stays as it is written. */
-export const chipsIn = (cells: readonly string[]): string[] => [
-  ...new Set(cells.flatMap(itemsIn).flatMap((item) => CHIPS.get(folded(item)) ?? item)),
+export const chipsIn = (cell: string): string[] => [
+  ...new Set(itemsIn(cell).flatMap((item) => CHIPS.get(folded(item)) ?? item)),
 ];
 
 const MEDICINES = new Map(KNOWN_MEDICINES.map((medicine) => [folded(medicine.name), medicine]));

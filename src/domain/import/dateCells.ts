@@ -82,7 +82,7 @@ export function readOffset(cell: string): string {
   return whole ? `${sign}${hours}:${minutes}` : refuse('notZone', cell);
 }
 
-function remembering<T>(read: (text: string) => T): (text: string) => T {
+export function remembering<T>(read: (text: string) => T): (text: string) => T {
   const known = new Map<string, T>();
   return (text) => (known.has(text) ? known : known.set(text, read(text))).get(text) as T;
 }
@@ -93,7 +93,7 @@ export type WhenReader = (cell: string) => When | undefined;
 /** One for each file: the same dates and times come up again and again, and the library is slow. */
 export function whenReader(): WhenReader {
   const [dates, clocks] = [remembering(readingsOf), remembering(clockOf)];
-  return (cell) => {
+  return remembering((cell) => {
     const text = cell.trim().normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
     if (text.length > LONGEST || !/\d/.test(text)) return undefined;
     const time = TIME_AT_END.exec(text);
@@ -102,7 +102,7 @@ export function whenReader(): WhenReader {
     const clock = time?.[1] && clocks(time[1]);
     if ((before && !readings.dayFirst && !readings.monthFirst) || (time && !clock)) return undefined;
     return { ...readings, clock, offset: time?.[2] && readOffset(time[2]) };
-  };
+  });
 }
 
 /** A date that only one order can read is read that way. */

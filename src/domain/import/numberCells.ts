@@ -33,7 +33,8 @@ export const unitInHeader = (header: string): LengthUnit | undefined =>
 /** Also turns full-width digits and no-break spaces into plain ones. */
 const tidy = (cell: string): string => cell.normalize('NFKC').trim();
 
-export const isFigure = (cell: string): boolean => /^[+-]?[.,]?\d([\d.,]| \d{3})*(e[+-]?\d+)?$/i.test(tidy(cell));
+export const isFigure = (cell: string): boolean =>
+  /^[+-]?[.,]?\d([\d.,]| \d{3})*(e[+-]?\d+)?$/i.test(tidy(cell));
 
 /** Reads `0.5`, `0,5`, `1,013.2` or `1.013,2`. */
 export function readDecimal(cell: string): number {

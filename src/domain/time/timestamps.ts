@@ -50,8 +50,10 @@ export const timestampAt = (instant: number, zone: string): Timestamp =>
 export function fromWallTime(wall: string, zone: string): Timestamp {
   const asUtc = Date.parse(`${wall}Z`);
   const before = zoneOffset(zone, asUtc - DAY_MS);
+  const after = zoneOffset(zone, asUtc + DAY_MS);
+  if (before === after) return withOffset(asUtc - before * MINUTE_MS, before);
   const fits = (offset: number): boolean => zoneOffset(zone, asUtc - offset * MINUTE_MS) === offset;
-  const offset = [before, zoneOffset(zone, asUtc + DAY_MS)].find(fits) ?? before;
+  const offset = [before, after].find(fits) ?? before;
   return timestampAt(asUtc - offset * MINUTE_MS, zone);
 }
 
