@@ -25,8 +25,8 @@ export function withOneRunningSpell(records: Records): Records {
 
 /** A copy that says nothing new leaves the device's record exactly as it is. */
 function combined<R extends RecordOf<Collection>>(collection: Collection, copy: R, own: R): R {
-  const [older, newer] = changedAt(copy) > changedAt(own) ? [own, copy] : [copy, own];
-  const result = collection === 'dailyLogs' ? overlaid(older, newer) : newer;
+  const [older, newer]: [R, R] = changedAt(copy) > changedAt(own) ? [own, copy] : [copy, own];
+  const result = collection === 'dailyLogs' ? overlaid<R>(older, newer) : newer;
   return sameAnswers(result, own) ? own : result;
 }
 
