@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    // Keeping the whole build costs each test a second. Those that are about the worker allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },

@@ -4,6 +4,8 @@ import { size } from '@/constants/layout';
 import { doubleTextSize, expectAccessible } from './support/access';
 import { button, launch, prepare, setTime, stored, tab, tap, touch } from './support/app';
 
+test.use({ serviceWorkers: 'allow' });
+
 const FORECAST = '**/forecast?*';
 const serveFall = (page: Page) => page.route(FORECAST, (route) => route.fulfill({ json: series(fall()) }));
 const strip = (page: Page) => button(page, /^(Air pressure|Pressure unavailable)/);
@@ -15,8 +17,8 @@ async function recordNotifications(page: Page) {
   await page.addInitScript(`window.Notification = class {
     static get permission() { return sessionStorage.permission ?? 'default'; }
     static async requestPermission() { return (sessionStorage.permission = 'granted'); }
-    constructor(title, { body }) { recordNotification(title + '. ' + body); }
-  }`);
+  };
+  ServiceWorkerRegistration.prototype.showNotification = (title, { body }) => recordNotification(title + '. ' + body)`);
   return shown;
 }
 

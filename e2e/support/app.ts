@@ -10,7 +10,7 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name })
 
 const lastTouches = new WeakMap<Page, Contact>();
 /** Under Playwright's clock an event's time moves in steps of up to 100 ms. */
-const PAUSE_MS = DOUBLE_TAP_MS + 150;
+export const PAUSE_MS = DOUBLE_TAP_MS + 150;
 
 /** Taps as a person does, who pauses before a second tap in one place so as not to make a double tap. */
 export async function touch(control: Locator) {

@@ -3,11 +3,12 @@ import { NOW } from '@/__tests__/support/samples';
 import type { Point } from '@/domain/logging/taps';
 
 /** Stops the date alone. Playwright's clock would also replace each event's own time by the time it is handled. */
-export const fixDate = (page: Page, now = NOW) =>
-  page.addInitScript(`Date = new Proxy(Date, {
+export const dateFixedAt = (now: string) => `Date = new Proxy(Date, {
     construct: (Real, args, Kind) => Reflect.construct(Real, args.length ? args : [${Date.parse(now)}], Kind),
     get: (Real, key) => (key === 'now' ? () => ${Date.parse(now)} : Real[key]),
-  })`);
+  })`;
+
+export const fixDate = (page: Page, now = NOW) => page.addInitScript(dateFixedAt(now));
 
 /** Real touches that carry their own times, so that a slow machine changes nothing about how far apart they are. */
 export async function fingerOn(page: Page) {

@@ -1,11 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { iconSize } from '@/constants/layout';
-import { useIconsReady } from '@/stores/icons';
+import { useIcons, type IconName } from '@/stores/icons';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface Props {
   name: IconName;
@@ -15,11 +14,11 @@ interface Props {
 
 /** Decoration only: the words beside it carry the meaning. Its box keeps the layout still while the font loads. */
 export function Icon({ name, color = colors.gold, size = 'medium' }: Props): ReactElement {
-  const ready = useIconsReady();
+  const { Glyph } = useIcons();
   const side = iconSize[size];
   return (
     <View aria-hidden style={{ width: side, height: side, alignItems: 'center', justifyContent: 'center' }}>
-      {ready && <Ionicons name={name} color={color} size={side} />}
+      {Glyph && <Glyph name={name} color={color} size={side} />}
     </View>
   );
 }
