@@ -25,8 +25,8 @@ const text = fc.oneof(
   oneOf(['=1+1, "a"\r\n日本語 <b>', '\ud800', '\uFEFF', '__proto__', ' ']),
 );
 const texts = fc.array(text, { maxLength: 3 });
-/** Validation drops a key that could reach an object's prototype. */
-const factorName = text.filter((name) => name !== '__proto__');
+/** Validation drops a key that could reach an object's prototype, and half a surrogate pair sorts elsewhere after CSV. */
+const factorName = text.filter((name) => name !== '__proto__' && name !== '\ud800');
 const id = fc.oneof(fc.uuid(), text.filter(Boolean));
 const at = fc
   .tuple(fc.integer({ min: Date.UTC(2025, 0), max: Date.UTC(2028, 0) }), oneOf(ZONES))

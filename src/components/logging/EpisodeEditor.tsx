@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Form, SaveButton } from '@/components/common/Form';
 import { Screen } from '@/components/common/Screen';
 import { EpisodeDoses } from '@/components/medicines/EpisodeDoses';
+import { OnsetPressure } from '@/components/weather/OnsetPressure';
 import { colors } from '@/constants/colors';
 import { coveredDates } from '@/domain/logging/episodes';
 import { patch } from '@/domain/records/edits';
@@ -46,6 +47,7 @@ export function EpisodeEditor({ form, onSave, onDelete, children }: Props): Reac
           {children}
         </Card>
         <NotesCard value={episode.notes} onStore={(notes) => change({ notes })} />
+        <OnsetPressure hpa={episode.pressureHpa} />
       </Screen>
     </Form>
   );
