@@ -51,7 +51,7 @@ export function PressureScreen(): ReactElement {
     const hint = `${FETCH_FAILURE_WORDS[failure ?? 'failed'](place)} Logging works without it.`;
     return (
       <EmptyState
-        icon={outside ? 'map-outline' : 'cloud-offline-outline'}
+        icon={outside ? 'location-outline' : 'cloud-offline-outline'}
         title={PRESSURE_UNAVAILABLE}
         hint={hint}
         action={remedy}

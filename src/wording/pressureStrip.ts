@@ -21,22 +21,22 @@ interface Shown {
   age?: string;
 }
 
-const fallWords = ({ start, end, fallHpa }: Drop, now: number, local: Local): string =>
-  start > now
-    ? `${formatPressure(fallHpa, local.units)} fall from ${clockAt(start, local)}`
-    : `${formatPressure(fallHpa, local.units)} fall until ${clockAt(end, local)}`;
+const whenWords = ({ start, end }: Drop, now: number, local: Local): string =>
+  start > now ? `from ${clockAt(start, local)}` : `until ${clockAt(end, local)}`;
 
 export function stripWords({ forecast, place, now, age }: Shown, local: Local): StripWords {
   const hours = hoursFrom(forecast.points, now, NEAR_HOURS);
   const title = formatPressure(hours[0]?.pressureHpa ?? NaN, local.units);
   const trend = trendOf(hours);
   const [drop] = dropsAmong(hours, forecast.points);
-  const fall = drop && fallWords(drop, now, local);
+  const [amount, when] = drop ? [formatPressure(drop.fallHpa, local.units), whenWords(drop, now, local)] : [];
+  const fall = drop && `${amount} fall ${when}`;
   const end = hours.length <= NEAR_HOURS ? endWords(hours.length - 1) : undefined;
   const span = `next ${NEAR_HOURS} h`;
 
   function detail(): (string | undefined)[] {
-    if (forecast.sample) return [SAMPLE_FORECAST, end ?? age ?? fall ?? span];
+    // A small phone has no room for the word "fall" here, and the outlook says it.
+    if (forecast.sample) return [SAMPLE_FORECAST, end ?? age ?? (drop ? `${amount} ${when}` : span)];
     if (end) return [`Forecast ${end}`, age ?? fall];
     if (age) return [fall ?? 'Forecast', age];
     return fall ? [fall, place] : [place, span];

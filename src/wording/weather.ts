@@ -47,7 +47,8 @@ export const largeFallWords = (units: Units): string =>
 
 export const deepLowWords = (units: Units): string => `${formatPressureCutOff(DEEP_LOW_HPA, units)} or less`;
 
-export const onsetWords = (hpa: number, units: Units): string => `Pressure at onset ${formatPressure(hpa, units)}`;
+export const onsetWords = (hpa: number, units: Units): string =>
+  `Pressure at onset ${formatPressure(hpa, units)}`;
 
 export const clockAt = (instant: number, { zone, conventions }: Local): string =>
   formatTime(timestampAt(instant, zone), conventions);

@@ -27,7 +27,7 @@ export function AlertsQuestion({ onDismiss }: { onDismiss: () => void }): ReactE
     >
       <Button
         look="outline"
-        icon="notifications-outline"
+
         label="Allow alerts"
         onPress={() => void askToNotify()}
       />

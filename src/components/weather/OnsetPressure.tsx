@@ -5,5 +5,7 @@ import { onsetWords } from '@/wording/weather';
 
 export function OnsetPressure({ hpa }: { hpa: number | undefined }): ReactElement | null {
   const units = useUnits();
-  return hpa === undefined ? null : <Note icon="speedometer-outline" text={`${onsetWords(hpa, units)}, from the forecast`} />;
+  return hpa === undefined ? null : (
+    <Note icon="speedometer-outline" text={`${onsetWords(hpa, units)}, from the forecast`} />
+  );
 }

@@ -35,12 +35,12 @@ export function PressureTable({
                 <AppText variant="label" digits>
                   {momentAt(at, local)}
                 </AppText>
-                <AppText variant="caption" muted>
+                <AppText variant="caption" color={dropping ? colors.amber : colors.secondary}>
+                  {dropping && 'Drop · '}
                   {CONDITION_WORDS[conditions]}, {formatTemperature(tempC, local.units)}
                 </AppText>
               </Column>
               <AppText variant="label" digits color={dropping ? colors.amber : undefined}>
-                {dropping && 'Drop · '}
                 {formatPressure(pressureHpa, local.units)}
               </AppText>
             </Row>

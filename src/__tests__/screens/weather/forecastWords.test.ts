@@ -12,7 +12,7 @@ describe("Home's strip", () => {
   test.each([
     ['a fall this evening', series(fall(4)), undefined, /Fall ahead8.0 hPa fall from 18:00 · Berlin$/],
     ['a fall under way', series(fall(-2)), undefined, /Falling8.0 hPa fall until 18:00 · Berlin$/],
-    ["a sample's fall", series(fall(4)), SAMPLE, /Fall aheadSample forecast · 8.0 hPa fall from 18:00$/],
+    ["a sample's fall", series(fall(4)), SAMPLE, /Fall aheadSample forecast · 8.0 hPa from 18:00$/],
     ['a fall that is over a day off', series(fall(25)), undefined, /SteadyBerlin · next 24 h$/],
   ])('tells of %s', async (_, points, headers, words) => {
     await launchWithForecast({ points, headers });
