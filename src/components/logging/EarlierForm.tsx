@@ -12,6 +12,8 @@ import type { Earlier } from '@/domain/logging/earlier';
 import { coveredDates } from '@/domain/logging/episodes';
 import { lengthOf } from '@/domain/logging/episodeTimes';
 import type { Dose, Episode } from '@/domain/records/records';
+import { shiftDate } from '@/domain/time/dates';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useRunningSpell } from '@/hooks/useRunningSpell';
 import { newId } from '@/services/device/ids';
 import { EndByClock, LengthButtons } from './EndButtons';
@@ -41,6 +43,7 @@ interface Props {
 export function EarlierForm({ answers, episode, doses, onChange }: Props): ReactElement {
   const { date, clock, length, episode: details } = answers;
   const { kind } = details;
+  const { today } = useCalendar();
   const accent = accents[kind];
   const [asked, setAsked] = useState(false);
   const showsMore = asked || hasDetails(details) || details.notes !== '';
@@ -50,6 +53,11 @@ export function EarlierForm({ answers, episode, doses, onChange }: Props): React
     setAsked(true);
     onChange((old) => ({ episode: { ...old.episode, ...fields } }));
   };
+  // Of an attack that went on for days, people know when it ended and not how long it was.
+  const mayBeLong = date !== undefined && date < shiftDate(today, -1);
+  const endByClock = episode && (
+    <EndByClock times={episode} onChange={(times) => onChange(() => ({ length: lengthOf(times) }))} />
+  );
   return (
     <>
       <Question title="Day">
@@ -80,6 +88,7 @@ export function EarlierForm({ answers, episode, doses, onChange }: Props): React
           others={others}
           onChange={(picked) => onChange(() => ({ length: picked }))}
         />
+        {mayBeLong && endByClock}
       </Question>
       <Question title="Medicines">
         <MedicineChips
@@ -102,9 +111,7 @@ export function EarlierForm({ answers, episode, doses, onChange }: Props): React
       {episode && <LockedDateNote date={coveredDates(episode).to} />}
       {showsMore ? (
         <>
-          {episode && (
-            <EndByClock times={episode} onChange={(times) => onChange(() => ({ length: lengthOf(times) }))} />
-          )}
+          {!mayBeLong && endByClock}
           <SameAsLastTime episode={details} onChange={changeDetails} />
           <EpisodeTopics episode={details} onChange={changeDetails} />
           <NotesCard value={details.notes} onStore={(notes) => changeDetails({ notes })} />

@@ -1,20 +1,27 @@
 import type { Collection, RecordOf } from '@/domain/records/records';
-import type { Timestamp } from '@/domain/time/timestamps';
+import { dateOf, type Timestamp } from '@/domain/time/timestamps';
 import { useClock } from '@/stores/clock';
-import { formatDate, formatTime } from '@/wording/formats';
+import { formatDate, formatMoment, formatTime } from '@/wording/formats';
 import { EPISODE_WORDS } from '@/wording/labels';
 import { medicineName } from '@/wording/medicines';
 import { recentRecords } from './diary';
 
 export const clockTime = (at: Timestamp): string => formatTime(at, useClock.getState().conventions);
 
+function timed(subject: string, at: Timestamp): string {
+  const { today, conventions } = useClock.getState();
+  return dateOf(at) === today
+    ? `${subject} at ${clockTime(at)}`
+    : `${subject}, ${formatMoment(at, today, conventions)}`;
+}
+
 const LABELS: { [C in Collection]: (record: RecordOf<C>) => string } = {
   episodes: ({ kind, startedAt, timeUnknown }) =>
-    timeUnknown ? EPISODE_WORDS[kind] : `${EPISODE_WORDS[kind]} at ${clockTime(startedAt)}`,
-  doses: (dose) => `${medicineName(recentRecords().medications, dose)} at ${clockTime(dose.takenAt)}`,
+    timeUnknown ? EPISODE_WORDS[kind] : timed(EPISODE_WORDS[kind], startedAt),
+  doses: (dose) => timed(medicineName(recentRecords().medications, dose), dose.takenAt),
   medications: ({ name }) => name,
   dailyLogs: ({ date }) => `Daily log for ${formatDate(date, useClock.getState().conventions)}`,
-  warningSigns: ({ at }) => `Warning sign at ${clockTime(at)}`,
+  warningSigns: ({ at }) => timed('Warning sign', at),
   lookBacks: () => 'Look-back',
   appointments: () => 'Appointment',
 };

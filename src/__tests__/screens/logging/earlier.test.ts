@@ -29,6 +29,15 @@ test('a three-day headache whose time is not known covers three dates, and shows
   expect(screen.queryByText(/00:00/)).toBeNull();
 });
 
+test('one that began days ago can be given its end at once, and Undo names its date', async () => {
+  await openEarlier('headache');
+  await tap('Another day', 'Sun 7 Mar', '16:00');
+  expect(control('3 days')).toBeDisabled();
+  await tap('Give the time it ended', 'End: Today', 'End: 06:00', 'Save');
+  expect(await episodes()).toMatchObject([{ endedAt: '2027-03-10T06:00:00+01:00' }]);
+  expect(screen.getByText('Headache, Sun 7 Mar, 16:00')).toBeOnTheScreen();
+});
+
 test('the same medicine twice is two doses at the start, at its strength', async () => {
   await openEarlier('vertigo');
   await tap('Yesterday', '07:00', 'Exact time');

@@ -43,14 +43,15 @@ export function EndQuestion({ spell, now, onStillGoing, onEnd }: Props): ReactEl
       <Button look="outline" label="Don't know" onPress={() => onEnd(undefined)} />
       {picking ? (
         <>
+          <AppText variant="label">How long did it last?</AppText>
           <EndButtons times={times ?? timesOf(spell)} unanswered={!times} others={[]} onChange={setTimes} />
-          {times && !problem && <AppText digits>End: {endWords(times, calendar)}</AppText>}
-          <FieldError message={problem ? TIME_PROBLEM_WORDS[problem] : undefined} />
           <Button
             label="Save this end"
             disabled={!endedAt || Boolean(problem)}
             onPress={() => onEnd(endedAt)}
           />
+          {times && !problem && <AppText digits>End: {endWords(times, calendar)}</AppText>}
+          <FieldError message={problem ? TIME_PROBLEM_WORDS[problem] : undefined} />
         </>
       ) : (
         <Button look="outline" label="Ended at…" onPress={() => setPicking(true)} />

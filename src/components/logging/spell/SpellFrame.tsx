@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.night },
   call: { paddingHorizontal: space.lg, paddingBottom: space.sm, backgroundColor: colors.emergency },
   signs: { flexGrow: 0, flexShrink: 1, backgroundColor: colors.emergency },
-  signsContent: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  signsContent: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   dimmedHeader: { backgroundColor: colors.emergencyDeep },
   body: { flex: 1, minHeight: size.stopButton + size.target },
   bodyAlone: { minHeight: '55%' },
