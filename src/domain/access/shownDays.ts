@@ -1,4 +1,4 @@
-import { entryCount, type Day } from '@/domain/counts/days';
+import { blankDay, entryCount, type Day } from '@/domain/counts/days';
 import type { Episode } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { isDateLocked, isEpisodeUnlocked } from './access';
@@ -12,7 +12,7 @@ export interface ShownDay extends Day {
 export function shownDay(day: Day, firstOpen: DateKey): ShownDay {
   if (!isDateLocked(day.date, firstOpen)) return { ...day, locked: 0 };
   const episodes = day.episodes.filter((episode) => isEpisodeUnlocked(episode, firstOpen));
-  return { date: day.date, episodes, doses: [], warningSigns: [], locked: entryCount(day) - episodes.length };
+  return { ...blankDay(day.date), episodes, locked: entryCount(day) - episodes.length };
 }
 
 export const holdsEntries = (day: ShownDay): boolean => day.locked + entryCount(day) > 0;

@@ -1,4 +1,6 @@
+import { IMPACTS } from '@/domain/logging/dailyLog';
 import { byStart, coveredDates, durationSec, startDate } from '@/domain/logging/episodes';
+import { isRescueDose } from '@/domain/medicines/rescue';
 import {
   PERIODS,
   doseDate,
@@ -18,6 +20,8 @@ export interface Day {
   /** Every episode that covers the date, earliest first. */
   episodes: Episode[];
   doses: Dose[];
+  /** Those of `doses` that are not a preventive's. */
+  rescueDoses: Dose[];
   warningSigns: WarningSign[];
   log?: DailyLog;
 }
@@ -25,7 +29,13 @@ export interface Day {
 /** A day without an answer is `unrecorded`, and is never counted as free. */
 export type DayStatus = 'affected' | 'free' | 'unrecorded';
 
-const blankDay = (date: DateKey): Day => ({ date, episodes: [], doses: [], warningSigns: [] });
+export const blankDay = (date: DateKey): Day => ({
+  date,
+  episodes: [],
+  doses: [],
+  rescueDoses: [],
+  warningSigns: [],
+});
 
 function gather(records: Records, range: DateRange): Map<DateKey, Day> {
   const days = new Map<DateKey, Day>();
@@ -38,7 +48,11 @@ function gather(records: Records, range: DateRange): Map<DateKey, Day> {
     const inside = { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
     for (const date of from === to ? [from] : datesIn(inside)) on(date)?.episodes.push(episode);
   }
-  for (const dose of records.doses) on(doseDate(dose))?.doses.push(dose);
+  for (const dose of records.doses) {
+    const day = on(doseDate(dose));
+    day?.doses.push(dose);
+    if (day && isRescueDose(dose, records.medications)) day.rescueDoses.push(dose);
+  }
   for (const sign of records.warningSigns) on(dateOf(sign.at))?.warningSigns.push(sign);
   for (const log of records.dailyLogs) {
     const day = on(log.date);
@@ -83,11 +97,15 @@ export interface ConditionCounts extends Record<DayStatus, number> {
   seconds: number;
 }
 
-export interface DayCounts extends Record<Kind, ConditionCounts> {
+export type Impact = (typeof IMPACTS)[number];
+
+export interface DayCounts extends Record<Kind, ConditionCounts>, Record<Impact, number> {
+  /** Days with rescue medicine. */
   medication: number;
-  inBed: number;
-  offWork: number;
-  noDriving: number;
+  /** Days with a warning sign. */
+  warningSigns: number;
+  /** Days on which each question was answered at all. With none, its count is "not recorded", and not 0. */
+  answered: Record<Impact, number>;
 }
 
 export const episodesStartedOn = (days: readonly Day[], kind: Kind): Episode[] =>
@@ -109,12 +127,17 @@ export function countDays(days: readonly Day[], today: DateKey): DayCounts {
       seconds: episodes.reduce((sum, episode) => sum + (durationSec(episode) ?? 0), 0),
     };
   };
+  const impacts = (test: (answer?: boolean) => unknown): Record<Impact, number> =>
+    Object.fromEntries(IMPACTS.map((name) => [name, count((day) => test(day.log?.[name]))])) as Record<
+      Impact,
+      number
+    >;
   return {
     vertigo: condition('vertigo'),
     headache: condition('headache'),
-    medication: count((day) => day.doses.length),
-    inBed: count((day) => day.log?.inBed),
-    offWork: count((day) => day.log?.offWork),
-    noDriving: count((day) => day.log?.noDriving),
+    medication: count((day) => day.rescueDoses.length),
+    warningSigns: count((day) => day.warningSigns.length),
+    ...impacts(Boolean),
+    answered: impacts((answer) => answer !== undefined),
   };
 }
