@@ -5,9 +5,11 @@ import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { ListView } from '@/components/history/ListView';
 import { MonthView } from '@/components/history/MonthView';
+import { useReadYear } from '@/components/history/useReadAhead';
 import { YearView } from '@/components/history/YearView';
 import { space } from '@/constants/layout';
 import { EVERY_ENTRY } from '@/domain/history/entrySearch';
+import { lastMonthShowing } from '@/domain/history/years';
 import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 
@@ -24,10 +26,22 @@ export function HistoryScreen(): ReactElement {
   // Until another month is chosen, the calendar follows today past midnight.
   const [chosen, setChosen] = useState<MonthKey>();
   const [search, setSearch] = useState(EVERY_ENTRY);
-  const month = chosen ?? monthOf(today);
+  const [chosenLast, setChosenLast] = useState<MonthKey>();
+  const thisMonth = monthOf(today);
+  const month = chosen ?? thisMonth;
+  const last = chosenLast ?? thisMonth;
+  useReadYear(thisMonth);
+
+  const showYear = (end?: MonthKey): void => setChosenLast(end && end < thisMonth ? end : undefined);
+
+  function show(other: typeof view): void {
+    if (other === 'year' && view === 'calendar') showYear(lastMonthShowing(month, last));
+    setView(other);
+  }
 
   function openMonth(other?: MonthKey): void {
     setChosen(other);
+    if (!other) showYear();
     setView('calendar');
   }
 
@@ -41,12 +55,12 @@ export function HistoryScreen(): ReactElement {
       }
     >
       <View style={styles.views}>
-        <Segments subject="View" segments={VIEWS} value={view} onChange={setView} />
+        <Segments subject="View" segments={VIEWS} value={view} onChange={show} />
       </View>
       {view === 'calendar' && (
-        <MonthView month={month} onMonth={setChosen} onChooseMonth={() => setView('year')} />
+        <MonthView month={month} onMonth={setChosen} onChooseMonth={() => show('year')} />
       )}
-      {view === 'year' && <YearView month={month} onMonth={setChosen} onOpen={openMonth} />}
+      {view === 'year' && <YearView last={last} onLast={showYear} onOpen={openMonth} />}
       {view === 'list' && <ListView search={search} onSearch={setSearch} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ export { FirstLaunch } from '@/components/firstLaunch/FirstLaunch';
 export { SheetHost } from '@/components/logging/SheetHost';
 export { EndQuestion } from '@/components/logging/spell/EndQuestion';
 export { DayScreen } from '../history/DayScreen';
+export { MissedDaysScreen } from '../history/MissedDaysScreen';
 export { LookBackScreen } from '../insights/LookBackScreen';
 export { ReportsScreen } from '../reports/ReportsScreen';
 export { VisitScreen } from '../reports/VisitScreen';

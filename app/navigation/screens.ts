@@ -89,6 +89,11 @@ export const STACK = {
     'history',
     laterScreen((code) => code.DayScreen),
   ),
+  MissedDays: screen(
+    'missed-days',
+    'log',
+    laterScreen((code) => code.MissedDaysScreen),
+  ),
   Medicines: screen(
     'medicines',
     'settings',

@@ -131,8 +131,9 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
     start: { pro: true, records: LIGHT_DIARY, settings },
     views: [
       { name: 'calendar', path: '/history', shows: 'March in days' },
-      { name: 'year', taps: ['Year'], shows: '2027 in days' },
-      { name: 'year chooser', taps: ['2027, choose a year'], shows: 'Go to a year', overlay: true },
+      { name: 'year', taps: ['Year'], shows: '12 months in days' },
+      { name: 'trend table', taps: ['Table'], shows: 'Of recorded days' },
+      { name: 'year chooser', taps: [/, choose a year$/], shows: 'Go to a year', overlay: true },
       { name: 'list', taps: ['List'], shows: 'Headaches' },
       { name: 'day', path: '/history/2027-03-02', shows: 'Add to this day' },
       { name: 'an earlier headache', taps: ['Add headache', 'Another day', 'Exact time'], shows: 'Lasted' },
@@ -142,6 +143,7 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
     start: { records: today, settings },
     views: [
       { name: 'locked History', path: '/history', shows: 'Unlock' },
+      { name: 'missed days', path: '/missed-days', shows: /^Each tap is saved/ },
       { name: 'locked day', path: '/history/2027-03-01', shows: 'Unlock' },
       { name: 'locked daily log', taps: ['Add daily log'], shows: 'None of these' },
       { name: 'locked Insights', path: '/insights', shows: 'Visit Prep' },

@@ -1,3 +1,4 @@
+import { notableAnswers } from '@/domain/history/notable';
 import type { DayFlag } from '@/domain/logging/dailyLog';
 import { PERIODS, type DailyLog, type Period } from '@/domain/records/records';
 import { describeEar } from './ears';
@@ -59,3 +60,8 @@ const FIELDS: RowFields<DailyLog> = {
 
 /** A few words for each answer, such as "Dizziness: slight" or "No alcohol". */
 export const describeDailyLog = (log: DailyLog): string[] => detailsOf(FIELDS, log);
+
+/** Only what stands out. Search reads this, so that "alcohol" does not find "No alcohol". */
+export const describeNotable = (log: DailyLog): string[] => describeDailyLog(notableAnswers(log));
+
+export const NOTHING_NOTABLE = 'Nothing to note';

@@ -1,24 +1,20 @@
 import type { ShownDay } from '@/domain/access/shownDays';
-import { dayStatus, entryCount, type Day } from '@/domain/counts/days';
+import { dayStatus, type Day } from '@/domain/counts/days';
+import { bandOf, quietMark } from '@/domain/history/dayMarks';
+import type { CourseChange } from '@/domain/medicines/courses';
 import { PERIODS, type Kind, type Period, type Severity } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { counted, formatDate, type Conventions } from './formats';
 import { HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';
 
-/** `days` has its number, and `daysLabel` stands under it. */
-export const CONDITION_COUNTS: Record<
-  Kind,
-  Record<'episodes' | 'days' | 'daysLabel', (count: number) => string>
-> = {
+export const CONDITION_COUNTS: Record<Kind, Record<'episodes' | 'days', (count: number) => string>> = {
   vertigo: {
     episodes: (count) => counted(count, 'spell'),
     days: (count) => counted(count, 'vertigo day'),
-    daysLabel: (count) => (count === 1 ? 'vertigo day' : 'vertigo days'),
   },
   headache: {
     episodes: (count) => counted(count, 'episode'),
     days: (count) => counted(count, 'headache day'),
-    daysLabel: (count) => (count === 1 ? 'headache day' : 'headache days'),
   },
 };
 
@@ -51,25 +47,40 @@ function conditionWords(day: Day, kind: Kind): string | false {
   const status = dayStatus(day, kind);
   if (status !== 'affected') return status === 'free' && FREE_WORDS[kind];
   const episodes = day.episodes.filter((episode) => episode.kind === kind);
-  const worst = Math.max(0, ...episodes.map(({ severity }) => severity ?? 0)) as Severity;
+  const worst = episodes.reduce<number>((most, { severity = 0 }) => Math.max(most, severity), 0) as Severity;
+  const band = bandOf(day, kind);
   const parts = [
     episodes.length > 0 && CONDITION_COUNTS[kind].episodes(episodes.length),
     worst > 0 && SEVERITY_TEXT[worst],
     ...ratingWords(day, kind),
+    band?.fromBefore && 'from the day before',
+    band?.goesOn && 'into the next day',
   ];
   return AFFECTED_WORDS[kind](parts.filter(Boolean).join(', '));
 }
 
-/** All that a calendar cell shows, in words. Empty for a day without entries. */
+const CHANGE_WORDS: Record<CourseChange['change'], (name: string) => string> = {
+  start: (name) => `${name} started`,
+  stop: (name) => `${name} stopped`,
+};
+
+export const changeWords = ({ change, medicine }: CourseChange): string =>
+  CHANGE_WORDS[change](medicine.name);
+
+/** A day's marks in words. Empty for a day with no entry but a preventive's doses. */
 export function daySummary(day: ShownDay): string {
-  const { doses, warningSigns, log, locked } = day;
+  const { rescueDoses, warningSigns, log, locked } = day;
   const parts = [
     conditionWords(day, 'vertigo'),
     conditionWords(day, 'headache'),
-    doses.length > 0 && counted(doses.length, 'dose of medicine', 'doses of medicine'),
+    quietMark(day) === 'trouble' && 'other symptoms',
+    rescueDoses.length > 0 && counted(rescueDoses.length, 'dose of medicine', 'doses of medicine'),
     warningSigns.length > 0 && counted(warningSigns.length, 'warning sign'),
     log?.menstruation && 'menstruation',
     locked > 0 && lockedWords(locked),
   ].filter(Boolean);
-  return parts.length === 0 && entryCount(day) > 0 ? 'daily log, symptoms not rated' : parts.join('; ');
+  return parts.length === 0 && log ? 'daily log, symptoms not rated' : parts.join('; ');
 }
+
+export const LOCKED_RATING =
+  'A rating for a locked day will be locked too. It is kept and counted, and any earlier answer stays hidden and unchanged.';

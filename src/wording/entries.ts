@@ -1,11 +1,12 @@
 import type { Entry } from '@/domain/history/entries';
-import type { RowTexts } from '@/domain/history/entrySearch';
+import type { Searched } from '@/domain/history/entrySearch';
+import { aboveZero } from '@/domain/history/notable';
 import { durationSec, isBare, isRunning } from '@/domain/logging/episodes';
-import type { Dose, Effect, Episode, Medication, WarningSign } from '@/domain/records/records';
+import type { Dose, Effect, Episode, Medication, RecordOf, WarningSign } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
 import { chipLabel } from './chips';
-import { DAILY_LOG, describeDailyLog } from './dailyLog';
+import { DAILY_LOG, describeNotable } from './dailyLog';
 import { describeEar } from './ears';
 import {
   formatDay,
@@ -15,7 +16,7 @@ import {
   formatTime,
   type Conventions,
 } from './formats';
-import { EPISODE_WORDS, HEADACHE_TYPE_WORDS, SEVERITY_WORDS } from './labels';
+import { EPISODE_WORDS, HEADACHE_TYPE_WORDS, KIND_WORDS, SEVERITY_WORDS } from './labels';
 import { doseName } from './medicines';
 import { detailsOf, type RowFields } from './rowFields';
 
@@ -43,8 +44,8 @@ const EPISODE_FIELDS: RowFields<Episode> = {
   symptoms: chips,
   painSites: chips,
   triggers: chips,
-  earLeft: (ear) => describeEar('earLeft', ear),
-  earRight: (ear) => describeEar('earRight', ear),
+  earLeft: (ear) => describeEar('earLeft', aboveZero(ear)),
+  earRight: (ear) => describeEar('earRight', aboveZero(ear)),
   notes: (notes) => notes,
   pressureHpa: 'notShown',
   createdAt: 'notShown',
@@ -111,23 +112,25 @@ export function entryWords({ type, record }: Entry, medications: readonly Medica
 
 /** When an entry happened, for a row under `date`. One from another date names its own. */
 export function entryTime(
-  { type, record, at }: Entry,
+  { at, timeUnknown }: Entry,
   date: DateKey,
   today: DateKey,
   conventions: Conventions,
 ): string {
   const sameDate = dateOf(at) === date;
-  if (type === 'episode' && record.timeUnknown)
+  if (timeUnknown)
     return sameDate ? 'Time not known' : `${formatDay(dateOf(at), today, conventions)}, time not known`;
   return sameDate ? formatTime(at, conventions) : formatMoment(at, today, conventions);
 }
 
 const textOf = ({ title, length, details }: EntryWords): string => [title, length?.shown, details].join(' ');
 
-/** What search looks in: all that a row shows but its date and time. */
-export const ROW_TEXTS: RowTexts = {
-  episodes: (episode) => textOf(episodeWords(episode)),
+/** What search looks in: all that a row shows but its date and time, and an attack's condition. */
+export const ROW_WORDS: {
+  [C in Searched]: (record: RecordOf<C>, medications: readonly Medication[]) => string;
+} = {
+  episodes: (episode) => `${KIND_WORDS[episode.kind]} ${textOf(episodeWords(episode))}`,
   doses: (dose, medications) => textOf(doseWords(dose, medications)),
   warningSigns: (sign) => textOf(signWords(sign)),
-  dailyLogs: (log) => [DAILY_LOG, ...describeDailyLog(log)].join(' '),
+  dailyLogs: (log) => [DAILY_LOG, ...describeNotable(log)].join(' '),
 };

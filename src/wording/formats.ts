@@ -113,6 +113,8 @@ export function formatDurationInUnits(seconds: number, style: 'short' | 'spoken'
     .join(' ');
 }
 
-/** For History: `1:05`, and from an hour up `2 h 10 min` or `1 d 8 h`. */
+/** For History: `20 s`, `1:05 min`, `20 min`, `2 h 10 min` or `1 d 8 h`. None of them reads as a clock time. */
 export const formatDuration = (seconds: number): string =>
-  seconds < 3600 ? `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}` : formatDurationInUnits(seconds);
+  seconds > 60 && seconds < 3600 && seconds % 60 > 0
+    ? `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)} min`
+    : formatDurationInUnits(seconds);

@@ -50,7 +50,9 @@ test('an episode that reaches an open date is open, and the rest of its first da
     settings: DAY_NINE,
     path: '/history',
   });
-  expect(control('Friday 5 March 2027, headache: 1 episode; 3 locked entries')).toBeOnTheScreen();
+  expect(
+    control('Friday 5 March 2027, headache: 1 episode, into the next day; 3 locked entries'),
+  ).toBeOnTheScreen();
   expect(control(/^Headache, 22:00/)).toBeOnTheScreen();
   expectNoLeak();
 });

@@ -83,8 +83,10 @@ test('Monday 22:00 to Wednesday 06:00 is 32 hours', () => {
 });
 
 test.each([
-  [0, '00:00', '0:00', '0 seconds'],
-  [65, '01:05', '1:05', '1 minute 5 seconds'],
+  [0, '00:00', '0 s', '0 seconds'],
+  [65, '01:05', '1:05 min', '1 minute 5 seconds'],
+  [20, '00:20', '20 s', '20 seconds'],
+  [1200, '20:00', '20 min', '20 minutes'],
   [3600, '1:00:00', '1 h', '1 hour'],
   [7800, '2:10:00', '2 h 10 min', '2 hours 10 minutes'],
   [115_200, '32:00:00', '1 d 8 h', '1 day 8 hours'],

@@ -3,9 +3,12 @@ import type { Entry } from '@/domain/history/entries';
 import { searchRecords, type EntryFilter } from '@/domain/history/entrySearch';
 import { keyOf, type Dose } from '@/domain/records/records';
 import { describeDailyLog } from '@/wording/dailyLog';
-import { ROW_TEXTS, entryTime, entryWords } from '@/wording/entries';
+import { entryTime, entryWords } from '@/wording/entries';
+import { searchTexts } from '@/wording/searchTexts';
 import { fixture } from '../support/backups';
 import { NOW, dose, headache, medicine } from '../support/samples';
+
+const BRITISH = { hour12: false, dateOrder: 'dmy', firstWeekday: 1 } as const;
 
 test.each<[Partial<Dose>, string]>([
   [{}, 'Sumatriptan'],
@@ -22,9 +25,8 @@ test.each<[Partial<Dose>, string]>([
 test('a headache shows its type, and no clock time when that is not known', () => {
   const at = '2027-03-08T00:00:00+01:00';
   const record = headache(at, { headacheType: 'tension', severity: 1, timeUnknown: true });
-  const entry: Entry = { type: 'episode', at, record };
-  const timeUnder = (date: string) =>
-    entryTime(entry, date, '2027-03-10', { hour12: false, dateOrder: 'dmy', firstWeekday: 1 });
+  const entry: Entry = { type: 'episode', at, record, timeUnknown: true };
+  const timeUnder = (date: string) => entryTime(entry, date, '2027-03-10', BRITISH);
   expect(entryWords(entry, []).details).toBe('Tension-type · Mild');
   expect(timeUnder('2027-03-08')).toBe('Time not known');
   expect(timeUnder('2027-03-09')).toBe('Mon 8 Mar, time not known');
@@ -60,6 +62,10 @@ test.each<[string, EntryFilter, string[]]>([
   ['hearing loss', 'dailyLog', ['2027-03-02']],
 ])('a search for “%s” in %s finds the rows that show it', (query, filter, keys) => {
   const { records } = readBackup(fixture('backup-v2.json'));
-  const { episodes, doses, warningSigns, dailyLogs } = searchRecords(records, { filter, query }, ROW_TEXTS);
+  const { episodes, doses, warningSigns, dailyLogs } = searchRecords(
+    records,
+    { filter, query },
+    searchTexts(records.medications, BRITISH),
+  );
   expect([...episodes, ...doses, ...warningSigns, ...dailyLogs].map(keyOf)).toEqual(keys);
 });

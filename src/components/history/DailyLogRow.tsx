@@ -4,18 +4,19 @@ import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
 import type { DailyLog } from '@/domain/records/records';
 import { useStack } from '@/hooks/useScreen';
-import { DAILY_LOG, describeDailyLog } from '@/wording/dailyLog';
+import { DAILY_LOG, NOTHING_NOTABLE, describeDailyLog, describeNotable } from '@/wording/dailyLog';
 import { RowFrame } from './RowFrame';
 
 interface Props {
   log: DailyLog;
-  /** Shows every answer, not only two lines. */
-  whole?: boolean;
+  /** Two lines of what was notable, all of that, or every answer. */
+  shows?: 'twoLines' | 'notable' | 'everything';
 }
 
-export const DailyLogRow = memo(function DailyLogRow({ log, whole }: Props): ReactElement {
+export const DailyLogRow = memo(function DailyLogRow({ log, shows = 'twoLines' }: Props): ReactElement {
   const navigation = useStack();
-  const answers = describeDailyLog(log);
+  const words = shows === 'everything' ? describeDailyLog(log) : describeNotable(log);
+  const answers = words.length > 0 ? words : [NOTHING_NOTABLE];
   return (
     <RowFrame
       label={[DAILY_LOG, ...answers].join(', ')}
@@ -23,7 +24,7 @@ export const DailyLogRow = memo(function DailyLogRow({ log, whole }: Props): Rea
       onPress={() => navigation.navigate('DailyLog', { date: log.date })}
     >
       <AppText>{DAILY_LOG}</AppText>
-      <AppText variant="small" muted numberOfLines={whole ? undefined : 2}>
+      <AppText variant="small" muted numberOfLines={shows === 'twoLines' ? 2 : undefined}>
         {answers.join(' · ')}
       </AppText>
     </RowFrame>

@@ -9,22 +9,24 @@ import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import type { ShownDay } from '@/domain/access/shownDays';
 import { entryCount } from '@/domain/counts/days';
-import { entriesOf } from '@/domain/history/entries';
+import { entriesOf, type UnknownStarts } from '@/domain/history/entries';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useStack } from '@/hooks/useScreen';
 import { lockedWords, spokenDate } from '@/wording/days';
 import { formatDay } from '@/wording/formats';
 import { DailyLogRow } from './DailyLogRow';
-import { EntryRow } from './EntryRow';
+import { EntryList } from './EntryList';
+
+interface Props {
+  day: ShownDay;
+  /** It is a search's result, so that nothing that may have matched is cut off or folded. */
+  whole?: boolean;
+  /** For a list that may leave a dose's attack out. */
+  unknown?: UnknownStarts;
+}
 
 /** A day in a list, with its newest entry first. Its heading opens the day. */
-export const DayCard = memo(function DayCard({
-  day,
-  whole,
-}: {
-  day: ShownDay;
-  whole?: boolean;
-}): ReactElement {
+export const DayCard = memo(function DayCard({ day, whole, unknown }: Props): ReactElement {
   const navigation = useStack();
   const { today, conventions } = useCalendar();
   const { date, locked, log } = day;
@@ -50,12 +52,14 @@ export const DayCard = memo(function DayCard({
           )}
         </Row>
       </Tap>
-      {entriesOf(day)
-        .reverse()
-        .map((entry) => (
-          <EntryRow key={`${entry.type} ${entry.record.id}`} entry={entry} date={date} whole={whole} />
-        ))}
-      {log && <DailyLogRow log={log} whole={whole} />}
+      <EntryList
+        entries={entriesOf(day, unknown).reverse()}
+        date={date}
+        whole={whole}
+        opened={whole}
+        nested
+      />
+      {log && <DailyLogRow log={log} shows={whole ? 'notable' : 'twoLines'} />}
     </Card>
   );
 });

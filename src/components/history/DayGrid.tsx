@@ -2,26 +2,29 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { ShownDay } from '@/domain/access/shownDays';
+import type { CourseChange } from '@/domain/medicines/courses';
+import type { Kind } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { WEEK_DAYS, inWeeks } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
 import { SHORT_WEEKDAY_NAMES } from '@/wording/formats';
 import { DayCell } from './DayCell';
+import { CELL_GAP } from './markScale';
 import type { GridKeys } from './useGridKeys';
 
 interface Props {
   /** Consecutive days: a week or a month. */
   days: readonly ShownDay[];
+  lanes: readonly Kind[];
+  changes: readonly CourseChange[];
   complete: boolean;
   selected?: DateKey;
   onOpen: (date: DateKey) => void;
   keys?: GridKeys;
 }
 
-const CELL_GAP = 3;
-
 /** Cells are keyed by their place, so that another month reuses them. */
-export function DayGrid({ days, complete, selected, onOpen, keys }: Props): ReactElement {
+export function DayGrid({ days, lanes, changes, complete, selected, onOpen, keys }: Props): ReactElement {
   const { today, conventions } = useCalendar();
   return (
     <View style={styles.grid}>
@@ -41,6 +44,9 @@ export function DayGrid({ days, complete, selected, onOpen, keys }: Props): Reac
                 day={day}
                 today={today}
                 conventions={conventions}
+                lanes={lanes}
+                changes={changes}
+                leads={!week[column - 1]}
                 complete={complete}
                 selected={selected === undefined ? undefined : day.date === selected}
                 onOpen={onOpen}
@@ -60,6 +66,5 @@ export function DayGrid({ days, complete, selected, onOpen, keys }: Props): Reac
 const styles = StyleSheet.create({
   grid: { gap: CELL_GAP },
   week: { flexDirection: 'row', gap: CELL_GAP },
-  // A cell's edge takes part of the row, so a gap has one too.
-  place: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
+  place: { flex: 1 },
 });

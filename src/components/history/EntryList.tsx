@@ -1,22 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { KindMark } from '@/components/common/KindMark';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { iconSize, space } from '@/constants/layout';
-import type { Entry } from '@/domain/history/entries';
+import { inTimeOrder, nestDoses, type Entry, type Nested } from '@/domain/history/entries';
 import { groupEntries, type EntryGroup } from '@/domain/history/entryGroups';
 import type { DateKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { groupWords } from '@/wording/logging';
 import { medicineName } from '@/wording/medicines';
-import { EntryRow } from './EntryRow';
-import { markSize } from './markScale';
-import { SignMark } from './SignMark';
+import { EntryMark, EntryRow } from './EntryRow';
 
 const ROWS_AT_A_TIME = 40;
 
@@ -42,12 +39,40 @@ interface Listing {
   date: DateKey;
   /** Shows every detail, not only two lines. */
   whole?: boolean;
+  /** Groups start open. */
+  opened?: boolean;
 }
 
-function Group({ group, ...listing }: Listing & { group: EntryGroup }): ReactElement {
+interface Attacks extends Listing {
+  doses?: Nested['doses'];
+}
+
+/** The doses of some attacks, set in under them. */
+function DosesOf({ attacks, doses, ...listing }: Attacks & { attacks: readonly Entry[] }): ReactNode {
+  const own = attacks.flatMap(({ type, record }) => (type === 'episode' && doses?.get(record.id)) || []);
+  return (
+    own.length > 0 && (
+      <View style={styles.inside}>
+        <EntryList entries={inTimeOrder(own)} {...listing} />
+      </View>
+    )
+  );
+}
+
+function single(entry: Entry, listing: Attacks): ReactElement {
+  return (
+    <Fragment key={`${entry.type} ${entry.record.id}`}>
+      <EntryRow entry={entry} date={listing.date} whole={listing.whole} />
+      <DosesOf attacks={[entry]} {...listing} />
+    </Fragment>
+  );
+}
+
+function Group({ group, ...listing }: Attacks & { group: EntryGroup }): ReactElement {
   const { conventions } = useCalendar();
   const medications = useMedicineNames();
-  const [open, setOpen] = useState(false);
+  const [toggled, setToggled] = useState<boolean>();
+  const open = toggled ?? listing.opened ?? false;
   const [first] = group.entries;
   const words = groupWords(
     group,
@@ -56,41 +81,46 @@ function Group({ group, ...listing }: Listing & { group: EntryGroup }): ReactEle
   );
   return (
     <>
-      <Tap label={words} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
+      <Tap label={words} aria-expanded={open} onPress={() => setToggled(!open)} style={styles.head}>
         <View style={styles.mark}>
-          {first.type === 'dose' ? (
-            <SignMark sign="dose" size={markSize.key} />
-          ) : (
-            <KindMark kind="vertigo" size={markSize.row} />
-          )}
+          <EntryMark entry={first} medications={medications} />
         </View>
         <AppText digits style={styles.words}>
           {words}
         </AppText>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} color={colors.outline} size="small" />
       </Tap>
-      {open && (
+      {open ? (
         <View style={styles.inside}>
-          <Paged
-            items={group.entries}
-            row={(entry) => <EntryRow key={entry.record.id} entry={entry} {...listing} />}
-          />
+          <Paged items={group.entries} row={(entry) => single(entry, listing)} />
         </View>
+      ) : (
+        <DosesOf attacks={group.entries} {...listing} />
       )}
     </>
   );
 }
 
+interface Props extends Listing {
+  entries: readonly Entry[];
+  /** Doses sit under their attack. */
+  nested?: boolean;
+}
+
 /** Entries in the order given. Repeated spells and doses are one row, which opens to them. */
-export function EntryList({ entries, ...listing }: Listing & { entries: readonly Entry[] }): ReactElement {
+export function EntryList({ entries, nested, ...listing }: Props): ReactElement {
+  const { groups, doses } = useMemo(() => {
+    const rows = nested ? nestDoses(entries) : undefined;
+    return { groups: groupEntries(rows?.entries ?? entries, listing.date), doses: rows?.doses };
+  }, [entries, nested, listing.date]);
   return (
     <Paged
-      items={groupEntries(entries, listing.date)}
+      items={groups}
       row={(group) =>
         group.entries.length > 1 ? (
-          <Group key={group.key} group={group} {...listing} />
+          <Group key={group.key} group={group} doses={doses} {...listing} />
         ) : (
-          <EntryRow key={group.key} entry={group.entries[0]} {...listing} />
+          single(group.entries[0], { ...listing, doses })
         )
       }
     />

@@ -2,19 +2,25 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
+import { KindMark } from '@/components/common/KindMark';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { KINDS } from '@/domain/records/records';
+import type { Day } from '@/domain/counts/days';
+import { kindsAffecting, quietMark } from '@/domain/history/dayMarks';
+import type { CourseChange } from '@/domain/medicines/courses';
+import { useCalendar } from '@/hooks/useCalendar';
+import { changeWords } from '@/wording/days';
+import { formatDate } from '@/wording/formats';
 import { KIND_WORDS } from '@/wording/labels';
 import { markSize } from './markScale';
 import { SignMark, type Sign } from './SignMark';
-import { StrengthMark } from './StrengthMark';
 
-const SIGN_WORDS: [Sign, string][] = [
-  ['free', 'Symptom-free'],
-  ['dose', 'Medicine'],
-  ['warningSign', 'Warning sign'],
-  ['menstruation', 'Menstruation'],
+const SIGNS: [sign: Sign, label: string, isOn: (day: Day) => unknown][] = [
+  ['free', 'Symptom-free', (day) => quietMark(day) === 'free'],
+  ['trouble', 'Other symptoms', (day) => quietMark(day) === 'trouble'],
+  ['dose', 'Rescue medicine', ({ rescueDoses }) => rescueDoses.length],
+  ['warningSign', 'Warning sign', ({ warningSigns }) => warningSigns.length],
+  ['menstruation', 'Menstruation', ({ log }) => log?.menstruation],
 ];
 
 export function Key({ label, children }: { label: string; children: ReactNode }): ReactElement {
@@ -28,29 +34,60 @@ export function Key({ label, children }: { label: string; children: ReactNode })
   );
 }
 
-/** The key to the conditions' shapes, then `children`. The cells speak for themselves, so it is not spoken. */
-export function Legend({ children }: { children: ReactNode }): ReactElement {
+/** What it explains speaks for itself, so it is not spoken. */
+export function Keys({ rule, children }: { rule?: string; children: ReactNode }): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
-      {KINDS.map((kind) => (
-        <Key key={kind} label={KIND_WORDS[kind]}>
-          <StrengthMark kind={kind} strength={2} />
-        </Key>
-      ))}
       {children}
-      <AppText variant="caption" muted style={styles.rule}>
-        Larger is worse. Hollow is not rated. Blank is not recorded.
-      </AppText>
+      {rule !== undefined && (
+        <AppText variant="caption" muted style={styles.rule}>
+          {rule}
+        </AppText>
+      )}
     </View>
   );
 }
 
-export const MonthLegend = memo(function MonthLegend(): ReactElement {
+/** The key to the conditions that these days show, then `children`. */
+export function Legend({ days, children }: { days: readonly Day[]; children: ReactNode }): ReactElement {
+  const kinds = kindsAffecting(days);
+  const blank = 'Blank is not recorded.';
   return (
-    <Legend>
-      {SIGN_WORDS.map(([sign, label]) => (
+    <Keys rule={kinds.length > 0 ? `Brighter is worse. Hollow is not rated.\n${blank}` : blank}>
+      {kinds.map((kind) => (
+        <Key key={kind} label={KIND_WORDS[kind]}>
+          <KindMark kind={kind} />
+        </Key>
+      ))}
+      {children}
+    </Keys>
+  );
+}
+
+interface Props {
+  days: readonly Day[];
+  changes: readonly CourseChange[];
+}
+
+/** Only the marks that the month has. */
+export const MonthLegend = memo(function MonthLegend({ days, changes }: Props): ReactElement {
+  const { conventions } = useCalendar();
+  return (
+    <Legend days={days}>
+      {SIGNS.filter(([, , isOn]) => days.some(isOn)).map(([sign, label]) => (
         <Key key={sign} label={label}>
-          <SignMark sign={sign} size={sign === 'free' ? markSize.free : markSize.sign} />
+          <SignMark
+            sign={sign}
+            size={sign === 'free' || sign === 'trouble' ? markSize.free : markSize.sign}
+          />
+        </Key>
+      ))}
+      {changes.map((each) => (
+        <Key
+          key={each.change + each.medicine.id}
+          label={`${changeWords(each)} ${formatDate(each.date, conventions)}`}
+        >
+          <SignMark sign={each.change} size={markSize.sign} />
         </Key>
       ))}
     </Legend>

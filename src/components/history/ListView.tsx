@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { space } from '@/constants/layout';
 import type { ShownDay } from '@/domain/access/shownDays';
-import { entryCount } from '@/domain/counts/days';
 import { EVERY_ENTRY, narrows, type EntrySearch } from '@/domain/history/entrySearch';
+import { countListed } from '@/domain/history/listing';
 import { useStack } from '@/hooks/useScreen';
 import { counted } from '@/wording/formats';
 import { DayCard } from './DayCard';
@@ -16,7 +16,7 @@ import { SearchControls } from './SearchControls';
 import { UnlockNote } from './UnlockNote';
 import { useEntryList } from './useEntryList';
 
-const DAYS_PER_DRAW = 6;
+const DAYS_PER_DRAW = 3;
 /** How many screenfuls stay drawn. */
 const WINDOW = 7;
 
@@ -30,15 +30,14 @@ export function ListView({ search, onSearch }: Props): ReactElement {
   const navigation = useStack();
   // Typing never waits for a search of the whole diary.
   const applied = useDeferredValue(search);
-  const { days, showsLock, readOlder, loading, failed, damaged } = useEntryList(applied);
+  const { days, unknown, showsLock, readOlder, loading, failed, damaged } = useEntryList(applied);
   const narrowed = narrows(applied);
-  const found = days.reduce((sum, day) => sum + entryCount(day), 0);
+  const found = narrowed ? countListed(days) : 0;
   const empty = days.length === 0 && !loading && !readOlder && failed.length + damaged.length === 0;
 
-  // A match is never cut off with the end of a long row.
   const renderDay: ListRenderItem<ShownDay> = ({ item }) => (
     <Column style={styles.spaced}>
-      <DayCard day={item} whole={applied.query !== ''} />
+      <DayCard day={item} unknown={unknown} whole={applied.query !== ''} />
     </Column>
   );
   const header = (
@@ -48,7 +47,9 @@ export function ListView({ search, onSearch }: Props): ReactElement {
       {showsLock && <UnlockNote lead={narrowed ? 'Locked days are left out.' : undefined} />}
       {narrowed && (loading || found > 0) && (
         <AppText variant="small" muted aria-live="polite">
-          {loading ? 'Searching…' : `${counted(found, 'entry', 'entries')} found`}
+          {loading
+            ? 'Searching…'
+            : `${counted(found, 'entry', 'entries')} found, on ${counted(days.length, 'day')}`}
         </AppText>
       )}
     </Column>
@@ -57,7 +58,7 @@ export function ListView({ search, onSearch }: Props): ReactElement {
     <EmptyState
       icon="search-outline"
       title="No entries found"
-      hint="Search looks in what each entry shows, such as notes, symptoms, triggers, medicines and daily answers."
+      hint="Search looks for all of your words in what an entry and its doses show, such as notes, symptoms, triggers, medicines and notable daily answers."
       action={{ label: 'Show all entries', onPress: () => onSearch(EVERY_ENTRY) }}
     />
   ) : (

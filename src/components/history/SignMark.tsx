@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 
-export type Sign = 'dose' | 'warningSign' | 'menstruation' | 'free';
+export type Sign =
+  'dose' | 'preventive' | 'start' | 'stop' | 'warningSign' | 'menstruation' | 'free' | 'trouble';
 
 /** Each is one plain view, so that a month of them draws quickly, and each has its own outline. */
 const SHAPES: Record<Sign, (side: number) => ViewStyle> = {
@@ -12,6 +13,28 @@ const SHAPES: Record<Sign, (side: number) => ViewStyle> = {
     borderRadius: side,
     backgroundColor: colors.secondary,
     transform: [{ rotate: '-45deg' }],
+  }),
+  preventive: (side) => ({
+    width: side * 0.8,
+    height: side * 0.8,
+    borderRadius: 2,
+    borderWidth: 1.5,
+    borderColor: colors.secondary,
+  }),
+  start: (side) => ({
+    borderTopWidth: side * 0.55,
+    borderBottomWidth: side * 0.55,
+    borderLeftWidth: side * 0.9,
+    borderColor: 'transparent',
+    borderLeftColor: colors.text,
+  }),
+  stop: (side) => ({ width: side * 0.85, height: side * 0.85, backgroundColor: colors.text }),
+  trouble: (side) => ({
+    width: side,
+    height: side,
+    borderRadius: side,
+    borderWidth: 1.5,
+    borderColor: colors.secondary,
   }),
   warningSign: (side) => ({
     borderLeftWidth: side * 0.55,
@@ -38,7 +61,7 @@ const SHAPES: Record<Sign, (side: number) => ViewStyle> = {
   }),
 };
 
-/** A capsule for medicine, a triangle for a warning sign, a drop for menstruation and a tick for a free day. */
+/** The small grey signs, such as a capsule for rescue medicine and a tick for a free day. */
 export function SignMark({ sign, size }: { sign: Sign; size: number }): ReactElement {
   return <View style={SHAPES[sign](size)} />;
 }

@@ -31,8 +31,10 @@ interface Props {
 export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElement {
   const { today, conventions } = useCalendar();
   const counts = countable && days.some(holdsEntries) ? countDays(countable, today) : undefined;
+  const recorded = KINDS.filter((kind) => counts?.[kind].recorded);
   const summary = counts
-    ? KINDS.map((kind) => CONDITION_COUNTS[kind].days(counts[kind].affected)).join(', ')
+    ? recorded.map((kind) => CONDITION_COUNTS[kind].days(counts[kind].affected)).join(', ') ||
+      'symptoms not rated'
     : countable
       ? 'nothing recorded'
       : 'not read yet';
@@ -55,7 +57,7 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
       </View>
       <Row style={styles.counts}>
         {counts &&
-          KINDS.map((kind) => (
+          recorded.map((kind) => (
             <Row key={kind} gap="xs">
               <KindMark kind={kind} size={markSize.sign} />
               <AppText variant="caption" muted digits maxScale={1.2}>

@@ -10,7 +10,8 @@ import { useStoredMonths } from '@/hooks/useRecords';
 const EARLIER_YEARS = 7;
 
 interface Props {
-  year: string;
+  /** The calendar year on show, if the twelve months are one. */
+  year?: string;
   onChoose: (year: string) => void;
   onClose: () => void;
 }
@@ -23,7 +24,7 @@ export function YearChooser({ year, onChoose, onClose }: Props): ReactElement {
   return (
     <Dialog title="Go to a year" onClose={onClose}>
       <Row wrap>
-        {[...new Set([year, ...recent, ...recorded])]
+        {[...new Set([...recent, ...recorded].filter((option) => Number(option) <= thisYear))]
           .sort()
           .reverse()
           .map((option) => (

@@ -1,77 +1,111 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Row } from '@/components/common/Box';
+import { Card } from '@/components/common/Card';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { holdsEntries } from '@/domain/access/shownDays';
-import { monthsIn, shiftMonth, type MonthKey } from '@/domain/time/dates';
+import { byMonth } from '@/domain/counts/trend';
+import { quietMark } from '@/domain/history/dayMarks';
+import { YEAR_MONTHS, yearEnding } from '@/domain/history/years';
+import { monthOf, shiftMonth, type MonthKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
+import { shortMonthName } from '@/wording/formats';
 import { CountsCard } from './CountsCard';
 import { HistoryScroll } from './HistoryScroll';
 import { Key, Legend } from './Legend';
 import { markSize } from './markScale';
 import { PeriodCard } from './PeriodCard';
+import { SignMark } from './SignMark';
 import { SmallMonth } from './SmallMonth';
+import { TrendPanel } from './TrendPanel';
 import { UnlockNote } from './UnlockNote';
-import { useShownDays } from './useShownDays';
+import { useReadYear } from './useReadAhead';
+import { useShownDays, type ShownDays } from './useShownDays';
 import { YearChooser } from './YearChooser';
 
 interface Props {
-  /** Any month of the year to show. */
-  month: MonthKey;
-  onMonth: (month: MonthKey) => void;
+  /** The last of the twelve months. */
+  last: MonthKey;
+  onLast: (month: MonthKey) => void;
   onOpen: (month: MonthKey) => void;
 }
 
 /** Twelve small months, in which the bad stretches stand out. */
-export function YearView({ month, onMonth, onOpen }: Props): ReactElement {
+function SmallMonths({ days, countable, complete, onOpen }: ShownDays & Pick<Props, 'onOpen'>): ReactElement {
+  const counted = byMonth(countable);
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap="none" style={styles.months}>
+        {[...byMonth(days)].map(([month, own], index) => (
+          <SmallMonth
+            key={index}
+            month={month}
+            days={own}
+            countable={complete ? counted.get(month) : undefined}
+            onOpen={onOpen}
+          />
+        ))}
+      </Row>
+      <Legend days={days}>
+        <Key label="Symptom-free">
+          <View style={styles.free} />
+        </Key>
+        {days.some((day) => quietMark(day) === 'trouble') && (
+          <Key label="Other symptoms">
+            <SignMark sign="trouble" size={markSize.sign} />
+          </Key>
+        )}
+        {days.some(({ locked }) => locked > 0) && (
+          <Key label="Locked">
+            <View style={styles.locked} />
+          </Key>
+        )}
+      </Legend>
+    </Card>
+  );
+}
+
+const withYear = (month: MonthKey): string => `${shortMonthName(month)}\u00a0${month.slice(0, 4)}`;
+
+/** Twelve months: their trend, each of them in small, and their counts. */
+export function YearView({ last, onLast, onOpen }: Props): ReactElement {
   const { today } = useCalendar();
   const [choosing, setChoosing] = useState(false);
-  const year = month.slice(0, 4);
-  const range = { from: `${year}-01-01`, to: `${year}-12-31` };
-  const { days, countable, complete, failed, damaged } = useShownDays(range);
-  const anyLocked = days.some(({ locked }) => locked > 0);
+  const range = yearEnding(last);
+  const year = last.endsWith('-12') ? last.slice(0, 4) : undefined;
+  const latest = last >= monthOf(today);
+  const shown = useShownDays(range);
+  const { days, countable, complete, failed, damaged } = shown;
+  useReadYear(shiftMonth(last, -YEAR_MONTHS));
   return (
     <HistoryScroll>
       <PeriodCard
         unit="year"
-        title={year}
-        onStep={(steps) => onMonth(shiftMonth(month, 12 * steps))}
+        title={latest ? 'Last 12 months' : (year ?? `${withYear(range.from)} – ${withYear(last)}`)}
+        atLast={latest}
+        onStep={(steps) => onLast(shiftMonth(last, YEAR_MONTHS * steps))}
         onChoose={() => setChoosing(true)}
       >
-        <Row wrap gap="none" style={styles.months}>
-          {monthsIn(range).map((each, index) => (
-            <SmallMonth
-              key={index}
-              month={each}
-              days={days.filter(({ date }) => date.startsWith(each))}
-              countable={complete ? countable.filter(({ date }) => date.startsWith(each)) : undefined}
-              onOpen={onOpen}
-            />
-          ))}
-        </Row>
-        <Legend>
-          <Key label="Symptom-free">
-            <View style={styles.free} />
-          </Key>
-          {anyLocked && (
-            <Key label="Locked">
-              <View style={styles.locked} />
-            </Key>
-          )}
-        </Legend>
+        <TrendPanel days={complete ? countable : undefined} onOpen={onOpen} />
       </PeriodCard>
       <ReadProblems failed={failed} damaged={damaged} />
-      {anyLocked && <UnlockNote />}
-      {complete && days.some(holdsEntries) && <CountsCard period={year} days={countable} today={today} />}
+      <AfterPaint>
+        <SmallMonths {...shown} onOpen={onOpen} />
+        {days.some(({ locked }) => locked > 0) && <UnlockNote />}
+        {complete && days.some(holdsEntries) && (
+          <CountsCard period={{ ...shown, name: year ?? '12 months' }} />
+        )}
+      </AfterPaint>
       {choosing && (
         <YearChooser
           year={year}
           onClose={() => setChoosing(false)}
           onChoose={(chosen) => {
             setChoosing(false);
-            onMonth(chosen + month.slice(4));
+            onLast(`${chosen}-12`);
           }}
         />
       )}
@@ -80,6 +114,7 @@ export function YearView({ month, onMonth, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.sm },
   months: { alignItems: 'stretch' },
   free: { width: space.xs, height: space.xs, borderRadius: space.xs, backgroundColor: colors.outline },
   locked: { width: markSize.sign, height: markSize.sign, backgroundColor: colors.outline, opacity: 0.5 },

@@ -1,10 +1,15 @@
 import { useMemo, useState } from 'react';
-import { listedDays, shownDay, type ShownDay } from '@/domain/access/shownDays';
+import { openRecords, shownDay, type ShownDay } from '@/domain/access/shownDays';
 import { daysWithEntries } from '@/domain/counts/days';
+import { unknownStarts, type UnknownStarts } from '@/domain/history/entries';
 import { narrows, searchRecords, type EntrySearch } from '@/domain/history/entrySearch';
+import { listedDays } from '@/domain/history/listing';
 import { useFirstOpenDate } from '@/hooks/useAccess';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { useAllRecords, useStoredMonths, type ReadState } from '@/hooks/useRecords';
-import { ROW_TEXTS } from '@/wording/entries';
+import { searchTexts } from '@/wording/searchTexts';
+import { useReadAhead } from './useReadAhead';
 
 const MONTHS_PER_PAGE = 3;
 const ALL_DATES = { from: '1900-01-01', to: '2999-12-31' };
@@ -12,6 +17,7 @@ const ALL_DATES = { from: '1900-01-01', to: '2999-12-31' };
 export interface EntryList extends ReadState {
   /** Newest first. */
   days: ShownDay[];
+  unknown: UnknownStarts;
   /** Whether to offer Unlock. It never depends on what a locked entry holds. */
   showsLock: boolean;
   /** Undefined once the whole diary is listed. */
@@ -25,6 +31,11 @@ export function useEntryList(search: EntrySearch): EntryList {
   const { records, hasOlder, ...state } = useAllRecords(narrowed ? Infinity : pageEnd);
   const { months } = useStoredMonths();
   const firstOpen = useFirstOpenDate();
+  const { conventions } = useCalendar();
+  const medications = useMedicineNames();
+  const texts = useMemo(() => searchTexts(medications, conventions), [medications, conventions]);
+  // By the time that a word has been typed, the whole diary is at hand.
+  useReadAhead(months, texts);
   // Very long episodes are always at hand, and must wait until the list has reached their month.
   const from = hasOlder && months ? `${months.at(-pageEnd)}-01` : ALL_DATES.from;
 
@@ -33,15 +44,16 @@ export function useEntryList(search: EntrySearch): EntryList {
 
   const days = useMemo(() => {
     if (waiting) return [];
-    const found = daysWithEntries(searchRecords(records, search, ROW_TEXTS), { ...ALL_DATES, from });
-    const shown = found.map((day) => shownDay(day, firstOpen));
     // Even the number of locked matches would tell what a locked day holds.
-    return listedDays(narrowed ? shown.map((day) => ({ ...day, locked: 0 })) : shown);
-  }, [records, search, narrowed, waiting, from, firstOpen]);
+    const found = narrowed ? searchRecords(openRecords(records, firstOpen), search, texts) : records;
+    return listedDays(daysWithEntries(found, { ...ALL_DATES, from }).map((day) => shownDay(day, firstOpen)));
+  }, [records, search, texts, narrowed, waiting, from, firstOpen]);
+  const unknown = useMemo(() => unknownStarts(records.episodes), [records]);
 
   return {
     ...state,
     days,
+    unknown,
     showsLock: narrowed ? firstOpen !== '' : days.some(({ locked }) => locked > 0),
     readOlder: hasOlder ? () => setPageEnd(pageEnd + MONTHS_PER_PAGE) : undefined,
   };

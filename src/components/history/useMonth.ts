@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { listedDays, type ShownDay } from '@/domain/access/shownDays';
+import type { ShownDay } from '@/domain/access/shownDays';
+import { listedDays } from '@/domain/history/listing';
 import { monthOf, monthRange, type MonthKey } from '@/domain/time/dates';
 import { useClock } from '@/stores/clock';
 import { recentRange } from '@/stores/diary/diary';

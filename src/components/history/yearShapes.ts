@@ -1,13 +1,20 @@
 import { accents, colors } from '@/constants/colors';
 import type { ShownDay } from '@/domain/access/shownDays';
-import { isSymptomFree, strengthOf, type Strength } from '@/domain/history/dayMarks';
+import { quietMark, strengthOf, type Strength } from '@/domain/history/dayMarks';
 import type { Kind } from '@/domain/records/records';
 import { inWeeks } from '@/domain/time/weeks';
-import { STRENGTH_LOOKS } from './markScale';
 
 /** The side of one day, in the drawing's own units. */
 export const DAY_SIDE = 20;
-const LARGEST = 9;
+const LARGEST = 9.5;
+
+/** A worse day is both larger and brighter. An unrated one is hollow. */
+const STRENGTH_LOOKS: Record<Strength, { share: number; opacity: number }> = {
+  0: { share: 0.75, opacity: 1 },
+  1: { share: 0.7, opacity: 0.5 },
+  2: { share: 0.85, opacity: 0.75 },
+  3: { share: 1, opacity: 1 },
+};
 
 export interface Ink {
   fill: string;
@@ -31,6 +38,7 @@ type Shape = [Ink, outline: string];
 
 const PLAIN_SHAPES = {
   free: [{ fill: colors.outline }, circle(3)],
+  trouble: [{ fill: 'none', stroke: colors.secondary, strokeWidth: 1.5 }, circle(4)],
   locked: [{ fill: colors.outline, opacity: 0.5 }, square(4.5)],
   blank: [{ fill: colors.outline, opacity: 0.6 }, circle(1.2)],
 } satisfies Record<string, Shape>;
@@ -49,7 +57,7 @@ function shapesOf(day: ShownDay): Shape[] {
   if (vertigo !== undefined) shapes.push(conditionShape('vertigo', vertigo, headache !== undefined));
   if (headache !== undefined) shapes.push(conditionShape('headache', headache, vertigo !== undefined));
   if (shapes.length > 0) return shapes;
-  return [PLAIN_SHAPES[day.locked > 0 ? 'locked' : isSymptomFree(day) ? 'free' : 'blank']];
+  return [PLAIN_SHAPES[day.locked > 0 ? 'locked' : (quietMark(day) ?? 'blank')]];
 }
 
 /** A small month as one path for each ink, so that a year needs about a hundred elements and not a thousand. */

@@ -6,12 +6,13 @@ import { EntryList } from '@/components/history/EntryList';
 import { space } from '@/constants/layout';
 import { sameAnswers } from '@/domain/records/answers';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useToday } from './useToday';
+import { useToday, useTodayEntries } from './useToday';
 
 export function TodayEntries(): ReactElement | null {
   const { today } = useCalendar();
   // The timer or "Saved" is drawn first, and the new row after it.
-  const { entries, log } = useDeferredValue(useToday());
+  const entries = useDeferredValue(useTodayEntries());
+  const log = useDeferredValue(useToday().log);
   // The two ratings are on screen already.
   const saysMore =
     log && !sameAnswers({ ...log, dizziness: undefined, headacheLevel: undefined }, { date: log.date });

@@ -6,13 +6,17 @@ import { windowEndingToday } from '@/domain/time/dates';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { useClock } from '@/stores/clock';
 
-/** Today's log, and its entries of both kinds, newest first, with any that travel dated later. */
-export function useToday(): { log?: DailyLog; entries: Entry[] } {
+export function useToday(): { log?: DailyLog } {
+  const today = useClock((state) => state.today);
+  return { log: useRecentRecords().records.dailyLogs.find(({ date }) => date === today) };
+}
+
+/** Today's entries of both kinds, newest first, with any that travel dated later. */
+export function useTodayEntries(): Entry[] {
   const today = useClock((state) => state.today);
   const { records } = useRecentRecords();
   return useMemo(() => {
-    const days = daysOf(records, windowEndingToday(today, 1));
-    const entries = new Map(days.flatMap(entriesOf).map((entry) => [entry.record, entry]));
-    return { log: days[0]?.log, entries: [...entries.values()].reverse() };
+    const entries = daysOf(records, windowEndingToday(today, 1)).flatMap((day) => entriesOf(day));
+    return [...new Map(entries.map((entry) => [entry.record, entry])).values()].reverse();
   }, [records, today]);
 }

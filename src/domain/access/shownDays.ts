@@ -1,6 +1,7 @@
 import { blankDay, entryCount, type Day } from '@/domain/counts/days';
-import type { Episode } from '@/domain/records/records';
+import type { Records } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
+import { dateOf } from '@/domain/time/timestamps';
 import { isDateLocked, isEpisodeUnlocked } from './access';
 
 /** A day as History may show it. Locked entries are taken out, so nothing that draws or speaks it can leak them. */
@@ -17,15 +18,16 @@ export function shownDay(day: Day, firstOpen: DateKey): ShownDay {
 
 export const holdsEntries = (day: ShownDay): boolean => day.locked + entryCount(day) > 0;
 
-/** Turns days in order into a list: newest first, without empty days, and each episode once, on its first date. */
-export function listedDays(days: readonly ShownDay[]): ShownDay[] {
-  const listed = new Set<Episode>();
-  return days
-    .map((day) => {
-      const episodes = day.episodes.filter((episode) => !listed.has(episode));
-      episodes.forEach((episode) => listed.add(episode));
-      return { ...day, episodes };
-    })
-    .filter(holdsEntries)
-    .reverse();
+/** The records that the lock leaves open. A search looks only in these, so that no match gives a locked one away. */
+export function openRecords(records: Records, firstOpen: DateKey): Records {
+  const isOpen = (at: string): boolean => !isDateLocked(dateOf(at), firstOpen);
+  return {
+    ...records,
+    episodes: records.episodes.filter(
+      (episode) => isOpen(episode.startedAt) || isEpisodeUnlocked(episode, firstOpen),
+    ),
+    doses: records.doses.filter(({ takenAt }) => isOpen(takenAt)),
+    warningSigns: records.warningSigns.filter(({ at }) => isOpen(at)),
+    dailyLogs: records.dailyLogs.filter(({ date }) => isOpen(date)),
+  };
 }

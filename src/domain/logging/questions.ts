@@ -21,7 +21,7 @@ export type Question = { subjects: string[] } & (
   | { type: 'yesterday'; date: DateKey; kind: Kind }
 );
 
-const ratingOf = (log: DailyLog | undefined, kind: Kind): unknown =>
+export const ratingOf = (log: DailyLog | undefined, kind: Kind): unknown =>
   kind === 'vertigo' ? log?.dizziness : log?.headacheLevel;
 
 /** The mode's condition, and the other one if it was logged or rated in the last 30 days. */

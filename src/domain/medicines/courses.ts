@@ -8,6 +8,12 @@ export interface Course {
   stop?: DateKey;
 }
 
+export interface CourseChange {
+  date: DateKey;
+  change: 'start' | 'stop';
+  medicine: Medication;
+}
+
 /** The preventives in use at some time in the range, deleted ones too, the earliest first. */
 export function coursesIn(medications: readonly Medication[], range: DateRange): Course[] {
   const inside = (date?: DateKey): DateKey | undefined => (date && inRange(date, range) ? date : undefined);
@@ -23,3 +29,14 @@ export function coursesIn(medications: readonly Medication[], range: DateRange):
       stop: inside(medicine.preventiveEnd),
     }));
 }
+
+/** Each start and stop within the range, in order. */
+export const changesIn = (medications: readonly Medication[], range: DateRange): CourseChange[] =>
+  coursesIn(medications, range)
+    .flatMap((course) =>
+      (['start', 'stop'] as const).flatMap((change) => {
+        const date = course[change];
+        return date ? { date, change, medicine: course.medicine } : [];
+      }),
+    )
+    .sort((a, b) => a.date.localeCompare(b.date));

@@ -16,11 +16,12 @@ test('an entry from Auckland keeps its date and time in London, though that is t
 test('a headache from Monday 22:00 to Wednesday 06:00 is one entry of 32 h and three days', async () => {
   const episodes = [headache('2027-03-01T22:00:00+01:00', { endedAt: '2027-03-03T06:00:00+01:00' })];
   await launch({ path, records: { episodes } });
-  expect(screen.getAllByLabelText(/March 2027, headache: 1 episode$/)).toHaveLength(3);
-  expect(screen.getByLabelText(/^Headache, 22:00/)).toHaveTextContent(/1 d 8 h/);
   expect(
-    control('3 headache days, 0 free, 7 not recorded, 1 episode, 1 day 8 hours in all'),
-  ).toBeOnTheScreen();
+    screen.getAllByLabelText(/March 2027, headache: 1 episode, (from the day before|into the next day)/),
+  ).toHaveLength(3);
+  expect(screen.getByLabelText(/^Headache, 22:00/)).toHaveTextContent(/1 d 8 h/);
+  expect(control('3 headache days, 0 free, 7 not recorded')).toBeOnTheScreen();
+  expect(control('1 episode, 1 day 8 hours in all')).toBeOnTheScreen();
 });
 
 test('blank days are never free, and two spells on a date are one vertigo day', async () => {
@@ -34,9 +35,10 @@ test('blank days are never free, and two spells on a date are one vertigo day', 
     headache('2026-11-10T10:00:00+01:00'),
   ];
   await launch({ path, records: { dailyLogs, episodes } });
-  await tap('Year', '2027, choose a year', '2026', 'November 2026, 1 vertigo day, 4 headache days');
-  expect(control('4 headache days, 6 free, 20 not recorded, 1 episode')).toBeOnTheScreen();
-  expect(control('1 vertigo day, 0 free, 29 not recorded, 2 spells')).toBeOnTheScreen();
+  await tap('Year', 'Last 12 months, choose a year', '2026', 'November 2026, 1 vertigo day, 4 headache days');
+  expect(control('4 headache days, 6 free, 20 not recorded')).toBeOnTheScreen();
+  expect(control('1 vertigo day, 0 free, 29 not recorded')).toBeOnTheScreen();
+  expect(control('2 spells')).toBeOnTheScreen();
   expect(control('Saturday 14 November 2026, no headache')).toBeOnTheScreen();
   expect(control('Friday 20 November 2026, not recorded')).toBeOnTheScreen();
   await tap('Today');
@@ -48,7 +50,7 @@ test('a day takes a past spell, and a delete can be undone', async () => {
   await tap('Previous month', /^Sunday 28 February/, 'Previous day', 'Add dizzy spell', '12:00', 'Save');
   expect((await stored()).episodes).toMatchObject([{ startedAt: '2027-02-27T12:00:00+01:00' }]);
   await tap(/^Dizzy spell, 12:00.*add details/, 'Delete');
-  expect(screen.getByText('Not recorded')).toBeOnTheScreen();
+  expect(screen.getByText(/^Not recorded/)).toBeOnTheScreen();
   await tap(/^Undo/, 'Back');
   expect(control('Saturday 27 February 2027, vertigo: 1 spell')).toBeOnTheScreen();
 });
@@ -72,9 +74,9 @@ test('search reaches the oldest month, and ignores case and accents', async () =
 });
 
 test('a month that cannot be read is not shown as empty', async () => {
-  await launch({ path, records: { episodes: [headache('2026-06-05T08:00:00+02:00')] } });
+  await launch({ records: { episodes: [headache('2026-06-05T08:00:00+02:00')] } });
   phone.storage.fail((operation, key) => operation === 'get' && key.includes('2026-06'));
-  await tap('Year', 'Previous year', /^June 2026/);
+  await tap('History', 'Year', /^June 2026/);
   expect(control('Friday 5 June 2026, not read yet')).toBeOnTheScreen();
   expect(screen.queryByText(/^Nothing recorded/)).toBeNull();
   phone.storage.before = undefined;
