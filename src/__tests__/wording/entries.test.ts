@@ -52,13 +52,14 @@ test('a daily log shows its own factors and its note, and bad news reads as bad 
 });
 
 test.each<[string, EntryFilter, string[]]>([
-  ['migraine', 'all', ['e2']],
-  ['sumatriptan 50 mg', 'all', ['d1']],
+  ['migraine', 'all', ['e2', 'd1']],
+  ['sumatriptan 50 mg', 'all', ['e2', 'd1']],
   ['100 mg', 'all', []],
   ['salty', 'all', ['2027-03-02']],
   ['DARK room', 'all', ['2027-03-02']],
   ['yawning train', 'all', ['w1']],
-  ['hearing loss', 'all', ['e1', '2027-03-02']],
+  ['hearing loss', 'all', ['2027-03-02']],
+  ['ringing', 'vertigo', ['e1']],
   ['hearing loss', 'dailyLog', ['2027-03-02']],
 ])('a search for “%s” in %s finds the rows that show it', (query, filter, keys) => {
   const { records } = readBackup(fixture('backup-v2.json'));

@@ -36,8 +36,10 @@ test('search finds an entry by all that its row and its doses show, and says how
   await launch({ path, records });
   await tap('List');
   expect(control('2 spells, 08:21–09:00')).toBeOnTheScreen();
+  await tap('Daily logs');
   expect(control('Daily log, Nothing to note')).toBeOnTheScreen();
   expect(control('Daily log, Off work, Sleep: 5 h, Alcohol')).toBeOnTheScreen();
+  await tap('All');
   for (const query of ['wedding sumatriptan', 'severe', 'off work', 'alcohol', '50 mg', '08:21'])
     await expectFound(query, '1 entry found, on 1 day');
   await expectFound('dizzy', '2 entries found, on 1 day');
