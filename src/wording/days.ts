@@ -2,7 +2,7 @@ import type { ShownDay } from '@/domain/access/shownDays';
 import { dayStatus, type Day } from '@/domain/counts/days';
 import { bandOf, quietMark } from '@/domain/history/dayMarks';
 import type { CourseChange } from '@/domain/medicines/courses';
-import { PERIODS, type Kind, type Period, type Severity } from '@/domain/records/records';
+import { KINDS, PERIODS, type Episode, type Kind, type Period, type Severity } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { counted, formatDate, type Conventions } from './formats';
 import { HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';
@@ -80,6 +80,16 @@ export function daySummary(day: ShownDay): string {
     locked > 0 && lockedWords(locked),
   ].filter(Boolean);
   return parts.length === 0 && log ? 'daily log, symptoms not rated' : parts.join('; ');
+}
+
+const ATTACK_NOUNS: Record<Kind, string> = { vertigo: 'spell', headache: 'headache' };
+
+export function loggedAttacks(attacks: readonly Episode[]): string {
+  const counts = KINDS.flatMap((kind) => {
+    const { length } = attacks.filter((attack) => attack.kind === kind);
+    return length > 0 ? counted(length, ATTACK_NOUNS[kind]) : [];
+  });
+  return `Logged: ${counts.join(', ')}`;
 }
 
 export const LOCKED_RATING =

@@ -6,7 +6,7 @@ import { counted, formatDurationInUnits } from './formats';
 
 /** One figure of a month or a year. */
 export interface Figure {
-  /** Undefined when it was not recorded. */
+  /** Undefined when it was not recorded, or is locked. */
   value?: number;
   note?: string;
   spoken: string;
@@ -20,9 +20,14 @@ export function conditionFigure(counts: DayCounts, kind: Kind): Figure {
   return recorded > 0 ? { value: affected, note: `of ${recorded} recorded`, spoken } : { spoken };
 }
 
-export function attackFigure({ attacks, untimed, seconds }: AttackTotals, kind: Kind): Figure {
-  const notes = (total: string): string[] =>
-    attacks > untimed ? [total, ...(untimed > 0 ? [`${untimed} not timed`] : [])] : [];
+/** Under the lock a number is only that of the open attacks, and none of those is not the same as none. */
+export function attackFigure({ attacks, untimed, seconds, partial }: AttackTotals, kind: Kind): Figure {
+  if (partial && attacks === 0) return { note: 'locked', spoken: `${ATTACK_TITLES[kind]}, locked` };
+  const notes = (total: string): string[] => [
+    ...(attacks > untimed ? [total] : []),
+    ...(attacks > untimed && untimed > 0 ? [`${untimed} not timed`] : []),
+    ...(partial ? ['not counting locked'] : []),
+  ];
   return {
     value: attacks,
     note: notes(formatDurationInUnits(seconds)).join('\n') || undefined,

@@ -6,10 +6,16 @@ import { counted, formatDate, formatMonth, type Conventions } from './formats';
 
 export const TREND_TITLES: Record<Kind, string> = { vertigo: 'Vertigo days', headache: 'Headache days' };
 
-export function trendMonthWords({ month, affected, recorded, rescue, thin }: TrendMonth, kind: Kind): string {
+export const affectedOfRecorded = (
+  { affected, recorded }: Pick<TrendMonth, 'affected' | 'recorded'>,
+  kind: Kind,
+): string => `${CONDITION_COUNTS[kind].days(affected)} of ${recorded} recorded`;
+
+export function trendMonthWords(counts: TrendMonth, kind: Kind): string {
+  const { month, recorded, rescue, thin } = counts;
   return [
     formatMonth(month),
-    recorded > 0 ? `${CONDITION_COUNTS[kind].days(affected)} of ${recorded} recorded` : 'not recorded',
+    recorded > 0 ? affectedOfRecorded(counts, kind) : 'not recorded',
     recorded > 0 && thin && 'few days recorded',
     rescue > 0 && `${counted(rescue, 'day')} with rescue medicine`,
   ]

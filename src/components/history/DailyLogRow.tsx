@@ -7,13 +7,16 @@ import { useStack } from '@/hooks/useScreen';
 import { DAILY_LOG, NOTHING_NOTABLE, describeDailyLog, describeNotable } from '@/wording/dailyLog';
 import { RowFrame } from './RowFrame';
 
+/** Enough for a bad day's answers. It is a long note that is cut. */
+const FEW_LINES = 5;
+
 interface Props {
   log: DailyLog;
-  /** Two lines of what was notable, all of that, or every answer. */
-  shows?: 'twoLines' | 'notable' | 'everything';
+  /** A few lines of what was notable, all of that, or every answer. */
+  shows?: 'fewLines' | 'notable' | 'everything';
 }
 
-export const DailyLogRow = memo(function DailyLogRow({ log, shows = 'twoLines' }: Props): ReactElement {
+export const DailyLogRow = memo(function DailyLogRow({ log, shows = 'fewLines' }: Props): ReactElement {
   const navigation = useStack();
   const words = shows === 'everything' ? describeDailyLog(log) : describeNotable(log);
   const answers = words.length > 0 ? words : [NOTHING_NOTABLE];
@@ -24,7 +27,7 @@ export const DailyLogRow = memo(function DailyLogRow({ log, shows = 'twoLines' }
       onPress={() => navigation.navigate('DailyLog', { date: log.date })}
     >
       <AppText>{DAILY_LOG}</AppText>
-      <AppText variant="small" muted numberOfLines={shows === 'twoLines' ? 2 : undefined}>
+      <AppText variant="small" muted numberOfLines={shows === 'fewLines' ? FEW_LINES : undefined}>
         {answers.join(' · ')}
       </AppText>
     </RowFrame>

@@ -59,7 +59,7 @@ export const DayCard = memo(function DayCard({ day, whole, unknown }: Props): Re
         opened={whole}
         nested
       />
-      {log && <DailyLogRow log={log} shows={whole ? 'notable' : 'twoLines'} />}
+      {log && <DailyLogRow log={log} shows={whole ? 'notable' : 'fewLines'} />}
     </Card>
   );
 });

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { TextField } from '@/components/common/TextField';
 import { accents, colors } from '@/constants/colors';
-import { size } from '@/constants/layout';
+import { size, space } from '@/constants/layout';
 import { ENTRY_FILTERS, type EntryFilter, type EntrySearch } from '@/domain/history/entrySearch';
 
 const FILTER_WORDS: Record<EntryFilter, string> = {
@@ -66,5 +66,5 @@ export function SearchControls({ search, onSearch }: Props): ReactElement {
 const styles = StyleSheet.create({
   clearable: { paddingRight: size.target },
   clear: { position: 'absolute', top: 0, bottom: 0, right: 0 },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -14,10 +14,13 @@ const SHAPES: Record<Sign, (side: number) => ViewStyle> = {
     backgroundColor: colors.secondary,
     transform: [{ rotate: '-45deg' }],
   }),
+  // A shield.
   preventive: (side) => ({
-    width: side * 0.8,
-    height: side * 0.8,
-    borderRadius: 2,
+    width: side * 0.9,
+    height: side,
+    borderRadius: 1,
+    borderBottomLeftRadius: side / 2,
+    borderBottomRightRadius: side / 2,
     borderWidth: 1.5,
     borderColor: colors.secondary,
   }),

@@ -9,12 +9,13 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { holdsEntries, type ShownDay } from '@/domain/access/shownDays';
 import { countDays, type Day } from '@/domain/counts/days';
+import { isThin } from '@/domain/counts/trend';
 import { KINDS } from '@/domain/records/records';
 import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { WEEK_DAYS } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
-import { CONDITION_COUNTS } from '@/wording/days';
 import { formatMonth, shortMonthName } from '@/wording/formats';
+import { affectedOfRecorded } from '@/wording/trend';
 import { markSize } from './markScale';
 import { DAY_SIDE, monthPaths } from './yearShapes';
 
@@ -33,7 +34,7 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
   const counts = countable && days.some(holdsEntries) ? countDays(countable, today) : undefined;
   const recorded = KINDS.filter((kind) => counts?.[kind].recorded);
   const summary = counts
-    ? recorded.map((kind) => CONDITION_COUNTS[kind].days(counts[kind].affected)).join(', ') ||
+    ? recorded.map((kind) => affectedOfRecorded(counts[kind], kind)).join(', ') ||
       'symptoms not rated'
     : countable
       ? 'nothing recorded'
@@ -62,6 +63,7 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
               <KindMark kind={kind} size={markSize.sign} />
               <AppText variant="caption" muted digits maxScale={1.2}>
                 {counts[kind].affected}
+                {isThin(month, counts[kind].recorded) && '?'}
               </AppText>
             </Row>
           ))}

@@ -18,7 +18,7 @@ const HEIGHT = 190;
 /** Twelve columns leave no room for more. The table has the same figures at any size. */
 const LABEL_SCALE = 1.2;
 
-export const TREND_COLORS = { free: '#3B405A', rescue: colors.secondary };
+export const TREND_COLORS = { free: '#3B405A', rescue: colors.outline };
 
 const monthLabel = (month: MonthKey, letters: number): string =>
   shortMonthName(month).slice(0, letters < 3 ? 1 : 3);

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { missedDays, type MissedDay } from '@/domain/history/missedDays';
 import { useFirstOpenDate } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -11,5 +12,7 @@ export function useMissedDays(): LoadedRecords & { missed?: MissedDay[] } {
   const mode = useSetting('mode');
   const firstOpen = useFirstOpenDate();
   const complete = !loaded.loading && loaded.failed.length === 0;
-  return { ...loaded, missed: complete ? missedDays(loaded.records, mode, today, firstOpen) : undefined };
+  const { records } = loaded;
+  const missed = useMemo(() => missedDays(records, mode, today, firstOpen), [records, mode, today, firstOpen]);
+  return { ...loaded, missed: complete ? missed : undefined };
 }

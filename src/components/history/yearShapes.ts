@@ -1,12 +1,14 @@
 import { accents, colors } from '@/constants/colors';
 import type { ShownDay } from '@/domain/access/shownDays';
-import { quietMark, strengthOf, type Strength } from '@/domain/history/dayMarks';
-import type { Kind } from '@/domain/records/records';
+import { bandOf, quietMark, type Band, type Strength } from '@/domain/history/dayMarks';
+import { KINDS, type Kind } from '@/domain/records/records';
 import { inWeeks } from '@/domain/time/weeks';
 
 /** The side of one day, in the drawing's own units. */
 export const DAY_SIDE = 20;
 const LARGEST = 9.5;
+/** The thickness of what joins the days of one attack. */
+const LINK = 8;
 
 /** A worse day is both larger and brighter. An unrated one is hollow. */
 const STRENGTH_LOOKS: Record<Strength, { share: number; opacity: number }> = {
@@ -43,19 +45,27 @@ const PLAIN_SHAPES = {
   blank: [{ fill: colors.outline, opacity: 0.6 }, circle(1.2)],
 } satisfies Record<string, Shape>;
 
-function conditionShape(kind: Kind, strength: Strength, shared: boolean): Shape {
+/** From the day's centre to its side, where the next day's link meets it. */
+const link = (side: 1 | -1): string =>
+  `m0 ${-LINK / 2}h${(side * DAY_SIDE) / 2}v${LINK}h${(-side * DAY_SIDE) / 2}z`;
+
+function conditionShapes(kind: Kind, { strength, fromBefore, goesOn }: Band, shared: boolean): Shape[] {
   const { share, opacity } = STRENGTH_LOOKS[strength];
   const { fill } = accents[kind];
   const ink = strength === 0 ? { fill: 'none', stroke: fill, strokeWidth: 2 } : { fill, opacity };
-  return [ink, OUTLINES[kind][shared ? 'half' : 'whole'](LARGEST * share)];
+  const sides = [...(fromBefore ? [-1 as const] : []), ...(goesOn ? [1 as const] : [])];
+  return [
+    ...sides.map((side): Shape => [{ fill, opacity: 0.4 }, link(side)]),
+    [ink, OUTLINES[kind][shared ? 'half' : 'whole'](LARGEST * share)],
+  ];
 }
 
 function shapesOf(day: ShownDay): Shape[] {
-  const vertigo = strengthOf(day, 'vertigo');
-  const headache = strengthOf(day, 'headache');
-  const shapes: Shape[] = [];
-  if (vertigo !== undefined) shapes.push(conditionShape('vertigo', vertigo, headache !== undefined));
-  if (headache !== undefined) shapes.push(conditionShape('headache', headache, vertigo !== undefined));
+  const bands = KINDS.flatMap((kind) => {
+    const band = bandOf(day, kind);
+    return band ? { kind, band } : [];
+  });
+  const shapes = bands.flatMap(({ kind, band }) => conditionShapes(kind, band, bands.length > 1));
   if (shapes.length > 0) return shapes;
   return [PLAIN_SHAPES[day.locked > 0 ? 'locked' : (quietMark(day) ?? 'blank')]];
 }

@@ -6,6 +6,10 @@ import { countDays, type Day } from './days';
 /** 20 days of 30. */
 const ENOUGH_RECORDED = 2 / 3;
 
+/** Too little of the whole month is recorded for its count to stand beside another month's. */
+export const isThin = (month: MonthKey, recorded: number): boolean =>
+  recorded < daysInMonth(month) * ENOUGH_RECORDED;
+
 export interface TrendMonth {
   month: MonthKey;
   daysInMonth: number;
@@ -15,7 +19,6 @@ export interface TrendMonth {
   unrecorded: number;
   /** Days with rescue medicine. */
   rescue: number;
-  /** Too little of the whole month is recorded for its count to stand beside another month's. */
   thin: boolean;
 }
 
@@ -46,7 +49,7 @@ export function trendOf(
     const counts = countDays(own, today);
     const { affected, recorded, unrecorded } = counts[kind];
     const length = daysInMonth(month);
-    const thin = recorded < length * ENOUGH_RECORDED;
+    const thin = isThin(month, recorded);
     return { month, daysInMonth: length, affected, recorded, unrecorded, rescue: counts.medication, thin };
   });
   const [from, last] = [days[0]?.date, days.at(-1)?.date];

@@ -7,6 +7,8 @@ export interface AttackTotals {
   attacks: number;
   untimed: number;
   seconds: number;
+  /** Some of the days have locked entries, so there may have been more. */
+  partial: boolean;
 }
 
 /** The attacks that began on these days. It takes shown days, since a total would give a locked entry's length away. */
@@ -16,5 +18,6 @@ export function attackTotals(days: readonly ShownDay[], kind: Kind): AttackTotal
     attacks: lengths.length,
     untimed: lengths.filter((length) => length === undefined).length,
     seconds: lengths.reduce((sum: number, length = 0) => sum + length, 0),
+    partial: days.some(({ locked }) => locked > 0),
   };
 }

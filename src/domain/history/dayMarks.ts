@@ -10,7 +10,7 @@ const DIZZINESS_STRENGTHS: Record<Level, Strength> = { 0: 0, 1: 1, 2: 2, 3: 3, 4
 const IMPACT_STRENGTHS: Record<HeadacheLevel, Strength> = { none: 0, mild: 1, half: 2, lyingDown: 3 };
 
 /** The worst of the day's ratings and severities, or undefined when the condition did not affect the day. */
-export function strengthOf(day: Day, kind: Kind): Strength | undefined {
+function strengthOf(day: Day, kind: Kind): Strength | undefined {
   if (dayStatus(day, kind) !== 'affected') return undefined;
   const { log, episodes } = day;
   const ratings =

@@ -1,7 +1,9 @@
 import { isDateLocked } from '@/domain/access/access';
+import { shownDay } from '@/domain/access/shownDays';
+import { daysOf } from '@/domain/counts/days';
 import { conditionsInUse, ratingOf } from '@/domain/logging/questions';
-import type { Kind, Records } from '@/domain/records/records';
-import { datesIn, shiftDate, type DateKey } from '@/domain/time/dates';
+import type { Episode, Kind, Records } from '@/domain/records/records';
+import { shiftDate, type DateKey } from '@/domain/time/dates';
 
 const LOOKS_BACK_DAYS = 14;
 
@@ -9,6 +11,8 @@ export interface MissedDay {
   date: DateKey;
   /** The ratings to offer. */
   kinds: Kind[];
+  /** The open attacks that cover the date, as a reminder of how it was. */
+  attacks: Episode[];
 }
 
 /**
@@ -17,11 +21,12 @@ export interface MissedDay {
  */
 export function missedDays(records: Records, mode: Kind, today: DateKey, firstOpen: DateKey): MissedDay[] {
   const inUse = conditionsInUse(records, mode, today);
-  return datesIn({ from: shiftDate(today, -LOOKS_BACK_DAYS), to: shiftDate(today, -1) })
-    .flatMap((date) => {
-      const log = records.dailyLogs.find((other) => other.date === date);
+  return daysOf(records, { from: shiftDate(today, -LOOKS_BACK_DAYS), to: shiftDate(today, -1) })
+    .flatMap((day) => {
+      const { date, log } = day;
       const lacking = inUse.filter((kind) => ratingOf(log, kind) === undefined);
-      return lacking.length > 0 ? { date, kinds: isDateLocked(date, firstOpen) ? inUse : lacking } : [];
+      const kinds = isDateLocked(date, firstOpen) ? inUse : lacking;
+      return lacking.length > 0 ? { date, kinds, attacks: shownDay(day, firstOpen).episodes } : [];
     })
     .reverse();
 }
