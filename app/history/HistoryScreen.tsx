@@ -5,7 +5,7 @@ import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { ListView } from '@/components/history/ListView';
 import { MonthView } from '@/components/history/MonthView';
-import { useReadYear } from '@/components/history/useReadAhead';
+import { ReadAhead } from '@/components/history/ReadAhead';
 import { YearView } from '@/components/history/YearView';
 import { space } from '@/constants/layout';
 import { EVERY_ENTRY } from '@/domain/history/entrySearch';
@@ -30,7 +30,6 @@ export function HistoryScreen(): ReactElement {
   const thisMonth = monthOf(today);
   const month = chosen ?? thisMonth;
   const last = chosenLast ?? thisMonth;
-  useReadYear(thisMonth);
 
   const showYear = (end?: MonthKey): void => setChosenLast(end && end < thisMonth ? end : undefined);
 
@@ -62,6 +61,7 @@ export function HistoryScreen(): ReactElement {
       )}
       {view === 'year' && <YearView last={last} onLast={showYear} onOpen={openMonth} />}
       {view === 'list' && <ListView search={search} onSearch={setSearch} />}
+      <ReadAhead />
     </Screen>
   );
 }

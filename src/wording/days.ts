@@ -2,7 +2,14 @@ import type { ShownDay } from '@/domain/access/shownDays';
 import { dayStatus, type Day } from '@/domain/counts/days';
 import { bandOf, quietMark } from '@/domain/history/dayMarks';
 import type { CourseChange } from '@/domain/medicines/courses';
-import { KINDS, PERIODS, type Episode, type Kind, type Period, type Severity } from '@/domain/records/records';
+import {
+  KINDS,
+  PERIODS,
+  type Episode,
+  type Kind,
+  type Period,
+  type Severity,
+} from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
 import { counted, formatDate, type Conventions } from './formats';
 import { HEADACHE_LEVEL_TEXT, LEVEL_TEXT, SEVERITY_TEXT } from './inSentence';

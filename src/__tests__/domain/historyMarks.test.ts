@@ -121,8 +121,15 @@ test('totals leave out exactly the locked attacks', () => {
     const open = records.episodes.filter(
       (attack) => attack.kind === 'headache' && DATES.slice(20).some((date) => covers(attack, date)),
     );
+    const holdsLocked = (date: string) =>
+      Boolean(logOn(records, date)) ||
+      records.doses.some(({ takenAt }) => takenAt.startsWith(date)) ||
+      records.episodes.some(
+        (attack) => covers(attack, date) && !DATES.slice(20).some((later) => covers(attack, later)),
+      );
     expect(attackTotals(days, 'headache')).toEqual({
       attacks: open.length,
+      partial: DATES.slice(0, 20).some(holdsLocked),
       untimed: open.filter(({ endedAt }) => !endedAt).length,
       seconds: open.reduce(
         (sum, { startedAt, endedAt = startedAt }) =>
@@ -174,5 +181,7 @@ test('the missed days are those of the two weeks before today that lack a rating
     expect(missed.map(({ date }) => date).reverse()).toEqual(
       DATES.slice(30, 44).filter((date) => rating(records, date, 'headache') === undefined),
     );
+    for (const { date, attacks } of missed)
+      expect(new Set(attacks)).toEqual(new Set(records.episodes.filter((attack) => covers(attack, date))));
   });
 });

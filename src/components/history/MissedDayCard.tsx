@@ -15,14 +15,23 @@ import { loggedAttacks } from '@/wording/days';
 import { formatDay } from '@/wording/formats';
 import { HEADACHE_LEVEL_WORDS } from '@/wording/labels';
 
-export function MissedDayCard({ date, kinds, attacks, stored }: MissedDay & { stored?: DailyLog }): ReactElement {
+export function MissedDayCard({
+  date,
+  kinds,
+  attacks,
+  stored,
+}: MissedDay & { stored?: DailyLog }): ReactElement {
   const { today, conventions } = useCalendar();
   const { log, answer } = useDayAnswers(date, stored);
   const title = formatDay(date, today, conventions, true);
   const rate = (answers: Partial<DailyLog>): void => answer((old) => ({ ...old, ...answers }));
   return (
     <Card title={title} aside={useIsLocked(date) ? 'Locked' : undefined} style={styles.card}>
-      {attacks.length > 0 && <AppText variant="small" muted>{loggedAttacks(attacks)}</AppText>}
+      {attacks.length > 0 && (
+        <AppText variant="small" muted>
+          {loggedAttacks(attacks)}
+        </AppText>
+      )}
       {kinds.includes('vertigo') && (
         <DayRating kind="vertigo" subject={`${title}, dizziness`} log={log} onAnswer={rate} />
       )}

@@ -34,8 +34,7 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
   const counts = countable && days.some(holdsEntries) ? countDays(countable, today) : undefined;
   const recorded = KINDS.filter((kind) => counts?.[kind].recorded);
   const summary = counts
-    ? recorded.map((kind) => affectedOfRecorded(counts[kind], kind)).join(', ') ||
-      'symptoms not rated'
+    ? recorded.map((kind) => affectedOfRecorded(counts[kind], kind)).join(', ') || 'symptoms not rated'
     : countable
       ? 'nothing recorded'
       : 'not read yet';

@@ -5,11 +5,8 @@ import { unknownStarts, type UnknownStarts } from '@/domain/history/entries';
 import { narrows, searchRecords, type EntrySearch } from '@/domain/history/entrySearch';
 import { listedDays } from '@/domain/history/listing';
 import { useFirstOpenDate } from '@/hooks/useAccess';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { useAllRecords, useStoredMonths, type ReadState } from '@/hooks/useRecords';
-import { searchTexts } from '@/wording/searchTexts';
-import { useReadAhead } from './useReadAhead';
+import { useSearchTexts } from './useSearchTexts';
 
 const MONTHS_PER_PAGE = 3;
 const ALL_DATES = { from: '1900-01-01', to: '2999-12-31' };
@@ -31,11 +28,7 @@ export function useEntryList(search: EntrySearch): EntryList {
   const { records, hasOlder, ...state } = useAllRecords(narrowed ? Infinity : pageEnd);
   const { months } = useStoredMonths();
   const firstOpen = useFirstOpenDate();
-  const { conventions } = useCalendar();
-  const medications = useMedicineNames();
-  const texts = useMemo(() => searchTexts(medications, conventions), [medications, conventions]);
-  // By the time that a word has been typed, the whole diary is at hand.
-  useReadAhead(months, texts);
+  const texts = useSearchTexts();
   // Very long episodes are always at hand, and must wait until the list has reached their month.
   const from = hasOlder && months ? `${months.at(-pageEnd)}-01` : ALL_DATES.from;
 

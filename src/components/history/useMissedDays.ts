@@ -13,6 +13,9 @@ export function useMissedDays(): LoadedRecords & { missed?: MissedDay[] } {
   const firstOpen = useFirstOpenDate();
   const complete = !loaded.loading && loaded.failed.length === 0;
   const { records } = loaded;
-  const missed = useMemo(() => missedDays(records, mode, today, firstOpen), [records, mode, today, firstOpen]);
+  const missed = useMemo(
+    () => missedDays(records, mode, today, firstOpen),
+    [records, mode, today, firstOpen],
+  );
   return { ...loaded, missed: complete ? missed : undefined };
 }

@@ -14,18 +14,18 @@ export function useReadAhead(months: readonly MonthKey[] | undefined, texts?: Ro
   useEffect(() => {
     const left = [...(months ?? [])];
     async function read(): Promise<void> {
-      while (left.length > 0) {
-        const batch = left.splice(-MONTHS_AT_A_TIME);
-        await loadParts(batch);
-        if (!texts) continue;
+      const batch = left.splice(-MONTHS_AT_A_TIME);
+      await loadParts(batch);
+      if (texts) {
         const { episodes, doses, warningSigns, dailyLogs } = recordsIn(useDiary.getState().view, batch);
         episodes.forEach(texts.episodes);
         doses.forEach(texts.doses);
         warningSigns.forEach(texts.warningSigns);
         dailyLogs.forEach(texts.dailyLogs);
       }
+      if (left.length > 0) cancel = afterPaint(() => void read());
     }
-    const cancel = afterPaint(() => void read());
+    let cancel = afterPaint(() => void read());
     return () => {
       cancel();
       left.length = 0;

@@ -45,6 +45,7 @@ function gather(records: Records, range: DateRange): Map<DateKey, Day> {
   };
   for (const episode of records.episodes) {
     const { from, to } = coveredDates(episode);
+    if (to < range.from || from > range.to) continue;
     const inside = { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
     for (const date of from === to ? [from] : datesIn(inside)) on(date)?.episodes.push(episode);
   }

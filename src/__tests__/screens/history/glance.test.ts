@@ -37,11 +37,23 @@ test('each count stands beside last month’s, and a locked spell gives away no 
   }
 });
 
+test('a locked month has no number of spells, and a month with open ones says what it leaves out', async () => {
+  const episodes = ['02-03', '03-03', '03-09'].map((date) =>
+    spell(`2027-${date}T08:00:00+01:00`, { endedAt: `2027-${date}T08:00:20+01:00` }),
+  );
+  await launch({ path, settings: DAY_NINE, records: { episodes } });
+  expect(control('1 spell, 20 seconds in all, not counting locked')).toBeOnTheScreen();
+  expect(control('February: Spells, locked')).toBeOnTheScreen();
+  await tap('Fill in missed days');
+  expect(screen.getAllByText(/^Logged/).map(({ props }) => props.children)).toEqual(['Logged: 1 spell']);
+});
+
 test('the year is the last twelve months, and a column or a row of its trend opens the month', async () => {
   const episodes = ['2026-03-31', '2026-04-01'].map((date) => headache(`${date}T08:00:00+02:00`));
   await launch({ path, records: { episodes } });
   await tap('Year');
   const chart = control(/^Chart of 12 months: 1 headache day of 1 recorded.*12 months with few or no days/);
+  expect(control('April 2026, 1 headache day of 1 recorded')).toHaveTextContent(/1\?$/);
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
   fireEvent.press(screen.UNSAFE_getAllByProps({ tabIndex: -1 })[0]!);
   await settle();
