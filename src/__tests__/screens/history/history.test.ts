@@ -35,7 +35,12 @@ test('blank days are never free, and two spells on a date are one vertigo day', 
     headache('2026-11-10T10:00:00+01:00'),
   ];
   await launch({ path, records: { dailyLogs, episodes } });
-  await tap('Year', 'Last 12 months, choose a year', '2026', 'November 2026, 1 vertigo day, 4 headache days');
+  await tap(
+    'Year',
+    'Last 12 months, choose a year',
+    '2026',
+    'November 2026, 1 vertigo day of 1 recorded, 4 headache days of 10 recorded',
+  );
   expect(control('4 headache days, 6 free, 20 not recorded')).toBeOnTheScreen();
   expect(control('1 vertigo day, 0 free, 29 not recorded')).toBeOnTheScreen();
   expect(control('2 spells')).toBeOnTheScreen();
