@@ -21,7 +21,7 @@ function MissedDays({ missed, logs }: { missed: MissedDay[]; logs: readonly Dail
   if (days.length === 0)
     return (
       <EmptyState
-        icon="checkmark-done-outline"
+        icon="checkmark-circle-outline"
         title="No missed days"
         hint="Every day of the last two weeks is rated."
       />
