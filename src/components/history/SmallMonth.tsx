@@ -9,12 +9,13 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { holdsEntries, type ShownDay } from '@/domain/access/shownDays';
 import { countDays, type Day } from '@/domain/counts/days';
+import { isThin } from '@/domain/counts/trend';
 import { KINDS } from '@/domain/records/records';
 import { monthOf, type MonthKey } from '@/domain/time/dates';
 import { WEEK_DAYS } from '@/domain/time/weeks';
 import { useCalendar } from '@/hooks/useCalendar';
-import { CONDITION_COUNTS } from '@/wording/days';
 import { formatMonth, shortMonthName } from '@/wording/formats';
+import { affectedOfRecorded } from '@/wording/trend';
 import { markSize } from './markScale';
 import { DAY_SIDE, monthPaths } from './yearShapes';
 
@@ -31,8 +32,9 @@ interface Props {
 export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElement {
   const { today, conventions } = useCalendar();
   const counts = countable && days.some(holdsEntries) ? countDays(countable, today) : undefined;
+  const recorded = KINDS.filter((kind) => counts?.[kind].recorded);
   const summary = counts
-    ? KINDS.map((kind) => CONDITION_COUNTS[kind].days(counts[kind].affected)).join(', ')
+    ? recorded.map((kind) => affectedOfRecorded(counts[kind], kind)).join(', ') || 'symptoms not rated'
     : countable
       ? 'nothing recorded'
       : 'not read yet';
@@ -55,11 +57,12 @@ export function SmallMonth({ month, days, countable, onOpen }: Props): ReactElem
       </View>
       <Row style={styles.counts}>
         {counts &&
-          KINDS.map((kind) => (
+          recorded.map((kind) => (
             <Row key={kind} gap="xs">
               <KindMark kind={kind} size={markSize.sign} />
               <AppText variant="caption" muted digits maxScale={1.2}>
                 {counts[kind].affected}
+                {isThin(month, counts[kind].recorded) && '?'}
               </AppText>
             </Row>
           ))}
