@@ -36,6 +36,8 @@ const PERIOD_MARKS: Record<Period, (severity: string) => string> = {
 };
 const FREE_WORDS: Record<Kind, string> = { vertigo: 'no dizziness', headache: 'no headache' };
 
+export const LARGE_FALL = 'large pressure fall';
+
 export const lockedWords = (count: number): string => counted(count, 'locked entry', 'locked entries');
 
 export const spokenDate = (date: DateKey, conventions: Conventions): string =>

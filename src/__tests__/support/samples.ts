@@ -1,5 +1,5 @@
 import { newEpisode } from '@/domain/logging/episodes';
-import type { Dose, Episode, Medication } from '@/domain/records/records';
+import type { Dose, Episode, Medication, WeatherDay } from '@/domain/records/records';
 
 /** Wednesday, in Berlin. */
 export const NOW = '2027-03-10T14:32:00+01:00';
@@ -26,4 +26,11 @@ export const dose = (medicationId: string, takenAt: string, more: Partial<Dose> 
   medicationId,
   takenAt,
   ...more,
+});
+
+export const weatherOn = (date: string, lowHpa: number, largestFallHpa: number): WeatherDay => ({
+  date,
+  lowHpa,
+  highHpa: 1015,
+  largestFallHpa,
 });

@@ -5,10 +5,11 @@ import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import type { ShownDay } from '@/domain/access/shownDays';
+import { hadLargeFall } from '@/domain/history/dayMarks';
 import type { CourseChange } from '@/domain/medicines/courses';
 import type { Kind } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
-import { changeWords, daySummary, spokenDate } from '@/wording/days';
+import { LARGE_FALL, changeWords, daySummary, spokenDate } from '@/wording/days';
 import type { Conventions } from '@/wording/formats';
 import { DayMarks, marksHeight } from './DayMarks';
 import { markSize } from './markScale';
@@ -45,7 +46,8 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
   const filled = summary !== '';
   const changes = props.changes.filter((change) => change.date === date);
   const blank = date > today ? 'still to come' : complete ? 'not recorded' : 'not read yet';
-  const spoken = [summary || blank, ...changes.map(changeWords)].join('; ');
+  const fell = hadLargeFall(day);
+  const spoken = [summary || blank, ...changes.map(changeWords), ...(fell ? [LARGE_FALL] : [])].join('; ');
   const keys = Platform.OS === 'web' &&
     onKey && { tabIndex: ref ? 0 : -1, onKeyDown: (press: KeyPress) => onKey(date, press) };
   return (
@@ -78,6 +80,11 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
           ))}
         </View>
       )}
+      {fell && (
+        <View style={styles.otherCorner}>
+          <SignMark sign="fall" size={markSize.sign} />
+        </View>
+      )}
       <View style={[styles.marks, { height: marksHeight(lanes) }]}>
         {filled && <DayMarks day={day} lanes={lanes} leads={leads} />}
       </View>
@@ -98,5 +105,6 @@ const styles = StyleSheet.create({
   today: { boxShadow: `inset 0 0 0 1px ${colors.gold}` },
   selected: { boxShadow: `inset 0 0 0 1.5px ${colors.text}` },
   corner: { position: 'absolute', top: space.xs + 1, left: 3, gap: 1 },
+  otherCorner: { position: 'absolute', top: space.xs + 1, right: 2 },
   marks: { gap: 2 },
 });

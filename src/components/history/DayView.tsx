@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Note } from '@/components/common/Note';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
+import { DayWeather } from '@/components/weather/DayWeather';
 import { space } from '@/constants/layout';
 import { holdsEntries } from '@/domain/access/shownDays';
 import { entriesOf } from '@/domain/history/entries';
@@ -74,6 +75,7 @@ export function DayView({ date, onDate }: { date: DateKey; onDate: (date: DateKe
       {blank && !future && (
         <Note text="Not recorded. A day counts as symptom-free only when you rate it so." />
       )}
+      {day?.weather && <DayWeather weather={day.weather} />}
       {blank && future && (
         <EmptyState
           icon="calendar-clear-outline"

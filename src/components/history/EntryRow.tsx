@@ -10,7 +10,9 @@ import type { DateKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useUnits } from '@/hooks/useUnits';
 import { entryTime, entryWords } from '@/wording/entries';
+import { onsetWords } from '@/wording/weather';
 import { markSize } from './markScale';
 import { RowFrame } from './RowFrame';
 import { SignMark } from './SignMark';
@@ -48,7 +50,12 @@ export const EntryRow = memo(function EntryRow({ entry, date, whole }: Props): R
   const medications = useMedicineNames();
   const { title, length, details, bare } = entryWords(entry, medications);
   const time = entryTime(entry, date, today, conventions);
-  const spoken = [title, time, length?.spoken, details, bare && 'add details'].filter(Boolean).join(', ');
+  const units = useUnits();
+  const hpa = whole && entry.type === 'episode' ? entry.record.pressureHpa : undefined;
+  const onset = hpa !== undefined && onsetWords(hpa, units);
+  const spoken = [title, time, length?.spoken, details, onset, bare && 'add details']
+    .filter(Boolean)
+    .join(', ');
   return (
     <RowFrame
       label={spoken}
@@ -71,6 +78,11 @@ export const EntryRow = memo(function EntryRow({ entry, date, whole }: Props): R
           </AppText>
         )}
       </AppText>
+      {onset && (
+        <AppText variant="small" muted>
+          {onset}
+        </AppText>
+      )}
     </RowFrame>
   );
 }, sameProps);

@@ -6,7 +6,7 @@ import { KindMark } from '@/components/common/KindMark';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import type { Day } from '@/domain/counts/days';
-import { kindsAffecting, quietMark } from '@/domain/history/dayMarks';
+import { hadLargeFall, kindsAffecting, quietMark } from '@/domain/history/dayMarks';
 import type { CourseChange } from '@/domain/medicines/courses';
 import { useCalendar } from '@/hooks/useCalendar';
 import { changeWords } from '@/wording/days';
@@ -21,6 +21,7 @@ const SIGNS: [sign: Sign, label: string, isOn: (day: Day) => unknown][] = [
   ['dose', 'Rescue medicine', ({ rescueDoses }) => rescueDoses.length],
   ['warningSign', 'Warning sign', ({ warningSigns }) => warningSigns.length],
   ['menstruation', 'Menstruation', ({ log }) => log?.menstruation],
+  ['fall', 'Large pressure fall', hadLargeFall],
 ];
 
 export function Key({ label, children }: { label: string; children: ReactNode }): ReactElement {

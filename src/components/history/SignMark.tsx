@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/colors';
+import { RAIN_COLOR } from '@/constants/skyColors';
 
 export type Sign =
-  'dose' | 'preventive' | 'start' | 'stop' | 'warningSign' | 'menstruation' | 'free' | 'trouble';
+  'dose' | 'preventive' | 'start' | 'stop' | 'warningSign' | 'menstruation' | 'free' | 'trouble' | 'fall';
 
 /** Each is one plain view, so that a month of them draws quickly, and each has its own outline. */
 const SHAPES: Record<Sign, (side: number) => ViewStyle> = {
@@ -45,6 +46,13 @@ const SHAPES: Record<Sign, (side: number) => ViewStyle> = {
     borderBottomWidth: side,
     borderColor: 'transparent',
     borderBottomColor: colors.secondary,
+  }),
+  fall: (side) => ({
+    borderLeftWidth: side * 0.55,
+    borderRightWidth: side * 0.55,
+    borderTopWidth: side,
+    borderColor: 'transparent',
+    borderTopColor: RAIN_COLOR,
   }),
   menstruation: (side) => ({
     width: side * 0.85,

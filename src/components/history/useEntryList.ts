@@ -41,6 +41,9 @@ export function useEntryList(search: EntrySearch): EntryList {
     const found = narrowed ? searchRecords(openRecords(records, firstOpen), search, texts) : records;
     return listedDays(daysWithEntries(found, { ...ALL_DATES, from }).map((day) => shownDay(day, firstOpen)));
   }, [records, search, texts, narrowed, waiting, from, firstOpen]);
+  // The latest months may hold only weather.
+  if (days.length === 0 && hasOlder && !state.loading && state.failed.length === 0)
+    setPageEnd(pageEnd + MONTHS_PER_PAGE);
   const unknown = useMemo(() => unknownStarts(records.episodes), [records]);
 
   return {

@@ -10,6 +10,7 @@ import {
   type Kind,
   type Records,
   type WarningSign,
+  type WeatherDay,
 } from '@/domain/records/records';
 import { datesIn, inRange, type DateKey, type DateRange } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
@@ -24,6 +25,8 @@ export interface Day {
   rescueDoses: Dose[];
   warningSigns: WarningSign[];
   log?: DailyLog;
+  /** No entry: it makes no day recorded. */
+  weather?: WeatherDay;
 }
 
 /** A day without an answer is `unrecorded`, and is never counted as free. */
@@ -36,6 +39,12 @@ export const blankDay = (date: DateKey): Day => ({
   rescueDoses: [],
   warningSigns: [],
 });
+
+function withWeather(days: Day[], { weatherDays }: Records): Day[] {
+  const byDate = new Map(weatherDays.map((weather) => [weather.date, weather]));
+  for (const day of days) day.weather = byDate.get(day.date);
+  return days;
+}
 
 function gather(records: Records, range: DateRange): Map<DateKey, Day> {
   const days = new Map<DateKey, Day>();
@@ -66,12 +75,15 @@ function gather(records: Records, range: DateRange): Map<DateKey, Day> {
 /** One day for each date of the range, in order. */
 export function daysOf(records: Records, range: DateRange): Day[] {
   const days = gather(records, range);
-  return datesIn(range).map((date) => days.get(date) ?? blankDay(date));
+  return withWeather(
+    datesIn(range).map((date) => days.get(date) ?? blankDay(date)),
+    records,
+  );
 }
 
-/** Only the days of the range that hold something, in order. */
+/** Only the days of the range that hold an entry, in order. */
 export const daysWithEntries = (records: Records, range: DateRange): Day[] =>
-  [...gather(records, range).values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  withWeather([...gather(records, range).values()], records).sort((a, b) => (a.date < b.date ? -1 : 1));
 
 export const entryCount = ({ episodes, doses, warningSigns, log }: Day): number =>
   episodes.length + doses.length + warningSigns.length + (log ? 1 : 0);

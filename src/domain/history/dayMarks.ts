@@ -2,6 +2,7 @@ import { dayStatus, isRecorded, type Day } from '@/domain/counts/days';
 import { IMPACTS } from '@/domain/logging/dailyLog';
 import { coveredDates } from '@/domain/logging/episodes';
 import { EARS, KINDS, PERIODS, type HeadacheLevel, type Kind, type Level } from '@/domain/records/records';
+import { isLargeFall } from '@/domain/weather/drops';
 
 /** How bad a day was, from 1 to 3. 0 is a day with an episode that nothing rates. */
 export type Strength = 0 | 1 | 2 | 3;
@@ -68,6 +69,10 @@ export function quietMark(day: Day): 'free' | 'trouble' | undefined {
   if (hasOtherTrouble(day)) return 'trouble';
   return statuses.includes('free') ? 'free' : undefined;
 }
+
+/** Undefined for a date whose weather is not known. */
+export const hadLargeFall = ({ weather }: Day): boolean | undefined =>
+  weather && isLargeFall(weather.largestFallHpa);
 
 export const kindsAffecting = (days: readonly Day[]): Kind[] =>
   KINDS.filter((kind) => days.some((day) => dayStatus(day, kind) === 'affected'));
