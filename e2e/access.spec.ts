@@ -2,7 +2,7 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { fall, series } from '@/__tests__/support/forecasts';
 import { size } from '@/constants/layout';
 import { doubleTextSize, expectAccessible } from './support/access';
-import { button, launch, setTime, stored, tap } from './support/app';
+import { button, launch, leaveNotificationsUndecided, setTime, stored, tap } from './support/app';
 import { outsideColumn, skippedByTab, untouchable } from './support/reach';
 import { TOURS, closeOverlay, show, type View } from './support/views';
 
@@ -28,6 +28,7 @@ for (const [tour, { start, views }] of Object.entries(TOURS)) {
   test(`${tour}: every view works small, with 200% text, by keyboard and wide`, async ({ page }) => {
     test.slow();
     await page.route('**/forecast?*', (route) => route.fulfill({ json: series(fall()) }));
+    await leaveNotificationsUndecided(page);
     await doubleTextSize(page);
     await launch(page, start);
     for (const view of views) await test.step(view.name, () => check(page, view));

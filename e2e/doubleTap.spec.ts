@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { fall, series } from '@/__tests__/support/forecasts';
 import type { Start } from '@/__tests__/support/startingDiary';
-import { button, prepare, stored } from './support/app';
+import { button, leaveNotificationsUndecided, prepare, stored } from './support/app';
 import { fingerOn, fixDate } from './support/finger';
 import { outcome, visit, type Control } from './support/sweep';
 import { TOURS } from './support/views';
@@ -25,11 +25,7 @@ for (const { start, views } of Object.values(TOURS)) {
       // Nothing leaves the page: the browser's own question about a call would take every later touch.
       await page.addInitScript(`window.open = window.print = () => null;
         navigation.addEventListener('navigate', (event) => event.destination.url.startsWith('tel:') && event.preventDefault())`);
-      // A real answer would outlast a new launch, and take "Allow notifications" away.
-      await page.addInitScript(`window.Notification = class {
-        static permission = 'default';
-        static requestPermission = async () => (this.permission = 'granted');
-      }`);
+      await leaveNotificationsUndecided(page);
       page.on('filechooser', () => undefined);
       await fixDate(page, start.now);
       const finger = await fingerOn(page);

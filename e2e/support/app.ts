@@ -67,6 +67,13 @@ export async function prepare(page: Page, state: Start, origin = '') {
   if (state.pro) await page.evaluate((receipt) => localStorage.setItem('receipt', receipt), PRO_RECEIPT);
 }
 
+/** At each launch. A real answer would outlast one, and take away the controls that ask. */
+export const leaveNotificationsUndecided = (page: Page) =>
+  page.addInitScript(`window.Notification = class {
+    static permission = 'default';
+    static requestPermission = async () => (this.permission = 'granted');
+  }`);
+
 /** Moves the clock, which otherwise stands still. Timers keep running. */
 export const setTime = (page: Page, now: string) => page.clock.setFixedTime(now);
 

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { backupFile } from '@/__tests__/support/backups';
 import { BERLIN } from '@/__tests__/support/forecasts';
 import { LIGHT_DIARY } from '@/__tests__/support/reportSamples';
-import { dose, headache, medicine, spell } from '@/__tests__/support/samples';
+import { dose, headache, medicine, spell, weatherOn } from '@/__tests__/support/samples';
 import type { Start } from '@/__tests__/support/startingDiary';
 import { DOUBTFUL_TABLE } from '@/__tests__/support/tables';
 import { giveFile, tap } from './app';
@@ -158,6 +158,19 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
       { name: 'Visit Prep', taps: ['Visit Prep'], shows: 'Clinic' },
       { name: 'look-back', taps: ['Back', 'Look-back'], shows: 'What helped?' },
       { name: 'Reports', path: '/reports', taps: ['Headache'], shows: 'Print or save PDF' },
+    ],
+  },
+  weather: {
+    start: {
+      records: {
+        episodes: [headache('2027-03-05T09:00:00+01:00', { pressureHpa: 1009.4 })],
+        weatherDays: [weatherOn('2027-03-05', 1001, 8)],
+      },
+      settings: { ...BERLIN, pressureUnit: 'mmHg' },
+    },
+    views: [
+      { name: 'alerts question', shows: 'Want weather alerts?' },
+      { name: 'day with weather', path: '/history/2027-03-05', shows: 'Air pressure' },
     ],
   },
   importing: {
