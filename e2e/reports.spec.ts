@@ -1,27 +1,73 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test, type Page } from '@playwright/test';
-import { LIGHT_DIARY, extremeDiary, heavyDiary } from '@/__tests__/support/reportSamples';
+import {
+  bothConditions,
+  longAttacks,
+  nearlyEmpty,
+  shortSpells,
+  threeDayHeadaches,
+} from '@/__tests__/support/people';
+import { LIGHT_DIARY, extremeDiary, heavyDiary, htmlOf, reportOf } from '@/__tests__/support/reportSamples';
+import { KINDS } from '@/domain/records/records';
+import { A4, LETTER } from '@/reports/paper';
 import { expectAccessible } from './support/access';
-import { launch, tap } from './support/app';
+import { launch, tab, tap, touch } from './support/app';
+import { pageOneFigures } from './support/pageOneFigures';
 
-/** Makes a real PDF from what the app hands to the browser for printing, and gives the text of each page. */
-async function printedPages(page: Page) {
-  await tap(page, 'Print or save PDF');
-  const sheet = await page.context().newPage();
-  await sheet.setContent((await page.locator('iframe').getAttribute('srcdoc')) ?? '');
+/** Makes a real PDF, and gives the text of each page: laid out as on paper, or `-raw`, cell after cell. */
+async function pdfOf(sheet: Page, html: string, order = '-layout') {
+  await sheet.setContent(html);
   const input = await sheet.pdf({ preferCSSPageSize: true });
   const overflows = await sheet.$$eval('td, th', (cells) =>
     cells.filter((cell) => cell.scrollWidth > cell.clientWidth + 1).map((cell) => cell.textContent),
   );
   expect(overflows).toEqual([]);
-  await sheet.close();
-  const pages = String(execFileSync('pdftotext', ['-layout', '-', '-'], { input }))
+  const pages = String(execFileSync('pdftotext', [order, '-', '-'], { input }))
     .split('\f')
     .slice(0, -1);
   // A page that ran over would add one without a number.
   pages.forEach((text, index) => expect(text).toContain(`Page ${index + 1} of ${pages.length}`));
   return { pages, info: String(execFileSync('pdfinfo', ['-'], { input })) };
 }
+
+/** What the app hands to the browser for printing. */
+async function printedPages(page: Page) {
+  await tap(page, 'Print or save PDF');
+  const sheet = await page.context().newPage();
+  const pdf = await pdfOf(sheet, (await page.locator('iframe').getAttribute('srcdoc')) ?? '');
+  await sheet.close();
+  return pdf;
+}
+
+for (const diary of [longAttacks, shortSpells, threeDayHeadaches, nearlyEmpty, bothConditions]) {
+  test(`every figure on page 1 agrees with a naive count: ${diary.name}`, async ({ page }) => {
+    const records = diary();
+    for (const kind of KINDS) {
+      const figures = pageOneFigures(records, kind);
+      for (const paper of [A4, LETTER]) {
+        const { pages } = await pdfOf(page, htmlOf(reportOf(kind, records), paper), '-raw');
+        const first = pages[0].replace(/-\n/g, '-').replace(/\s+/g, ' ');
+        const wanted = [...records.appointments[0].questions, ...figures];
+        expect(
+          wanted.filter((text) => !first.includes(` ${text} `)),
+          first,
+        ).toEqual([]);
+      }
+    }
+  });
+}
+
+test('“Delete all data” takes the last report out of the page', async ({ page }) => {
+  await launch(page, { pro: true, path: '/reports', records: LIGHT_DIARY });
+  await tap(page, 'Print or save PDF');
+  await expect(page.locator('iframe')).toHaveCount(1);
+  await tap(page, 'Back');
+  await touch(tab(page, 'Settings'));
+  await tap(page, 'Delete all data');
+  await touch(page.getByRole('switch', { name: 'I am sure' }));
+  await tap(page, 'Delete everything');
+  await expect(page.locator('iframe')).toHaveCount(0);
+});
 
 test('check 10: the headache PDF has the three periods and + marks, with the appointment on page 1', async ({
   page,
@@ -38,7 +84,7 @@ test('check 10: the headache PDF has the three periods and + marks, with the app
   expect(pages).toHaveLength(2);
   expect(pages[0]).toMatch(/Next appointment +Thursday 18 March 2027, 10:30, Neurology, City Hospital/);
   expect(pages[0]).toMatch(/1\. +Should I change my preventive\?/);
-  expect(pages[0]).toMatch(/4 of 5 +1 +14 +1/);
+  expect(pages[0]).toMatch(/4 of 5 +1 +14 +2 +1/);
   expect(pages[1]).toMatch(/Date +Morning +Afternoon +Night +Impact/);
   expect(pages[1]).toMatch(/Tue 2 Mar +\+\+\+ +\+\+\+ +\+ +Lying down +Sumatriptan \(good\) +Yes/);
   expect(pages[1]).toMatch(/=1\+1, "quoted"\n.*<b>bold<\/b>/);
@@ -61,8 +107,8 @@ for (const [timezoneId, paper] of [
         const { pages, info } = await printedPages(page);
         expect(info).toContain(`(${paper})`);
         expect(pages[0]).toContain(`${kind} report`);
-        expect(pages[0]).toMatch(/Next appointment[^]*Summary[^]*Question 1:/);
-        expect(pages.join()).toMatch(/Question 60:[^]*END0[^]*END1[^]*END2[^]*END3/);
+        expect(pages[0]).toMatch(/Next appointment[^]*Question 1:/);
+        expect(pages.join()).toMatch(/Question 60:[^]*Summary[^]*END0[^]*END1[^]*END2[^]*END3/);
         const withRows = pages.filter((text) => row.test(text));
         expect(withRows.length).toBeGreaterThan(0);
         for (const text of withRows) expect(text).toMatch(header);

@@ -32,8 +32,10 @@ export function LookBackScreen(): ReactElement {
   const lastDay = begunOn === shiftDate(today, -1) ? begunOn : today;
   const counted = useRecords(windowEndingToday(lastDay, LOOK_BACK_DAYS));
   const all = useAllRecords();
-  const period =
-    due && counted.failed.length === 0 && !counted.loading && lookBackOver(counted.records, lastDay, today);
+  const incomplete = counted.damaged.some((part) => part !== 'appointments') || undefined;
+  const period = due &&
+    counted.failed.length === 0 &&
+    !counted.loading && { ...lookBackOver(counted.records, lastDay, today), incomplete };
 
   function submit(): void {
     if (!period) return;

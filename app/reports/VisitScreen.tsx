@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ProGate } from '@/components/access/ProGate';
-import { IconButton } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { DraftNote } from '@/components/common/DraftNote';
 import { Form, SaveButton } from '@/components/common/Form';
 import { Screen } from '@/components/common/Screen';
@@ -8,13 +9,12 @@ import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { AppointmentFields } from '@/components/reports/AppointmentFields';
 import { OtherAppointments } from '@/components/reports/OtherAppointments';
 import { colors } from '@/constants/colors';
-import { remove, type Edit } from '@/domain/records/edits';
-import { nextAppointment } from '@/domain/reports/appointments';
-import { shiftDate } from '@/domain/time/dates';
-import { fromWallTime } from '@/domain/time/timestamps';
+import { remove } from '@/domain/records/edits';
+import { hasPassed, isBlank, nextAppointment } from '@/domain/reports/appointments';
+import { dateOf } from '@/domain/time/timestamps';
 import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useRecordsDraft } from '@/hooks/useDraft';
+import { useRecordsDraft, type RecordsDraft } from '@/hooks/useDraft';
 import { useEditSession } from '@/hooks/useEditSession';
 import { useUndatedRecords, type LoadedRecords } from '@/hooks/useRecords';
 import { useStack } from '@/hooks/useScreen';
@@ -22,28 +22,44 @@ import { newId } from '@/services/device/ids';
 
 const TITLE = 'Visit Prep';
 
-/** Shows the next appointment, or else a draft of one. */
+/** Beside a stored appointment, a blank draft is only the button that begins one. */
+function NewAppointment({ draft, alone }: { draft: RecordsDraft; alone: boolean }): ReactElement {
+  const [asked, setAsked] = useState(false);
+  const [appointment] = draft.value.appointments;
+  // Once it has held something it stays open, even while its last answer is cleared.
+  if (!asked && appointment && !isBlank(appointment)) setAsked(true);
+  if (!appointment || !(alone || asked))
+    return (
+      <Button look="outline" icon="add" label="Add another appointment" onPress={() => setAsked(true)} />
+    );
+  return (
+    <>
+      <DraftNote draft={draft} />
+      <Card title={alone ? 'Next appointment' : 'New appointment'} aside="Not saved yet">
+        <AppointmentFields key={appointment.id} appointment={appointment} apply={draft.apply} />
+      </Card>
+    </>
+  );
+}
+
 function VisitEditor({ records: { appointments }, ...read }: LoadedRecords): ReactElement {
   const navigation = useStack();
-  const { today, zone } = useCalendar();
+  const { today } = useCalendar();
   const session = useEditSession();
   const draft = useRecordsDraft('appointment', () => ({
-    appointments: [
-      { id: newId(), at: fromWallTime(`${shiftDate(today, 1)}T09:00:00`, zone), place: '', questions: [] },
-    ],
+    appointments: [{ id: newId(), place: '', questions: [] }],
   }));
-  // The one being edited stays, though a new date may put it after another.
-  const [editedId, setEditedId] = useState<string>();
-  const stored = appointments.find(({ id }) => id === editedId) ?? nextAppointment(appointments, today);
-  const shown = stored ?? draft.value.appointments[0];
-
-  function apply(edit: Edit): void {
-    setEditedId(stored?.id);
-    void (stored ? session : draft).apply(edit);
-  }
+  // The one that the screen opened on stays, though a new date may put it after another.
+  const [opened] = useState(() => nextAppointment(appointments, today));
+  const next = nextAppointment(appointments, today);
+  const shown = appointments.find(({ id }) => id === opened?.id) ?? next;
+  // On the day of a visit the follow-up comes first, so that it is not typed over the visit.
+  const followUpFirst = opened?.at !== undefined && dateOf(opened.at) === today;
+  const another = <NewAppointment draft={draft} alone={!shown} />;
 
   function close(): void {
-    if (!stored) draft.submit();
+    if (draft.value.appointments.every(isBlank)) draft.take();
+    else draft.submit();
     navigation.goBack();
   }
 
@@ -52,21 +68,26 @@ function VisitEditor({ records: { appointments }, ...read }: LoadedRecords): Rea
       <Screen
         title={TITLE}
         action={
-          stored && (
+          shown && (
             <IconButton
               icon="trash-outline"
               color={colors.redText}
               label="Delete appointment"
-              onPress={() => session.remove(remove('appointments', stored))}
+              onPress={() => session.remove(remove('appointments', shown))}
             />
           )
         }
         footer={<SaveButton onSave={close} />}
       >
         <ReadProblems {...read} />
-        {!stored && <DraftNote draft={draft} />}
-        {shown && <AppointmentFields key={shown.id} appointment={shown} isNew={!stored} apply={apply} />}
-        <OtherAppointments appointments={appointments.filter((other) => other !== stored)} />
+        {followUpFirst && another}
+        {shown && (
+          <Card key={shown.id} title={shown === next ? 'Next appointment' : 'Appointment'}>
+            <AppointmentFields appointment={shown} past={hasPassed(shown, today)} apply={session.apply} />
+          </Card>
+        )}
+        {!followUpFirst && another}
+        <OtherAppointments appointments={appointments.filter((other) => other !== shown)} session={session} />
       </Screen>
     </Form>
   );

@@ -155,6 +155,11 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
       { name: 'Pressure', path: '/pressure', shows: /^Berlin · / },
       { name: 'Insights', path: '/insights', shows: 'Visit Prep' },
       { name: 'Visit Prep', taps: ['Visit Prep'], shows: 'Clinic' },
+      {
+        name: 'another appointment',
+        taps: ['Add another appointment', 'When, No date yet'],
+        shows: 'Use this date',
+      },
       { name: 'look-back', taps: ['Back', 'Look-back'], shows: 'What helped?' },
       { name: 'Reports', path: '/reports', taps: ['Headache'], shows: 'Print or save PDF' },
     ],

@@ -169,13 +169,14 @@ const TABLES: { [C in Collection]: Table<RecordOf<C>> } = {
         ['To ask the doctor', (answers) => answers[2]],
       ],
       counts: COUNT_COLUMNS,
+      incomplete: [['Counts may be too low', yesOrNo]],
       id: [['Id', asIs]],
       createdAt: 'leftOut',
       updatedAt: 'leftOut',
     },
   },
   appointments: {
-    at: ({ at }) => at,
+    at: ({ at = '9999' }) => at,
     fields: {
       at: moment(),
       place: [['Clinic', asIs]],

@@ -1,15 +1,17 @@
-import type { Day } from '@/domain/counts/days';
-import { PERIOD_HOURS, periodMark, type PeriodMark } from '@/domain/counts/periodMarks';
-import { tally } from '@/domain/counts/shares';
-import { PERIODS, type Dose, type Episode, type Medication } from '@/domain/records/records';
-import { msBetween } from '@/domain/time/timestamps';
+import { begunEarlier } from '@/domain/counts/attacks';
+import { daysOf, type Day } from '@/domain/counts/days';
+import { PERIOD_HOURS, periodMarks, type PeriodMark } from '@/domain/counts/periodMarks';
+import { startDate } from '@/domain/logging/episodes';
+import { PERIODS, type Episode } from '@/domain/records/records';
 import { SYMPTOM_CHIPS, chipLabel, chipOf } from '@/wording/chips';
 import { formatDate } from '@/wording/formats';
-import { HEADACHE_REPORT_WORDS as WORDS, describeDoses } from '@/wording/headacheReport';
+import { HEADACHE_REPORT_WORDS as WORDS } from '@/wording/headacheReport';
+import { isolate } from '@/wording/isolate';
 import { HEADACHE_LEVEL_WORDS, PERIOD_WORDS, YES_OR_NO } from '@/wording/labels';
-import { doseName } from '@/wording/medicines';
+import { MEDICINE_REPORT_WORDS } from '@/wording/medicineReport';
 import { REPORT_WORDS } from '@/wording/reports';
 import { describeRange } from '@/wording/summaries';
+import { dosesCell } from './medicineTables';
 import { centered, column, type ReportSource, type ReportTable } from './report';
 
 const DAYS_A_PAGE = 28;
@@ -31,21 +33,12 @@ function lettersOf(days: readonly Day[]): { letter?: string; inKey?: string }[] 
 /** A symptom that has no letter is written out. So is a headache with no time, which marks no period. */
 function symptomCell(day: Day): string {
   const letters = lettersOf([day]).map(({ letter }) => letter);
-  const others = [...new Set(symptomsOn(day))].filter((key) => !chipOf(key).letter).map(chipLabel);
+  const others = [...new Set(symptomsOn(day))]
+    .filter((key) => !chipOf(key).letter)
+    .map(chipLabel)
+    .map(isolate);
   const untimed = headachesOn(day).some(({ timeUnknown }) => timeUnknown) && WORDS.timeUnknown;
   return [untimed, letters.join(' '), ...others].filter(Boolean).join(', ');
-}
-
-/** Like doses are counted together, in the order first taken. */
-function medicineCell({ doses }: Day, medications: readonly Medication[]): string {
-  const nameOf = (dose: Dose): string => doseName(medications, dose);
-  const inOrder = [...doses].sort((a, b) => msBetween(b.takenAt, a.takenAt));
-  return [...new Set(inOrder.map(nameOf))]
-    .map((name) => {
-      const taken = doses.filter((dose) => nameOf(dose) === name);
-      return describeDoses(name, taken.length, tally(taken.flatMap(({ effect }) => effect ?? [])));
-    })
-    .join('; ');
 }
 
 function keyFor(days: readonly Day[]): string {
@@ -62,25 +55,28 @@ function keyFor(days: readonly Day[]): string {
 }
 
 /** The paper diary: four weeks a page, a row a day. */
-export function headacheDiary({ days, records, conventions }: ReportSource): ReportTable[] {
+export function headacheDiary({ days, range, records, conventions }: ReportSource): ReportTable[] {
+  // A mark can carry on from before the first date.
+  const from = begunEarlier(days, 'headache').map(startDate)[0] ?? range.from;
+  const marks = periodMarks(daysOf(records, { ...range, from }));
   const row = (day: Day): string[] => {
     const { headacheLevel, menstruation } = day.log ?? {};
     return [
       formatDate(day.date, conventions, { weekday: true }),
-      ...PERIODS.map((period) => periodMark(day, period)).map((mark) =>
+      ...PERIODS.map((period) => marks.get(day.date)?.[period]).map((mark) =>
         mark === undefined ? '' : MARKS[mark],
       ),
       headacheLevel ? HEADACHE_LEVEL_WORDS[headacheLevel] : '',
-      medicineCell(day, records.medications),
+      dosesCell(day.rescueDoses, records.medications),
       menstruation === undefined ? '' : menstruation ? YES_OR_NO.yes : '–',
       symptomCell(day),
     ];
   };
   return Array.from({ length: Math.ceil(days.length / DAYS_A_PAGE) }, (_, page) => {
     const weeks = days.slice(page * DAYS_A_PAGE, (page + 1) * DAYS_A_PAGE);
-    const range = { from: weeks[0]?.date ?? '', to: weeks.at(-1)?.date ?? '' };
+    const dates = { from: weeks[0]?.date ?? '', to: weeks.at(-1)?.date ?? '' };
     return {
-      title: WORDS.diary(describeRange(range, conventions)),
+      title: WORDS.diary(describeRange(dates, conventions)),
       look: 'diary',
       columns: [
         column(REPORT_WORDS.date, 67),
@@ -88,9 +84,9 @@ export function headacheDiary({ days, records, conventions }: ReportSource): Rep
         centered(PERIOD_WORDS.afternoon, 55),
         centered(PERIOD_WORDS.night, 38),
         column(WORDS.impact, 60),
-        column(WORDS.medicine, 146),
+        column(MEDICINE_REPORT_WORDS.withEffect, 132),
         centered(WORDS.menses, 47),
-        column(REPORT_WORDS.symptoms, 62),
+        column(REPORT_WORDS.symptoms, 76),
       ],
       rows: weeks.map(row),
       key: keyFor(weeks),

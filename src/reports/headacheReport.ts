@@ -1,39 +1,49 @@
+import { migraineDays } from '@/domain/counts/attacks';
 import { countDays, episodesStartedOn } from '@/domain/counts/days';
-import { HEADACHE_LEVELS } from '@/domain/records/records';
-import { HEADACHE_REPORT_WORDS as WORDS } from '@/wording/headacheReport';
-import { HEADACHE_LEVEL_WORDS } from '@/wording/labels';
+import { menstrualWindows } from '@/domain/counts/menstrualWindow';
+import { HEADACHE_LEVELS, HEADACHE_TYPES } from '@/domain/records/records';
+import { HEADACHE_REPORT_WORDS as WORDS, describeMenstrual } from '@/wording/headacheReport';
+import { HEADACHE_LEVEL_WORDS, HEADACHE_TYPE_WORDS } from '@/wording/labels';
 import { REPORT_WORDS } from '@/wording/reports';
-import { COUNT_WORDS } from '@/wording/summaries';
 import { headacheDiary } from './headacheDiary';
+import { medicineTables } from './medicineTables';
 import { factsTable, figuresTable, type ReportParts, type ReportSource } from './report';
-import { dayFigures, episodeFacts, listCounts, medicineFacts, mostNoted } from './summaryFacts';
+import { dayFigures, episodeFacts, listCounts, lostDayFacts, notedFacts } from './summaryFacts';
+import { trendTable } from './trendChart';
 import { headacheWindows } from './windowTables';
 
 export function headacheReport(source: ReportSource): ReportParts {
-  const { days, today } = source;
+  const { days, diary, range, today } = source;
   const counts = countDays(days, today);
   const episodes = episodesStartedOn(days, 'headache');
+  const migraine = migraineDays(days);
+  const menstrual = menstrualWindows(diary, range);
   const impacts = HEADACHE_LEVELS.slice(1).map((level): [string, number] => [
     HEADACHE_LEVEL_WORDS[level],
     days.filter(({ log }) => log?.headacheLevel === level).length,
   ]);
+  const types = [...HEADACHE_TYPES, undefined].map((type): [string, number] => [
+    type ? HEADACHE_TYPE_WORDS[type] : WORDS.notLabelled,
+    episodes.filter(({ headacheType }) => headacheType === type).length,
+  ]);
   return {
-    summary: [
-      figuresTable(REPORT_WORDS.summary, [
-        ...dayFigures(counts, 'headache'),
-        [COUNT_WORDS.medicationDays, counts.medication],
-      ]),
-      factsTable('', [
+    front: [
+      figuresTable(
+        REPORT_WORDS.summary,
+        dayFigures(counts, 'headache', migraine === undefined ? [] : [[WORDS.migraineDays, migraine]]),
+      ),
+      trendTable('headache', source, [
         [WORDS.daysByImpact, listCounts(impacts)],
-        [WORDS.logged, WORDS.episodes(episodes.length)],
-        ...episodeFacts(episodes),
-        [
-          WORDS.warningSigns,
-          mostNoted(days.flatMap((day) => day.warningSigns.flatMap(({ signs }) => signs))),
-        ],
-        ...medicineFacts(source),
+        ...lostDayFacts(counts),
+        ...episodeFacts('headache', source),
+        [WORDS.menstrual, menstrual && describeMenstrual(menstrual)],
       ]),
+      headacheWindows(source),
+      ...medicineTables('headache', source),
     ],
-    details: [headacheWindows(source), ...headacheDiary(source)],
+    lists: [
+      factsTable(REPORT_WORDS.noted, [[WORDS.types, listCounts(types)], ...notedFacts('headache', source)]),
+    ],
+    details: headacheDiary(source),
   };
 }

@@ -1,7 +1,7 @@
 import { REPORT_WORDS } from '@/wording/reports';
+import { measure } from './measure';
 import { PAGE, type Paper } from './paper';
-import type { ReportTable } from './report';
-import { wrap } from './wrap';
+import type { ReportParts, ReportTable } from './report';
 
 // Page breaks are worked out here and not left to the browser engine, so that headers repeat, rows stay whole and
 // pages are numbered alike on iOS, on Android and in a browser.
@@ -13,86 +13,83 @@ export interface PlacedTable extends ReportTable {
 
 export type ReportPage = PlacedTable[];
 
-/** Four crowded weeks are set smaller before they are given a second page. */
-const DIARY_SIZES = [PAGE.text, 8, 7];
-/** A longer row is continued in further rows, so that even the longest note fits on pages. */
-const MOST_ROW_LINES = 40;
+/** Page 1, and four crowded weeks of the diary, are set smaller before they are given a second page. */
+const USUAL_SIZES = [PAGE.text, 8.5, PAGE.small];
+const ALL_SIZES = [...USUAL_SIZES, 7.5, 7];
 /** A table that is no taller than this is moved to the next page rather than divided. */
 const KEPT_WHOLE = 160;
 const SPARE = 8;
 
-interface Measured {
-  fontSize: number;
-  /** The title, header and key. */
-  frame: number;
-  rows: { cells: string[]; height: number }[];
-  height: number;
-}
+const printable = (paper: Paper): number => paper.height - 2 * PAGE.margin - SPARE;
+const firstRoom = (paper: Paper): number => printable(paper) - PAGE.firstHead;
 
-export function columnWidths({ columns }: ReportTable, paper: Paper): number[] {
-  const total = columns.reduce((sum, { share }) => sum + share, 0);
-  return columns.map(({ share }) => ((paper.width - 2 * PAGE.margin) * share) / total);
-}
+const hasContent = ({ rows, chart }: ReportTable): boolean => rows.length > 0 || chart !== undefined;
 
-function measure(table: ReportTable, paper: Paper, fontSize: number): Measured {
-  const widths = columnWidths(table, paper).map((width) => width - 2 * PAGE.cellPadX - PAGE.rule);
-  const heightOf = (lines: number, size: number): number =>
-    lines * size * PAGE.lineHeight + 2 * PAGE.cellPadY + PAGE.rule;
-  const wrapped = (cells: string[], size: number, allBold: boolean): string[][] =>
-    cells.map((cell, at) =>
-      wrap(cell, widths[at] ?? 0, size, allBold || (table.look === 'facts' && at === 0)),
-    );
-  const tallest = (cells: string[][]): number => Math.max(...cells.map(({ length }) => length));
+/** The largest of the sizes at which the tables fit the room. */
+const sizeToFit = (
+  tables: readonly ReportTable[],
+  paper: Paper,
+  room: number,
+  sizes: number[],
+): number | undefined =>
+  sizes.find(
+    (size) =>
+      tables.filter(hasContent).reduce((sum, table) => sum + measure(table, paper, size).height, 0) <= room,
+  );
 
-  const rowSize = table.look === 'figures' ? PAGE.figure : fontSize;
-  const rows = table.rows.flatMap((cells) => {
-    const lines = wrapped(cells, rowSize, table.look === 'figures');
-    const count = tallest(lines);
-    if (count <= MOST_ROW_LINES) return [{ cells, height: heightOf(count, rowSize) }];
-    return Array.from({ length: Math.ceil(count / MOST_ROW_LINES) }, (_, part) => {
-      const slice = lines.map((cell) => cell.slice(part * MOST_ROW_LINES, (part + 1) * MOST_ROW_LINES));
-      return { cells: slice.map((cell) => cell.join('\n')), height: heightOf(tallest(slice), rowSize) };
-    });
-  });
+/** Whether tables that open a report stay on page 1, whatever follows them. */
+export const fitsPageOne = (tables: readonly ReportTable[], paper: Paper): boolean =>
+  sizeToFit(tables, paper, firstRoom(paper), [PAGE.small]) !== undefined;
 
-  const titles = table.columns.map(({ title }) => title);
-  const header = table.look === 'facts' ? 0 : heightOf(tallest(wrapped(titles, fontSize, true)), fontSize);
-  const keyLines = table.key ? wrap(table.key, paper.width - 2 * PAGE.margin, PAGE.key).length : 0;
-  const key = keyLines && keyLines * PAGE.key * PAGE.lineHeight + PAGE.keyGap;
-  const frame = (table.title ? PAGE.tableTitle : PAGE.keyGap) + header + key + PAGE.rule;
-  return { fontSize, frame, rows, height: rows.reduce((sum, { height }) => sum + height, frame) };
-}
-
-/** Lays the tables out on pages. A table without rows is left out. */
-export function paginate(tables: readonly ReportTable[], paper: Paper): ReportPage[] {
-  const printable = paper.height - 2 * PAGE.margin - SPARE;
-  const wholePage = printable - PAGE.head;
+/** Lays a report out on pages. A table with nothing in it is left out. */
+export function paginate({ front, lists, details }: ReportParts, paper: Paper): ReportPage[] {
+  const wholePage = printable(paper) - PAGE.head;
   let page: ReportPage = [];
   const pages = [page];
-  let room = printable - PAGE.firstHead;
+  let room = firstRoom(paper);
   const turnPage = (): void => {
     pages.push((page = []));
     room = wholePage;
   };
 
-  for (const table of tables.filter(({ rows }) => rows.length > 0)) {
-    const isDiary = table.look === 'diary';
-    const smaller = isDiary && DIARY_SIZES.find((size) => measure(table, paper, size).height <= wholePage);
-    const { fontSize, frame, rows, height } = measure(table, paper, smaller || PAGE.text);
-    if (isDiary || room < Math.min(height, table.look === 'facts' ? 0 : KEPT_WHOLE)) turnPage();
-
-    let placed: PlacedTable | undefined;
+  function place(table: ReportTable, size: number): void {
+    const { fontSize, frame, rows, height } = measure(table, paper, size);
+    const needed = table.chart ? height : Math.min(height, KEPT_WHOLE);
+    if (room < needed && page.length > 0) turnPage();
+    const begin = (title: string): PlacedTable => {
+      const begun: PlacedTable = { ...table, title, fontSize, rows: [] };
+      page.push(begun);
+      room -= frame;
+      return begun;
+    };
+    let placed = table.chart && begin(table.title);
     for (const row of rows) {
-      const fits = row.height + (placed ? 0 : frame) <= room;
+      const fits = table.chart !== undefined || row.height + (placed ? 0 : frame) <= room;
       if (!fits && page.length > 0) turnPage();
-      if (!placed || !fits) {
-        const title = placed && table.title ? REPORT_WORDS.continued(table.title) : table.title;
-        page.push((placed = { ...table, title, fontSize, rows: [] }));
-        room -= frame;
-      }
+      if (!placed || !fits)
+        placed = begin(placed && table.title ? REPORT_WORDS.continued(table.title) : table.title);
       placed.rows.push(row.cells);
       room -= row.height;
     }
+  }
+
+  /** Four weeks stay on one page, which they share only with what ran over from page 1. */
+  function placeDiary(table: ReportTable): void {
+    const shares = pages.length > 1 && page.every(({ look }) => look !== 'diary');
+    const besideOthers = shares ? sizeToFit([table], paper, room, USUAL_SIZES) : undefined;
+    if (!besideOthers) turnPage();
+    place(table, besideOthers ?? sizeToFit([table], paper, wholePage, ALL_SIZES) ?? PAGE.small);
+  }
+
+  const frontSize =
+    sizeToFit([...front, ...lists], paper, room, USUAL_SIZES) ??
+    sizeToFit(front, paper, room, ALL_SIZES) ??
+    PAGE.small;
+  for (const table of front.filter(hasContent)) place(table, frontSize);
+  for (const table of lists.filter(hasContent)) place(table, Math.max(frontSize, PAGE.small));
+  for (const table of details.filter(hasContent)) {
+    if (table.look === 'diary') placeDiary(table);
+    else place(table, PAGE.small);
   }
   return pages;
 }

@@ -15,16 +15,19 @@ export const paperFor = (country: string | undefined): Paper =>
 
 /** The lengths that the page breaks are worked out from, and that the style sheet sets. */
 export const PAGE = {
-  margin: 36,
-  firstHead: 64,
+  margin: 32,
+  firstHead: 56,
   head: 28,
-  tableTitle: 27,
+  tableTitle: 22,
+  tableGap: 6,
+  gutter: 12,
   text: 9,
-  figure: 16,
-  key: 8,
-  keyGap: 4,
+  small: 8,
+  figure: 14,
+  key: 7,
+  keyGap: 3,
   lineHeight: 1.25,
   cellPadX: 4,
-  cellPadY: 2,
+  cellPadY: 1.5,
   rule: 0.75,
 } as const;

@@ -1,7 +1,8 @@
 import type { Day } from '@/domain/counts/days';
 import type { Kind, Records } from '@/domain/records/records';
-import type { DateKey } from '@/domain/time/dates';
+import type { DateKey, DateRange } from '@/domain/time/dates';
 import type { Conventions } from '@/wording/formats';
+import type { Chart } from './drawing';
 
 export interface ReportColumn {
   title: string;
@@ -17,28 +18,42 @@ export interface ReportTable {
    * - `figures`: one row of large numbers.
    * - `facts`: a label and its text on each row, with no header.
    * - `grid`: ruled, with a header.
-   * - `diary`: a grid on a page of its own, with a heavier rule after each week.
+   * - `halves`: a grid of one-line rows, whose second half stands beside its first.
+   * - `diary`: a grid that is kept on one page, with a heavier rule after each week.
    */
-  look: 'figures' | 'facts' | 'grid' | 'diary';
+  look: 'figures' | 'facts' | 'grid' | 'halves' | 'diary';
   columns: ReportColumn[];
   rows: string[][];
   /** Printed under the table, on every page that it reaches. */
   key?: string;
+  /** Stands to the left of the rows. Such a table is never divided. */
+  chart?: Chart;
 }
 
-export interface Report {
+export interface ReportParts {
+  /** What page 1 must hold. */
+  front: ReportTable[];
+  /** Counts that join page 1 where it has room. */
+  lists: ReportTable[];
+  details: ReportTable[];
+}
+
+export interface Report extends ReportParts {
   kind: Kind;
   title: string;
   period: string;
   /** Where it comes from and when it was made. */
   origin: string;
-  tables: ReportTable[];
 }
 
 export interface ReportSource {
+  range: DateRange;
   /** Every date of the report, in order. */
   days: readonly Day[];
-  records: Pick<Records, 'medications' | 'appointments'>;
+  /** Every date of the diary, for the counts that reach beyond the range. */
+  diary: readonly Day[];
+  records: Records;
+  withNotes: boolean;
   today: DateKey;
   conventions: Conventions;
   /** Names the parts of the diary that are damaged, if any are. */
@@ -58,12 +73,18 @@ export const factsTable = (title: string, facts: readonly Fact[], labelPercent =
   rows: facts.flatMap(([label, text]) => (text ? [[label, text]] : [])),
 });
 
-export const figuresTable = (title: string, figures: readonly [string, string | number][]): ReportTable => ({
+export type Figure = [label: string, value: string | number];
+
+export const figuresTable = (title: string, figures: readonly Figure[]): ReportTable => ({
   title,
   look: 'figures',
-  columns: figures.map(([label]) => centered(label)),
+  columns: figures.map(([label], at) => centered(label, at === 0 ? 1.3 : 1)),
   rows: [figures.map(([, value]) => String(value))],
 });
 
-/** What is particular to one condition's report. The questions for the doctor go between the two. */
-export type ReportParts = Record<'summary' | 'details', ReportTable[]>;
+/** Gives the width of a column that no row fills to the others. */
+export function withoutBlankColumns(table: ReportTable): ReportTable {
+  const used = table.columns.map((_, at) => table.rows.some((cells) => cells[at]));
+  const kept = <T>(items: T[]): T[] => items.filter((_, at) => used[at]);
+  return { ...table, columns: kept(table.columns), rows: table.rows.map(kept) };
+}

@@ -1,6 +1,9 @@
 import { html, raw } from 'hono/html';
+import { splitIsolates } from '@/wording/isolate';
 import { REPORT_WORDS } from '@/wording/reports';
-import { columnWidths, type PlacedTable, type ReportPage } from './pages';
+import { chartHtml } from './chartHtml';
+import { chartWidth, columnWidths } from './measure';
+import type { PlacedTable, ReportPage } from './pages';
 import { PAGE, type Paper } from './paper';
 import type { Report } from './report';
 import { linesOf } from './wrap';
@@ -20,13 +23,17 @@ header div { display: flex; justify-content: space-between; align-items: baselin
 header small { font-size: ${PAGE.key}pt }
 h1 { font-size: 10pt }
 .first header { height: ${PAGE.firstHead}pt }
-.first h1 { font-size: 20pt }
+.first h1 { font-size: 17pt }
 .first b { font-size: 11pt }
-header .patient { justify-content: flex-start; gap: 6pt; margin-top: 10pt }
+header .patient { justify-content: flex-start; gap: 6pt; margin-top: 8pt }
 .patient i { flex: 2; border-bottom: ${PAGE.rule}pt solid #777 }
 .patient i:last-child { flex: 1 }
-h2 { height: ${PAGE.tableTitle - PAGE.keyGap}pt; padding-top: 10pt; font-size: 11pt; white-space: nowrap }
-table { width: 100%; margin-top: ${PAGE.keyGap}pt; table-layout: fixed; border-collapse: collapse }
+h2 { height: ${PAGE.tableTitle}pt; padding-top: 7pt; font-size: 10pt; white-space: nowrap }
+.across { display: flex; align-items: flex-start; margin-top: ${PAGE.tableGap}pt }
+h2 + .across { margin-top: 0 }
+.across > * + * { margin-left: ${PAGE.gutter}pt }
+svg { flex: none }
+table { flex: none; table-layout: fixed; border-collapse: collapse }
 tr { page-break-inside: avoid }
 th, td { padding: ${PAGE.cellPadY}pt ${PAGE.cellPadX}pt; border: ${PAGE.rule}pt solid #999; text-align: left; vertical-align: top; overflow-wrap: anywhere }
 th { border-bottom-color: #000; vertical-align: bottom }
@@ -41,22 +48,31 @@ th { border-bottom-color: #000; vertical-align: bottom }
 p { margin-top: ${PAGE.keyGap}pt; font-size: ${PAGE.key}pt }
 `;
 
-const withBreaks = (text: string): (Html | string)[] =>
-  linesOf(text).map((line, index) => (index === 0 ? line : html`<br />${line}`));
+const lineHtml = (line: string): (Html | string)[] =>
+  splitIsolates(line).map((piece, index) => (index % 2 ? html`<bdi>${piece}</bdi>` : piece));
+
+const withBreaks = (text: string): Html[] =>
+  linesOf(text).map((line, index) => html`${index > 0 && html`<br />`}${lineHtml(line)}`);
 
 function tableHtml(table: PlacedTable, paper: Paper): Html {
-  const { title, look, columns, rows, key, fontSize } = table;
+  const { title, look, columns, rows, key, chart, fontSize } = table;
+  const widths = columnWidths(table, paper);
+  const width = widths.reduce((sum, own) => sum + own, 0);
   const align = (at: number): string => (columns[at]?.centered ? 'centered' : '');
   const header = columns.map((column, at) => html`<th class="${align(at)}">${withBreaks(column.title)}</th>`);
   const cell = (text: string, at: number): Html => html`<td class="${align(at)}">${withBreaks(text)}</td>`;
+  const half = look === 'halves' ? Math.ceil(rows.length / 2) : rows.length;
+  // prettier-ignore
+  const parts = [rows.slice(0, half), rows.slice(half)].map((part) => part.length > 0 && html`
+    <table class="${look}" style="width: ${width.toFixed(1)}pt; font-size: ${fontSize}pt">
+      <colgroup>${widths.map((own) => html`<col style="width: ${own.toFixed(1)}pt" />`)}</colgroup>
+      ${look !== 'facts' && html`<thead><tr>${header}</tr></thead>`}
+      <tbody>${part.map((row) => html`<tr>${row.map(cell)}</tr>`)}</tbody>
+    </table>`);
   // prettier-ignore
   return html`
     ${title && html`<h2>${title}</h2>`}
-    <table class="${look}" style="font-size: ${fontSize}pt">
-      <colgroup>${columnWidths(table, paper).map((width) => html`<col style="width: ${width.toFixed(1)}pt" />`)}</colgroup>
-      ${look !== 'facts' && html`<thead><tr>${header}</tr></thead>`}
-      <tbody>${rows.map((row) => html`<tr>${row.map(cell)}</tr>`)}</tbody>
-    </table>
+    <div class="across">${chart && chartHtml(chart, chartWidth(table, paper))}${parts}</div>
     ${key && html`<p>${withBreaks(key)}</p>`}`;
 }
 

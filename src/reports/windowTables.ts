@@ -1,4 +1,6 @@
+import { migraineDays } from '@/domain/counts/attacks';
 import { countDays, type Day } from '@/domain/counts/days';
+import { IMPACTS } from '@/domain/logging/dailyLog';
 import {
   MEDICATION_WINDOW_DAYS,
   medicationDays,
@@ -9,9 +11,10 @@ import type { DateRange } from '@/domain/time/dates';
 import { HEADACHE_REPORT_WORDS } from '@/wording/headacheReport';
 import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
 import { REPORT_WORDS } from '@/wording/reports';
-import { COUNT_WORDS, describeRange } from '@/wording/summaries';
+import { COUNT_WORDS, IMPACT_WORDS, describeRange } from '@/wording/summaries';
 import { VERTIGO_REPORT_WORDS } from '@/wording/vertigoReport';
 import { centered, column, type ReportSource, type ReportTable } from './report';
+import { lostDays } from './summaryFacts';
 
 interface Window extends DateRange {
   label: string;
@@ -38,11 +41,13 @@ function windowsOf({ days, today, conventions }: ReportSource): Window[] {
 const typeWord = ({ type }: MedicationDays): string => MEDICATION_DAYS_WORDS[type];
 
 export function headacheWindows(source: ReportSource): ReportTable {
-  const { days, records, today } = source;
+  const { days, range, records, today } = source;
   const medicines = { medications: records.medications, doses: days.flatMap(({ doses }) => doses) };
-  const types = medicationDays(medicines, { from: days[0]?.date ?? today, to: days.at(-1)?.date ?? today });
+  // The type "other" would show a daily preventive as a month of medication days.
+  const types = medicationDays(medicines, range).filter(({ threshold }) => threshold);
+  const labelled = migraineDays(days) !== undefined;
   const rows = windowsOf(source).map((window) => {
-    const { affected, recorded } = countDays(window.days, today).headache;
+    const { headache, medication } = countDays(window.days, today);
     const used = medicationDays(medicines, window);
     const cells = types.map(({ type }) => {
       const row = used.find((other) => other.type === type);
@@ -50,22 +55,30 @@ export function headacheWindows(source: ReportSource): ReportTable {
       // With one type in the window there is nothing to add up, and its own column holds the count.
       return type === 'any' && used.some(({ threshold }) => threshold) ? '–' : '0';
     });
-    return [window.label, REPORT_WORDS.share(affected, recorded), ...cells];
+    return [
+      window.label,
+      REPORT_WORDS.share(headache.affected, headache.recorded),
+      ...(labelled ? [String(migraineDays(window.days) ?? (headache.affected > 0 ? '–' : 0))] : []),
+      String(medication),
+      ...cells,
+    ];
   });
-  const thresholds = types.filter(({ threshold }) => threshold);
   const keys = [
     HEADACHE_REPORT_WORDS.daysKey,
+    labelled && HEADACHE_REPORT_WORDS.migraineKey,
     types.length > 0 && HEADACHE_REPORT_WORDS.typesKey,
     types.some(({ type }) => type === 'any') && HEADACHE_REPORT_WORDS.anyKey,
-    thresholds.length > 0 && HEADACHE_REPORT_WORDS.thresholdsKey(thresholds),
+    types.length > 0 && HEADACHE_REPORT_WORDS.thresholdsKey(types),
   ];
   return {
     title: HEADACHE_REPORT_WORDS.windows,
     look: 'grid',
     columns: [
-      column(REPORT_WORDS.dates, types.length > 5 ? 1.5 : 3),
-      centered(COUNT_WORDS.headacheDays),
-      ...types.map((row) => centered(typeWord(row), row.type === 'combination' ? 1.25 : 1)),
+      column(REPORT_WORDS.dates, types.length > 4 ? 1.6 : 2.8),
+      centered(COUNT_WORDS.headacheDays, 1.1),
+      ...(labelled ? [centered(HEADACHE_REPORT_WORDS.migraineColumn)] : []),
+      centered(HEADACHE_REPORT_WORDS.rescueColumn, 1.15),
+      ...types.map((row) => centered(typeWord(row), row.type === 'combination' ? 1.35 : 1)),
     ],
     rows,
     key: keys.filter(Boolean).join(' '),
@@ -74,16 +87,24 @@ export function headacheWindows(source: ReportSource): ReportTable {
 
 export function vertigoWindows(source: ReportSource): ReportTable {
   const windows = windowsOf(source);
-  const titles = ['vertigoDays', 'dizzySpells', 'daysInBed', 'daysOffWork', 'daysNotDriving'] as const;
+  const titles = [
+    COUNT_WORDS.vertigoDays,
+    COUNT_WORDS.dizzySpells,
+    ...IMPACTS.map((impact) => IMPACT_WORDS[impact]),
+  ];
   return {
     title: VERTIGO_REPORT_WORDS.windows,
     look: 'grid',
-    columns: [column(REPORT_WORDS.dates, 2.2), ...titles.map((title) => centered(COUNT_WORDS[title]))],
+    columns: [
+      column(REPORT_WORDS.dates, 2.2),
+      ...titles.map((title, at) => centered(title, at < 2 ? 0.9 : 1.3)),
+    ],
     // A single window would only repeat the summary.
     rows: (windows.length > 1 ? windows : []).map(({ label, days }) => {
-      const { vertigo, inBed, offWork, noDriving } = countDays(days, source.today);
+      const counts = countDays(days, source.today);
+      const { vertigo } = counts;
       const share = REPORT_WORDS.share(vertigo.affected, vertigo.recorded);
-      return [label, share, ...[vertigo.episodes, inBed, offWork, noDriving].map(String)];
+      return [label, share, String(vertigo.episodes), ...IMPACTS.map((impact) => lostDays(counts, impact))];
     }),
     key: VERTIGO_REPORT_WORDS.daysKey,
   };

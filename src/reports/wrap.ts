@@ -2,6 +2,7 @@ const BOLD = 1.1;
 
 /** In ems, and a little more than in Helvetica, Arial or Roboto, so that text never needs more lines than planned. */
 function charWidth(char: string): number {
+  if (char === '\u2068' || char === '\u2069') return 0;
   if ("ijlftr .,:;'!()".includes(char)) return 0.35;
   if ('mwMW@%—…'.includes(char)) return 1;
   if (char >= 'A' && char <= 'Z') return 0.78;

@@ -1,7 +1,6 @@
+import type { Share } from '@/domain/counts/shares';
 import type { MedicationDays } from '@/domain/medicines/medicationDays';
-import type { Effect } from '@/domain/records/records';
 import { counted } from './formats';
-import { EFFECT_TEXT } from './inSentence';
 import { MEDICATION_DAYS_WORDS } from './labels';
 
 const TYPE_TEXT: Record<MedicationDays['type'], string> = {
@@ -16,20 +15,23 @@ const TYPE_TEXT: Record<MedicationDays['type'], string> = {
 
 export const HEADACHE_REPORT_WORDS = {
   daysByImpact: 'Days by impact',
-  logged: 'Headaches logged',
-  episodes: (count: number): string => counted(count, 'episode'),
-  warningSigns: 'Warning signs',
+  migraineDays: 'Of those, labelled migraine',
+  menstrual: 'Menstrual window',
+  types: 'Patient’s own label',
+  notLabelled: 'Not labelled',
 
   windows: 'Headache and medication days, by 30 days',
+  migraineColumn: 'Labelled migraine',
+  rescueColumn: 'Rescue medicine',
+  migraineKey: 'The label is the patient’s own; – means that no headache was labelled.',
   daysKey: 'Headache days are out of recorded days.',
-  typesKey: 'The other columns are medication days per type.',
+  typesKey: 'Each type’s column is days with a dose of that type.',
   anyKey: `“${MEDICATION_DAYS_WORDS.any}” is days with any type to its left, when two or more were used.`,
   thresholdsKey: (rows: readonly MedicationDays[]): string =>
     `* At or above the ICHD-3 threshold of days a month: ${rows.map(({ type, threshold }) => `${TYPE_TEXT[type]} ${threshold}`).join(', ')}.`,
 
   diary: (range: string): string => `Diary, ${range}`,
   impact: 'Impact',
-  medicine: 'Medicine (effect)',
   menses: 'Menses',
   timeUnknown: 'Headache, time not known',
   warningSign: { letter: 'W', inKey: 'warning sign' },
@@ -37,15 +39,12 @@ export const HEADACHE_REPORT_WORDS = {
     `Key: + mild, ++ moderate, +++ severe, • headache with no severity, – none. ${hours} h. Blank: no entry.`,
   impactKey:
     'Impact: None = no headache; Mild = managed the day as usual; Half = managed half of the usual or less; Lying down = had to lie down.',
-  mensesKey: 'Menses: menstruation. A dose without brackets was not rated.',
+  mensesKey:
+    'Menses: menstruation. A dose without brackets was not rated. Preventives are listed in the summary.',
   symptomsKey: (letters: string): string => `Symptoms: ${letters}.`,
 };
 
-/** "Sumatriptan ×3 (2 good, 1 partial)" or "Ibuprofen (no effect)". */
-export function describeDoses(name: string, doses: number, effects: readonly [Effect, number][]): string {
-  const taken = doses > 1 ? `${name} ×${doses}` : name;
-  const results = effects.map(([effect, count]) =>
-    doses > 1 ? `${count} ${EFFECT_TEXT[effect]}` : EFFECT_TEXT[effect],
-  );
-  return results.length > 0 ? `${taken} (${results.join(', ')})` : taken;
-}
+export const describeMenstrual = ({ count, of }: Share): string =>
+  of > 0
+    ? `A headache day in ${count} of ${counted(of, 'period')} (from 2 days before to day 3)`
+    : 'No day recorded around a period';

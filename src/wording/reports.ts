@@ -1,6 +1,14 @@
 import type { DurationFigures } from '@/domain/counts/durations';
-import type { Kind, Medication } from '@/domain/records/records';
-import { counted, formatDate, formatDurationInUnits, type Conventions } from './formats';
+import type { Share } from '@/domain/counts/shares';
+import type { Trend } from '@/domain/counts/trend';
+import type { Appointment, Kind } from '@/domain/records/records';
+import type { DateKey } from '@/domain/time/dates';
+import { CONDITION_COUNTS } from './days';
+import { counted, formatDurationInUnits, formatMoment, formatMonth, type Conventions } from './formats';
+import { NOT_RECORDED } from './summaries';
+
+const TREND_KEY =
+  'Pale: other recorded days. Narrow: rescue medicine days. Dashed, “?”: under 2/3 of the month counted. Line: a preventive.';
 
 /** What both reports say. */
 export const REPORT_WORDS = {
@@ -17,12 +25,21 @@ export const REPORT_WORDS = {
   damaged: (parts: string): string =>
     `Part of ${parts} is damaged and is missing here. Counts may be too low.`,
   nextAppointment: 'Next appointment',
+  noDate: 'No date yet',
   questions: 'Questions for the doctor',
   summary: 'Summary',
   daysOfRecorded: {
     vertigo: 'Vertigo days, of recorded',
     headache: 'Headache days, of recorded',
   } satisfies Record<Kind, string>,
+  episodes: { vertigo: 'Dizzy spells', headache: 'Headaches logged' } satisfies Record<Kind, string>,
+  rescueDays: 'Rescue medicine days',
+  withOther: { vertigo: 'On a headache day', headache: 'On a vertigo day' } satisfies Record<Kind, string>,
+  trendKey: {
+    vertigo: `Solid: vertigo days. ${TREND_KEY}`,
+    headache: `Solid: headache days. ${TREND_KEY}`,
+  } satisfies Record<Kind, string>,
+  ofAnswered: (count: number, of: number): string => `${count} of ${of} answered`,
   share: (count: number, of: number): string => `${count} of ${of}`,
   date: 'Date',
   dates: 'Dates',
@@ -33,13 +50,21 @@ export const REPORT_WORDS = {
   painSites: 'Where it hurt',
   symptoms: 'Symptoms',
   triggersNoted: 'Triggers noted',
-  medicinesTaken: 'Medicines taken',
-  preventives: 'Preventives',
+  noted: 'What was noted, and how often',
+  warningSigns: 'Warning signs',
+  followed: { vertigo: 'Vertigo within 24 h', headache: 'Headache within 24 h' } satisfies Record<
+    Kind,
+    string
+  >,
   notes: 'Notes',
   when: 'When',
   note: 'Note',
   signNote: (note: string): string => `Warning sign: ${note}`,
+  dailyNote: (note: string): string => `Daily log: ${note}`,
 };
+
+export const appointmentWhen = ({ at }: Appointment, today: DateKey, conventions: Conventions): string =>
+  at ? formatMoment(at, today, conventions) : REPORT_WORDS.noDate;
 
 export function describeDurations(figures: DurationFigures, episodes: number): string {
   const [median, shortest, longest] = [figures.median, figures.shortest, figures.longest].map((seconds) =>
@@ -50,13 +75,19 @@ export function describeDurations(figures: DurationFigures, episodes: number): s
     : `Median ${median}, range ${shortest} to ${longest} (${figures.timed} of ${episodes} timed)`;
 }
 
-export function describePreventive(
-  { name, preventiveStart, preventiveEnd }: Medication,
-  conventions: Conventions,
-): string {
-  const [start, end] = [preventiveStart, preventiveEnd].map(
-    (date) => date && formatDate(date, conventions, { year: true }),
-  );
-  if (end) return start ? `${name}, from ${start} to ${end}` : `${name}, until ${end}`;
-  return start ? `${name}, since ${start}` : name;
+const EPISODE_NOUNS: Record<Kind, string> = { vertigo: 'spell', headache: 'headache' };
+
+/** "3 of 8 spells (not recorded for 2 more)". */
+export function describeOverlap(kind: Kind, { count, of }: Share, episodes: number): string {
+  if (of === 0) return NOT_RECORDED;
+  const share = `${count} of ${counted(of, EPISODE_NOUNS[kind])}`;
+  return episodes > of ? `${share} (not recorded for ${episodes - of} more)` : share;
 }
+
+export const describeTrend = ({ kind, months }: Trend): string =>
+  months
+    .map(
+      ({ month, affected, recorded, rescue }) =>
+        `${formatMonth(month)}: ${CONDITION_COUNTS[kind].days(affected)} of ${recorded} recorded, ${counted(rescue, 'day')} with rescue medicine.`,
+    )
+    .join(' ');

@@ -1,8 +1,10 @@
+import type { Impact } from '@/domain/counts/days';
 import type { LookBackCount } from '@/domain/counts/lookBack';
 import type { Share } from '@/domain/counts/shares';
-import type { MedicineResult } from '@/domain/medicines/ranking';
 import type { DateRange } from '@/domain/time/dates';
 import { counted, formatDate, type Conventions } from './formats';
+
+export const NOT_RECORDED = 'Not recorded';
 
 const SHARES = {
   days: { some: ({ count, of }: Share) => `${count} of ${counted(of, 'day')}`, none: 'No days recorded' },
@@ -19,11 +21,8 @@ export type ShareUnit = keyof typeof SHARES;
 export const describeShare = (share: Share, unit: ShareUnit): string =>
   share.of > 0 ? SHARES[unit].some(share) : SHARES[unit].none;
 
-/** "good after 3 of 8 doses, 2 not rated". With no rating at all, "good after 0" would read as a failure. */
-export const describeResult = ({ good, unrated }: MedicineResult): string =>
-  unrated === good.of
-    ? `${counted(unrated, 'dose')}, none rated`
-    : `good after ${describeShare(good, 'doses')}, ${unrated} not rated`;
+/** "3 of 8", where a heading names the unit. */
+export const shortShare = ({ count, of }: Share): string => (of > 0 ? `${count} of ${of}` : 'No days');
 
 /** "9 Feb – 10 Mar 2027", with the first date's year too when it is another. */
 export function describeRange({ from, to }: DateRange, conventions: Conventions): string {
@@ -45,4 +44,10 @@ export const COUNT_WORDS: Record<LookBackCount, string> = {
   daysInBed: 'Days in bed',
   daysOffWork: 'Days off work',
   daysNotDriving: 'Days not driving',
+};
+
+export const IMPACT_WORDS: Record<Impact, string> = {
+  inBed: COUNT_WORDS.daysInBed,
+  offWork: COUNT_WORDS.daysOffWork,
+  noDriving: COUNT_WORDS.daysNotDriving,
 };

@@ -24,6 +24,14 @@ test('check 10: the headache PDF has the three periods and + marks, with the app
   expect(second).toMatch(/Morning +Afternoon +Night[^]*Tue 2 Mar +\+\+\+ +\+\+\+ +\+ /);
 });
 
+test('one switch leaves the notes out', async () => {
+  await openReports();
+  await tap('Headache', 'Share PDF');
+  expect(printed().html).toContain('quoted');
+  await tap('Include notes', 'Share PDF');
+  expect(printed().html).not.toContain('quoted');
+});
+
 test('the paper is Letter in the United States, whatever the language', async () => {
   phone.zone = 'America/Chicago';
   await openReports();
@@ -43,7 +51,8 @@ test('chosen dates are kept exactly, and backward or future ones are refused', a
 });
 
 test('no report is made while a month cannot be read', async () => {
-  await launch({ pro: true, records: LIGHT_DIARY });
+  const dailyLogs = [...LIGHT_DIARY.dailyLogs, { date: '2026-12-20', stress: 1 as const }];
+  await launch({ pro: true, records: { ...LIGHT_DIARY, dailyLogs } });
   phone.storage.fail((operation, key) => operation === 'get' && key.endsWith('2026-12'));
   await tap('Insights', 'Reports');
   expect(screen.getByText(/^Could not read the records of December 2026/)).toBeOnTheScreen();

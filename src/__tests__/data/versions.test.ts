@@ -98,7 +98,9 @@ test('the fields that version 2 adds are read from a backup and from storage', a
     doses: [{ amount: 0.5, strength: '50 mg' }, {}],
     medications: [{ strength: '100 mg' }, { preventiveEnd: '2027-03-08' }, {}],
     dailyLogs: [{ factors: { 'Salty meal': true, 'Long drive': false }, note: 'Dark room all day' }, {}],
+    lookBacks: [{ incomplete: true }],
   });
+  expect(records.appointments[0]?.at).toBeUndefined();
   const stored = await repositoryOver(storageOf(2)).read('all');
   for (const read of [settings, stored.settings])
     expect(read?.customFactors).toEqual(['Salty meal', 'Long drive']);

@@ -2,18 +2,23 @@ import { KINDS, noRecords } from '@/domain/records/records';
 import { datesIn } from '@/domain/time/dates';
 import { paginate } from '@/reports/pages';
 import { A4, LETTER } from '@/reports/paper';
-import type { Report } from '@/reports/report';
-import { reportHtml } from '@/reports/reportHtml';
-import { APPOINTMENT, LIGHT_DIARY, extremeDiary, heavyDiary, reportOf } from '../support/reportSamples';
+import { longAttacks, shortSpells } from '../support/people';
+import {
+  APPOINTMENT,
+  LIGHT_DIARY,
+  extremeDiary,
+  factOf,
+  heavyDiary,
+  htmlOf,
+  reportOf,
+  rowsOf,
+  tablesOf,
+} from '../support/reportSamples';
 import { dose, headache, medicine, spell } from '../support/samples';
-
-const rowsOf = ({ tables }: Report, title: string) =>
-  tables.filter((table) => table.title.startsWith(title)).flatMap(({ rows }) => rows);
-const htmlOf = (report: Report) => reportHtml(report, paginate(report.tables, A4), A4);
 
 test('the headache report has a row a day, and never counts a blank day as free', () => {
   const report = reportOf('headache', LIGHT_DIARY);
-  expect(rowsOf(report, 'Summary')).toEqual([['4 of 5', '1', '14', '1']]);
+  expect(rowsOf(report, 'Summary')).toEqual([['4 of 5', '1', '14', '2', '1']]);
   expect(rowsOf(report, 'Diary')).toHaveLength(19);
   expect(rowsOf(report, 'Diary')).toEqual(
     expect.arrayContaining([
@@ -28,17 +33,76 @@ test('the vertigo report has each spell with each ear, the bands and the daily r
   const report = reportOf('vertigo', LIGHT_DIARY);
   expect(rowsOf(report, 'Spells')).toEqual([
     ['0', '1', '0', '0', '0', '0', '0', '1'],
-    ['Sat 20 Feb\n08:00', '1 min 5 s', '', '', 'Turning in bed', 'ringing moderate,\nfullness none', ''],
-    ['Fri 5 Mar\n09:00', 'Not timed', '', '', '', '', ''],
+    ['Sat 20 Feb\n08:00', '1 min 5 s', 'Triggers: Turning in bed', '2 / – / 0'],
+    ['Fri 5 Mar\n09:00', 'Not timed', '', ''],
   ]);
   expect(rowsOf(report, 'Daily ratings')).toEqual([
-    ['Sat 20 Feb', '3', '2', '4', '', '', 'In bed, Could not drive'],
-    ['Thu 4 Mar', '0', '', '', '', '', ''],
+    ['Sat 20 Feb', '3 / 2 / 4', 'B D'],
+    ['Thu 4 Mar', '0 / – / –', ''],
   ]);
-  expect(rowsOf(report, '')).toContainEqual([
-    'Daily life',
-    'Days in bed 1 · Days off work 0 · Days not driving 1',
+  expect(['Days in bed', 'Days off work'].map((label) => factOf(report, label))).toEqual([
+    '1 of 1 answered',
+    'Not recorded',
   ]);
+});
+
+test('a date’s short spells share a row with their rescue medicine, and a long one keeps its own', () => {
+  const lasting = (from: string, to: string, more = {}) =>
+    spell(`2027-03-09T${from}+01:00`, { endedAt: `2027-03-09T${to}+01:00`, ...more });
+  const episodes = [
+    lasting('07:00:00', '07:00:10', {
+      id: 'first',
+      severity: 1,
+      symptoms: ['Spinning'],
+      earLeft: { ringing: 1, hearing: 2 },
+    }),
+    lasting('07:30:00', '07:50:00'),
+    lasting('08:00:00', '08:00:45', { severity: 1, symptoms: ['Spinning', 'Fell'], earLeft: { ringing: 3 } }),
+    spell('2027-03-09T08:21:00+01:00', { endUnknown: true }),
+  ];
+  const doses = ['Meclizine', 'Betahistine'].map((name) =>
+    dose(name, '2027-03-09T07:01:00+01:00', { episodeId: 'first', effect: 'good' }),
+  );
+  const medications = [
+    medicine('Meclizine', 'other'),
+    medicine('Betahistine', 'other', { isPreventive: true }),
+  ];
+  expect(rowsOf(reportOf('vertigo', { episodes, doses, medications }), 'Spells').slice(1)).toEqual([
+    [
+      'Tue 9 Mar\n07:00–08:21',
+      '3 spells\n10 s to 45 s\n1 not timed',
+      'Mild 2',
+      'Spinning (2), Fell (1)',
+      '3 / 2 / –',
+      'Meclizine (good)',
+    ],
+    ['Tue 9 Mar\n07:30', '20 min', '', '', '', ''],
+  ]);
+});
+
+test.each([A4, LETTER])(
+  'daily ear ratings, or ten spells a day, take at most 4 $name pages without notes',
+  (paper) => {
+    for (const records of [longAttacks(), shortSpells(), heavyDiary(120)])
+      expect(
+        paginate(reportOf('vertigo', records, 84, { withNotes: false }), paper).length,
+      ).toBeLessThanOrEqual(4);
+  },
+);
+
+test.each(KINDS)('the %s report has the notes of episodes, warning signs and daily logs, or none', (kind) => {
+  const at = '2027-03-09T08:00:00+01:00';
+  const records = {
+    episodes: [headache(at, { notes: 'Private headache' }), spell(at, { notes: 'Private vertigo' })],
+    warningSigns: [{ id: 'sign', at: '2027-03-09T07:00:00+01:00', signs: [], note: 'Private sign' }],
+    dailyLogs: [{ date: '2027-03-09', note: 'Private day' }],
+  };
+  expect(rowsOf(reportOf(kind, records), 'Notes')).toEqual([
+    ['Tue 9 Mar, 07:00', 'Warning sign: Private sign'],
+    ['Tue 9 Mar, 08:00', `Private ${kind}`],
+    ['Tue 9 Mar', 'Daily log: Private day'],
+  ]);
+  expect(htmlOf(reportOf(kind, records, 84, { withNotes: false }))).not.toContain('Private');
 });
 
 test('medication days are counted per type over 30 days that end today, with the threshold marked', () => {
@@ -53,8 +117,8 @@ test('medication days are counted per type over 30 days that end today, with the
     ],
   });
   expect(rowsOf(report, 'Headache and medication days')).toEqual([
-    ['30 Jan – 8 Feb 2027 (10 days)', '0 of 0', '0', '10 *', '–'],
-    ['9 Feb – 10 Mar 2027', '0 of 0', '6', '6', '12 *'],
+    ['30 Jan – 8 Feb 2027 (10 days)', '0 of 0', '10', '0', '10 *', '–'],
+    ['9 Feb – 10 Mar 2027', '0 of 0', '12', '6', '6', '12 *'],
   ]);
 });
 
@@ -81,6 +145,7 @@ test.each(KINDS)('whatever the user typed stays text in the %s report', (kind) =
       medications: [medicine(typed, 'other', { isPreventive: true })],
       doses: [dose(typed, at)],
       warningSigns: [{ id: 'sign', at, signs: [typed], note: typed }],
+      dailyLogs: [{ date: '2027-03-09', note: typed }],
       appointments: [{ ...APPOINTMENT, place: typed, questions: [typed] }],
     }),
   );
@@ -89,16 +154,16 @@ test.each(KINDS)('whatever the user typed stays text in the %s report', (kind) =
 });
 
 test.each([A4, LETTER])('a heavy year has four weeks on each $name page', (paper) => {
-  const pages = paginate(reportOf('headache', heavyDiary(400), 364).tables, paper);
-  const diaries = pages.flatMap(([first]) => (first?.look === 'diary' ? first.rows.length : []));
+  const pages = paginate(reportOf('headache', heavyDiary(400), 364), paper);
+  const diaries = pages.flat().flatMap(({ look, rows }) => (look === 'diary' ? rows.length : []));
   expect(diaries).toEqual(Array(13).fill(28));
 });
 
 test.each(KINDS)(
-  'breaking the %s report into pages loses no text, and leaves the summary on page 1',
+  'breaking the %s report into pages loses no text, and begins the questions on page 1',
   (kind) => {
-    const { tables } = reportOf(kind, extremeDiary());
-    const pages = paginate(tables, LETTER);
+    const report = reportOf(kind, extremeDiary());
+    const [tables, pages] = [tablesOf(report), paginate(report, LETTER)];
     const letters = (list: typeof tables) =>
       [
         ...list
@@ -109,9 +174,7 @@ test.each(KINDS)(
         .sort()
         .join('');
     expect(letters(pages.flat())).toBe(letters(tables));
-    expect(pages[0]?.map(({ title }) => title)).toEqual(
-      expect.arrayContaining(['Summary', 'Questions for the doctor']),
-    );
+    expect(pages[0]?.map(({ title }) => title)).toContain('Questions for the doctor');
     expect(pages[1]?.[0]?.title).toBe('Questions for the doctor (continued)');
   },
 );

@@ -125,11 +125,12 @@ export const anyDiary: fc.Arbitrary<Records> = several(medication, 1).chain((med
         periodStart: date,
         periodEnd: date,
         counts: fc.record({ vertigoDays: fc.nat(30) }),
+        incomplete: flag,
         answers: texts,
         createdAt: at,
         updatedAt,
       }),
     ),
-    appointments: several(fc.record({ id, at, place: text, questions: texts, updatedAt })),
+    appointments: several(fc.record({ id, at: maybe(at), place: text, questions: texts, updatedAt })),
   }),
 );

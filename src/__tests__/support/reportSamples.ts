@@ -1,7 +1,11 @@
-import { daysSince } from '@/domain/counts/diarySpan';
+import { wholeDiary } from '@/domain/counts/diarySpan';
 import { noRecords, type Appointment, type Kind, type Records } from '@/domain/records/records';
-import { windowEndingToday } from '@/domain/time/dates';
 import { buildReport } from '@/reports/buildReport';
+import { paginate } from '@/reports/pages';
+import { A4 } from '@/reports/paper';
+import type { Report, ReportSource } from '@/reports/report';
+import { reportDays, type Span } from '@/reports/reportDays';
+import { reportHtml } from '@/reports/reportHtml';
 import { generateDiary } from './generateDiary';
 import { dose, headache, medicine, spell } from './samples';
 
@@ -74,10 +78,30 @@ export function extremeDiary(): Records {
   return { ...records, appointments: [{ ...APPOINTMENT, questions }] };
 }
 
-export const reportOf = (kind: Kind, records: Records, span = 84) =>
-  buildReport(kind, {
-    days: daysSince(records, windowEndingToday(TODAY, span).from, TODAY),
-    records,
-    today: TODAY,
-    conventions: { hour12: false, dateOrder: 'dmy', firstWeekday: 1 },
-  });
+export function reportOf(
+  kind: Kind,
+  some: Partial<Records>,
+  span: Span = 84,
+  more: Partial<ReportSource> = {},
+) {
+  const records = { ...noRecords(), ...some };
+  const { today = TODAY } = more;
+  const diary = wholeDiary(records, today);
+  const conventions = { hour12: false, dateOrder: 'dmy', firstWeekday: 1 } as const;
+  const dates = reportDays(records, diary, span, today)!;
+  return buildReport(kind, { ...dates, diary, records, today, conventions, withNotes: true, ...more });
+}
+
+export const tablesOf = ({ front, lists, details }: Report) => [...front, ...lists, ...details];
+
+/** The rows of the tables whose title, or else whose first column's, begins so. */
+export const rowsOf = (report: Report, title = '') =>
+  tablesOf(report)
+    .filter((table) => (table.title || table.columns[0].title).startsWith(title))
+    .flatMap(({ rows }) => rows);
+
+/** The text beside a label. */
+export const factOf = (report: Report, label: string) =>
+  rowsOf(report).find(([first]) => first === label)?.[1];
+
+export const htmlOf = (report: Report, paper = A4) => reportHtml(report, paginate(report, paper), paper);

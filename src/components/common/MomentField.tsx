@@ -3,7 +3,6 @@ import { wallTimeOf, withWallTime, type Timestamp } from '@/domain/time/timestam
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatMoment } from '@/wording/formats';
 import { FieldLine } from './FieldLine';
-import { ClockPicker, DatePicker } from './TimePickers';
 import { DayButtons, HourButtons } from './WhenButtons';
 
 interface ButtonsProps extends Pick<
@@ -55,33 +54,13 @@ export function MomentButtons({
 interface Props extends Omit<ComponentProps<typeof FieldLine>, 'shown' | 'children'> {
   value: Timestamp;
   onChange: (value: Timestamp) => void;
-  /** For a moment that is still to come, which has pickers in place of the buttons. */
-  yearsAhead?: number;
 }
 
-export function MomentField({ value, onChange, yearsAhead, ...line }: Props): ReactElement {
-  const { today, zone, conventions } = useCalendar();
-  const [date = '', clock = ''] = wallTimeOf(value).split('T');
-  const pick = (wall: string): void => onChange(withWallTime(value, wall, zone));
+export function MomentField({ value, onChange, ...line }: Props): ReactElement {
+  const { today, conventions } = useCalendar();
   return (
     <FieldLine {...line} shown={formatMoment(value, today, conventions)}>
-      {yearsAhead === undefined ? (
-        <MomentButtons subject={line.label} value={value} onChange={onChange} />
-      ) : (
-        <>
-          <DatePicker
-            subject={line.label}
-            value={date}
-            yearsAhead={yearsAhead}
-            onChange={(picked) => pick(`${picked}T${clock}`)}
-          />
-          <ClockPicker
-            subject={line.label}
-            value={clock.slice(0, 5)}
-            onChange={(picked) => pick(`${date}T${picked}:00`)}
-          />
-        </>
-      )}
+      <MomentButtons subject={line.label} value={value} onChange={onChange} />
     </FieldLine>
   );
 }

@@ -1,54 +1,94 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Column } from '@/components/common/Box';
+import { ButtonGrid } from '@/components/common/ButtonGrid';
 import { Card } from '@/components/common/Card';
+import { Note } from '@/components/common/Note';
 import { Stepper } from '@/components/common/Stepper';
-import { accents, colors } from '@/constants/colors';
-import type { Day } from '@/domain/counts/days';
-import { HIGH_STRESS, SHORT_SLEEP_HOURS, factorSummaries, type Factor } from '@/domain/counts/factors';
+import { accents } from '@/constants/colors';
+import { daysWithEntries } from '@/domain/counts/days';
+import {
+  FACTOR_SPANS,
+  USUAL_FACTOR_SPAN,
+  factorRange,
+  factorSummaries,
+  type FactorSpan,
+} from '@/domain/counts/factors';
 import { affectedShare } from '@/domain/counts/shares';
 import type { Kind } from '@/domain/records/records';
-import { monthOf, shiftMonth } from '@/domain/time/dates';
+import { monthOf, shiftMonth, type DateRange, type MonthKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
-import { DAY_FLAG_WORDS } from '@/wording/dailyLog';
+import { useRecords } from '@/hooks/useRecords';
 import { formatMonth } from '@/wording/formats';
-import { LEVEL_TEXT } from '@/wording/inSentence';
-import { INSIGHT_WORDS } from '@/wording/insights';
+import { FACTOR_SPAN_WORDS, INSIGHT_WORDS } from '@/wording/insights';
+import { describeRange } from '@/wording/summaries';
+import { FactorPair, PairHeader } from './FactorPair';
 import { ShareBar } from './ShareBar';
-import { Hint, Topic } from './Topic';
+import { Hint } from './Topic';
 
-const FACTOR_WORDS: Record<Factor, { yes: string; no: string }> = {
-  ...DAY_FLAG_WORDS,
-  shortSleep: { yes: `Slept under ${SHORT_SLEEP_HOURS} h`, no: `Slept ${SHORT_SLEEP_HOURS} h or more` },
-  highStress: {
-    yes: `Stress ${HIGH_STRESS} (${LEVEL_TEXT[HIGH_STRESS]}) or more`,
-    no: `Stress under ${HIGH_STRESS}`,
-  },
-};
-
-export function FactorCard({ days, kind }: { days: readonly Day[]; kind: Kind }): ReactElement {
-  const { today } = useCalendar();
-  const [stepped, setStepped] = useState<string>();
-  const month = stepped ?? monthOf(today);
-  const monthDays = days.filter(({ date }) => monthOf(date) === month);
-  const summaries = factorSummaries(monthDays, kind);
+/** It reads only its own dates, so that it never waits for a long diary. */
+function FactorCounts({ range, kind }: { range: DateRange; kind: Kind }): ReactElement {
+  const { records, loading, failed, damaged } = useRecords(range);
+  const counts = useMemo(() => {
+    if (loading) return undefined;
+    const days = daysWithEntries(records, range);
+    return { all: affectedShare(days, kind), summaries: factorSummaries(days, kind) };
+  }, [kind, loading, range, records]);
+  if (failed.length > 0) return <Hint>Nothing is counted until all of these dates can be read.</Hint>;
+  if (!counts) return <Hint>Reading your diary…</Hint>;
   const words = INSIGHT_WORDS[kind];
   const color = accents[kind].fill;
   return (
-    <Card title="Monthly summary">
-      <Stepper
-        unit="month"
-        title={formatMonth(month)}
-        atFirst={month <= monthOf(days[0]?.date ?? today)}
-        atLast={month >= monthOf(days.at(-1)?.date ?? today)}
-        onStep={(by) => setStepped(shiftMonth(month, by))}
+    <>
+      <ShareBar label={words.days} share={counts.all} color={color} />
+      {counts.summaries.length > 0 && (
+        <Column gap="sm">
+          <PairHeader />
+          {counts.summaries.map((summary) => (
+            <FactorPair key={JSON.stringify(summary.factor)} summary={summary} color={color} />
+          ))}
+        </Column>
+      )}
+      <Hint>{counts.summaries.length > 0 ? words.factorsKey : words.noFactors}</Hint>
+      {damaged.length > 0 && (
+        <Note tone="amber" text="Some records are damaged, so these counts may be too low." />
+      )}
+    </>
+  );
+}
+
+export function FactorCard({ firstMonth, kind }: { firstMonth: MonthKey; kind: Kind }): ReactElement {
+  const { today, conventions } = useCalendar();
+  const [span, setSpan] = useState<FactorSpan>(USUAL_FACTOR_SPAN);
+  const [stepped, setStepped] = useState<MonthKey>();
+  const month = stepped ?? monthOf(today);
+  const range = useMemo(
+    () => factorRange(span, { month, firstMonth }, today),
+    [firstMonth, month, span, today],
+  );
+  return (
+    <Card title="Days with and without">
+      <ButtonGrid
+        subject="Dates"
+        buttons={FACTOR_SPANS.map((option) => ({
+          label: FACTOR_SPAN_WORDS[option],
+          selected: option === span,
+          onPress: () => setSpan(option),
+        }))}
       />
-      <ShareBar label={words.days} share={affectedShare(monthDays, kind)} color={color} />
-      <Hint>{summaries.length > 0 ? words.factorsKey : words.noFactors}</Hint>
-      {summaries.map(({ factor, present, absent }) => (
-        <Topic key={factor}>
-          <ShareBar label={FACTOR_WORDS[factor].yes} share={present} color={color} />
-          <ShareBar label={FACTOR_WORDS[factor].no} share={absent} color={colors.outline} />
-        </Topic>
-      ))}
+      {span === 'month' ? (
+        <Stepper
+          unit="month"
+          title={formatMonth(month)}
+          atFirst={month <= firstMonth}
+          atLast={month >= monthOf(today)}
+          onStep={(by) => setStepped(shiftMonth(month, by))}
+        />
+      ) : (
+        <Hint>
+          {span === 'all' ? 'Your whole diary' : describeRange({ from: range.from, to: today }, conventions)}
+        </Hint>
+      )}
+      <FactorCounts range={range} kind={kind} />
     </Card>
   );
 }

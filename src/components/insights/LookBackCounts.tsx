@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
-import { Column, Row } from '@/components/common/Box';
+import { Row } from '@/components/common/Box';
+import { Note } from '@/components/common/Note';
 import type { LookBackCount } from '@/domain/counts/lookBack';
 import type { LookBack } from '@/domain/records/records';
 import { useSetting } from '@/hooks/useSetting';
 import { KIND_WORDS } from '@/wording/labels';
-import { COUNT_WORDS } from '@/wording/summaries';
-import { Topic } from './Topic';
+import { COUNT_WORDS, NOT_RECORDED } from '@/wording/summaries';
+import { Hint, Topic } from './Topic';
 
 const GROUPS: Record<string, LookBackCount[]> = {
   [KIND_WORDS.vertigo]: ['vertigoDays', 'vertigoFreeDays', 'vertigoUnrecordedDays', 'dizzySpells'],
@@ -14,27 +15,34 @@ const GROUPS: Record<string, LookBackCount[]> = {
   'Daily life': ['medicationDays', 'daysInBed', 'daysOffWork', 'daysNotDriving'],
 };
 
-/** The current mode's counts come first. A restored look-back may lack a count, which is then left out and not shown as 0. */
-export function LookBackCounts({ counts }: Pick<LookBack, 'counts'>): ReactElement[] {
+/** The current mode's counts come first. One that is missing was not recorded, and is never shown as 0. */
+export function LookBackCounts({
+  counts,
+  incomplete,
+}: Pick<LookBack, 'counts' | 'incomplete'>): ReactElement {
   const first = KIND_WORDS[useSetting('mode')];
   const groups = Object.entries(GROUPS).sort(([a], [b]) => Number(b === first) - Number(a === first));
-  return groups.flatMap(([title, names]) => {
-    const known = names.filter((name) => typeof counts[name] === 'number');
-    return known.length === 0 ? (
-      []
-    ) : (
-      <Topic key={title} title={title}>
-        {known.map((name) => (
-          <Row key={name} accessible>
-            <Column fill>
+  return (
+    <>
+      {incomplete && (
+        <Note tone="amber" text="Some records of these days were damaged, so the counts may be too low." />
+      )}
+      {groups.map(([title, names]) => (
+        <Topic key={title} title={title}>
+          {names.map((name) => (
+            <Row key={name} wrap spread accessible>
               <AppText muted>{COUNT_WORDS[name]}</AppText>
-            </Column>
-            <AppText variant="cardTitle" digits>
-              {String(counts[name])}
-            </AppText>
-          </Row>
-        ))}
-      </Topic>
-    );
-  });
+              {typeof counts[name] === 'number' ? (
+                <AppText variant="cardTitle" digits>
+                  {String(counts[name])}
+                </AppText>
+              ) : (
+                <Hint>{NOT_RECORDED}</Hint>
+              )}
+            </Row>
+          ))}
+        </Topic>
+      ))}
+    </>
+  );
 }

@@ -25,7 +25,7 @@ export function LookBackForm({ period, answers, onChange }: Props): ReactElement
         title="The last 30 days"
         aside={describeRange({ from: period.periodStart, to: period.periodEnd }, conventions)}
       >
-        <LookBackCounts counts={period.counts} />
+        <LookBackCounts counts={period.counts} incomplete={period.incomplete} />
       </Card>
       <Card title={trendQuestion}>
         <Choice

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
 import type { Day } from '@/domain/counts/days';
-import { byPeriod, byWeekday, daysWithBoth, signsFollowedByHeadache } from '@/domain/counts/patterns';
+import { byPeriod, byWeekday, daysWithBoth } from '@/domain/counts/patterns';
 import { PERIOD_HOURS } from '@/domain/counts/periodMarks';
+import { signsFollowedBy } from '@/domain/counts/warningSigns';
 import type { Kind } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { WEEKDAY_NAMES, formatDate } from '@/wording/formats';
@@ -48,9 +49,10 @@ export function PatternsCard({ days, kind }: { days: readonly Day[]; kind: Kind 
       </Topic>
       <Topic title="Overlaps">
         <ShareBar
-          label="Warning sign, then a headache within 24 h"
-          share={signsFollowedByHeadache(days)}
+          label={words.afterSign}
+          share={signsFollowedBy(days, kind)}
           unit="warningSigns"
+          remark="An entry with no time counts on the sign’s date or the next"
           color={colors.secondary}
         />
         <ShareBar

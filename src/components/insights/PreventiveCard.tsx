@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { accents, colors } from '@/constants/colors';
@@ -8,6 +9,7 @@ import {
   FEW_RECORDED_DAYS,
   PREVENTIVE_WINDOW_DAYS,
   beforeAndAfter,
+  preventivesTried,
   type LeftOut,
   type PreventiveSide,
   type PreventiveWindow,
@@ -16,13 +18,14 @@ import type { Kind, Medication } from '@/domain/records/records';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useStack } from '@/hooks/useScreen';
 import { CONDITION_COUNTS } from '@/wording/days';
-import { formatDate } from '@/wording/formats';
 import { INSIGHT_WORDS } from '@/wording/insights';
+import { describeCourse, withStrengths } from '@/wording/medicineReport';
 import { describeRange } from '@/wording/summaries';
 import { ShareBar } from './ShareBar';
 import { Hint, Topic } from './Topic';
 
 const LEFT_OUT_WORDS: Record<LeftOut, string> = {
+  afterStop: 'runs past the stop date',
   unfinished: 'not finished yet',
   beforeDiary: 'begins before your diary',
   noRecords: 'no records',
@@ -63,20 +66,21 @@ interface Props {
 export function PreventiveCard({ days, kind, medications }: Props): ReactElement {
   const navigation = useStack();
   const { today, conventions } = useCalendar();
-  const started = medications
-    .flatMap(({ id, name, isPreventive, preventiveStart: start }) =>
-      isPreventive && start ? { id, name, start } : [],
-    )
-    .sort((a, b) => b.start.localeCompare(a.start));
+  const started = preventivesTried(medications, today).flatMap((medicine) =>
+    medicine.preventiveStart ? { medicine, start: medicine.preventiveStart } : [],
+  );
   return (
     <Card title="Before and after a preventive">
-      {started.map(({ id, name, start }) => {
-        const { before, after } = beforeAndAfter(days, kind, start, today);
+      {started.map(({ medicine, start }) => {
+        const { before, after } = beforeAndAfter(days, kind, { start, stop: medicine.preventiveEnd }, today);
         return (
-          <Fragment key={id}>
-            <AppText color={accents[kind].text}>
-              {name}, from {formatDate(start, conventions, { year: true })}
-            </AppText>
+          <Fragment key={medicine.id}>
+            <Column gap="none">
+              <AppText color={accents[kind].text}>
+                {withStrengths(medicine.name, [medicine.strength])}
+              </AppText>
+              <Hint>{describeCourse(medicine, conventions)}</Hint>
+            </Column>
             <Side name="Before" side={before} kind={kind} />
             <Side name="After" side={after} kind={kind} />
           </Fragment>

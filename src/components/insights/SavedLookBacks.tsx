@@ -25,7 +25,7 @@ export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }
           <FoldCard
             key={lookBack.id}
             title={describeRange({ from: lookBack.periodStart, to: lookBack.periodEnd }, conventions)}
-            summary={answers[0]}
+            summary={[answers[0], lookBack.incomplete && 'Incomplete'].filter(Boolean).join(' · ')}
           >
             {LOOK_BACK_QUESTIONS.map((question, index) => (
               <Column key={question} gap="none">
@@ -33,7 +33,7 @@ export function SavedLookBacks({ lookBacks }: { lookBacks: readonly LookBack[] }
                 <AppText>{answers[index] || 'Not answered'}</AppText>
               </Column>
             ))}
-            <LookBackCounts counts={lookBack.counts} />
+            <LookBackCounts counts={lookBack.counts} incomplete={lookBack.incomplete} />
             <Button
               look="danger"
               label="Delete"

@@ -16,6 +16,16 @@ interface Props {
   remark?: string;
 }
 
+export function Bar({ share, color }: Pick<Props, 'share' | 'color'>): ReactElement {
+  return (
+    <View style={styles.track}>
+      <View
+        style={[styles.bar, { backgroundColor: color, width: `${(100 * share.count) / (share.of || 1)}%` }]}
+      />
+    </View>
+  );
+}
+
 /** A bar with both of its numbers. A screen reader gets it as one line. */
 export function ShareBar({ label, share, color, unit = 'days', remark }: Props): ReactElement {
   const numbers = describeShare(share, unit);
@@ -32,11 +42,7 @@ export function ShareBar({ label, share, color, unit = 'days', remark }: Props):
           {numbers}
         </AppText>
       </Row>
-      <View style={styles.track}>
-        <View
-          style={[styles.bar, { backgroundColor: color, width: `${(100 * share.count) / (share.of || 1)}%` }]}
-        />
-      </View>
+      <Bar share={share} color={color} />
       {remark !== undefined && (
         <AppText variant="caption" muted>
           {remark}

@@ -1,45 +1,25 @@
 import type { ReactElement } from 'react';
-import { Card } from '@/components/common/Card';
-import { MomentField } from '@/components/common/MomentField';
 import { StoredText } from '@/components/common/StoredText';
 import { patch, type Edit } from '@/domain/records/edits';
 import type { Appointment } from '@/domain/records/records';
-import { hasPassed } from '@/domain/reports/appointments';
-import type { Timestamp } from '@/domain/time/timestamps';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useField } from '@/hooks/useField';
+import { AppointmentTime } from './AppointmentTime';
 import { QuestionList } from './QuestionList';
-
-const YEARS_AHEAD = 2;
 
 interface Props {
   appointment: Appointment;
-  isNew: boolean;
+  /** It has taken place, so no report prints it. */
+  past?: boolean;
   apply: (edit: Edit) => unknown;
 }
 
-export function AppointmentFields({ appointment, isNew, apply }: Props): ReactElement {
-  const { today } = useCalendar();
+export function AppointmentFields({ appointment, past = false, apply }: Props): ReactElement {
   const change = (fields: Partial<Appointment>): void =>
     void apply(patch('appointments', appointment, fields));
-  const check = (at: Timestamp): string | undefined =>
-    hasPassed({ ...appointment, at }, today) ? 'This date has passed.' : undefined;
-  const time = useField(appointment.at, (at) => change({ at }), { check });
   return (
     <>
-      <Card title="Next appointment" aside={isNew ? 'Not saved yet' : undefined}>
-        <MomentField
-          label="When"
-          value={time.value}
-          // A draft's date can pass while it waits.
-          error={check(time.value)}
-          startOpen={isNew}
-          yearsAhead={YEARS_AHEAD}
-          onChange={time.onChange}
-        />
-        <StoredText label="Clinic" value={appointment.place} onStore={(place) => change({ place })} />
-      </Card>
-      <QuestionList value={appointment.questions} onStore={(questions) => change({ questions })} />
+      <AppointmentTime value={appointment.at} mayBePast={past} onStore={(at) => change({ at })} />
+      <StoredText label="Clinic" value={appointment.place} onStore={(place) => change({ place })} />
+      <QuestionList appointment={appointment} past={past} onStore={(questions) => change({ questions })} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Hint, Topic } from '@/components/insights/Topic';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import type { ReportTable } from '@/reports/report';
+import { PreviewChart } from './PreviewChart';
 
 type RowProps = Pick<ReportTable, 'columns'> & { cells: string[] };
 
@@ -42,18 +43,21 @@ function Entry({ columns, cells }: RowProps): ReactElement {
 }
 
 export function PreviewTable({ table }: { table: ReportTable }): ReactElement {
-  const { title, columns, rows, key } = table;
+  const { title, look, columns, rows, key, chart } = table;
   const Cells = columns[0]?.centered ? Figures : Entry;
+  const keyText = key !== undefined && (
+    <AppText variant="caption" muted>
+      {key}
+    </AppText>
+  );
   return (
-    <Topic title={title}>
+    <Topic title={title || (look === 'grid' ? columns[0]?.title : '')}>
+      {chart && <PreviewChart chart={chart} />}
+      {chart && keyText}
       {rows.map((cells, index) => (
         <Cells key={index} columns={columns} cells={cells} />
       ))}
-      {key !== undefined && (
-        <AppText variant="caption" muted>
-          {key}
-        </AppText>
-      )}
+      {!chart && keyText}
     </Topic>
   );
 }

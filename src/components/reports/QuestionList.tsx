@@ -1,27 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { Column, Row } from '@/components/common/Box';
 import { Button, IconButton } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { useRefusal } from '@/components/common/Form';
+import { Note } from '@/components/common/Note';
 import { TextField, lengthError } from '@/components/common/TextField';
-import { Hint } from '@/components/insights/Topic';
+import { Hint, Topic } from '@/components/insights/Topic';
 import { colors } from '@/constants/colors';
 import { newestFirst } from '@/domain/counts/lookBack';
+import type { Appointment } from '@/domain/records/records';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useField } from '@/hooks/useField';
 import { useRecentRecords } from '@/hooks/useRecords';
+import { fitsPageOne } from '@/reports/pages';
+import { visitTables } from '@/reports/visitTables';
+import { usePaper } from './usePaper';
 
 interface Props {
-  value: string[];
+  appointment: Appointment;
+  past: boolean;
   onStore: (questions: string[]) => void;
 }
 
 /** A blank question is on screen, ready to be written, and is never stored. */
-export function QuestionList({ value, onStore }: Props): ReactElement {
+export function QuestionList({ appointment, past, onStore }: Props): ReactElement {
+  const { conventions } = useCalendar();
+  const paper = usePaper();
   const {
     value: questions,
     problem,
     onChange,
-  } = useField(value, onStore, {
+  } = useField(appointment.questions, onStore, {
     typed: true,
     check: (list) => list.map((text) => lengthError(text, true)).find(Boolean),
     tidy: (list) => list.map((text) => text.trim()).filter(Boolean),
@@ -30,8 +38,8 @@ export function QuestionList({ value, onStore }: Props): ReactElement {
   const [added, setAdded] = useState<number>();
   const fromLookBack = newestFirst(useRecentRecords().records.lookBacks)[0]?.answers[2]?.trim();
   return (
-    <Card title="Questions for the doctor">
-      {questions.length === 0 && (
+    <Topic title="Questions for the doctor">
+      {questions.length === 0 && !past && (
         <Hint>Write them down now, and they are printed on page 1 of your report.</Hint>
       )}
       {questions.map((question, index) => (
@@ -62,13 +70,16 @@ export function QuestionList({ value, onStore }: Props): ReactElement {
           onChange([...questions, '']);
         }}
       />
-      {fromLookBack && !questions.includes(fromLookBack) ? (
+      {fromLookBack && !past && !questions.includes(fromLookBack) ? (
         <Button
           look="quiet"
           label="Add the one from your look-back"
           onPress={() => onChange([...questions, fromLookBack])}
         />
       ) : null}
-    </Card>
+      {!past && !fitsPageOne(visitTables(appointment, conventions), paper) && (
+        <Note text="These are more than page 1 of your report holds. The last go on to page 2." />
+      )}
+    </Topic>
   );
 }

@@ -5,15 +5,13 @@ import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { FieldError } from '@/components/common/Note';
 import { DatePicker } from '@/components/common/TimePickers';
-import { shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
+import { shiftDate, type DateKey } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
+import type { Span } from '@/reports/reportDays';
 
 /** Whole weeks, since the headache diary has four to a page. */
 const PRESET_WEEKS = [4, 12, 26, 52];
 export const USUAL_SPAN = 12 * 7;
-
-/** A number of days that end today, or exact dates. */
-export type Span = number | DateRange;
 
 export function spanError(span: Span, today: DateKey): string | undefined {
   if (typeof span === 'number') return undefined;

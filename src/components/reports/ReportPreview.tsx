@@ -30,7 +30,7 @@ export function ReportPreview({ report, pages, paper }: PagedReport): ReactEleme
           <PreviewTable key={index} table={table} />
         ))}
       </Card>
-      <Hint>The PDF sets this out as black and white tables on {paper.name} paper.</Hint>
+      <Hint>The PDF sets this out in black and white, on {paper.name} paper.</Hint>
     </Section>
   );
 }

@@ -5,7 +5,8 @@ import { useMay } from '@/hooks/useAccess';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useUndatedRecords } from '@/hooks/useRecords';
 import { useStack } from '@/hooks/useScreen';
-import { counted, formatMoment } from '@/wording/formats';
+import { counted } from '@/wording/formats';
+import { appointmentWhen } from '@/wording/reports';
 
 /** Leads to Visit Prep, and shows the next appointment. */
 export function VisitRow(): ReactElement {
@@ -14,7 +15,7 @@ export function VisitRow(): ReactElement {
   const next = nextAppointment(useUndatedRecords().records.appointments, today);
   const invitation = 'Your next visit and questions';
   const subtitle = next
-    ? `${formatMoment(next.at, today, conventions)} · ${counted(next.questions.length, 'question')}`
+    ? `${appointmentWhen(next, today, conventions)} · ${counted(next.questions.length, 'question')}`
     : invitation;
   return (
     <SettingsRow

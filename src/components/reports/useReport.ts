@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
-import { countryAt } from '@/data/bundled/emergencyNumbers';
-import { daysOf, entryCount } from '@/domain/counts/days';
-import { daysSince } from '@/domain/counts/diarySpan';
+import { wholeDiary } from '@/domain/counts/diarySpan';
 import type { Kind } from '@/domain/records/records';
-import { windowEndingToday, type DateRange } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useRecords, type LoadedRecords } from '@/hooks/useRecords';
+import { useAllRecords, type ReadState } from '@/hooks/useRecords';
 import { buildReport } from '@/reports/buildReport';
 import { paginate, type ReportPage } from '@/reports/pages';
-import { paperFor, type Paper } from '@/reports/paper';
+import type { Paper } from '@/reports/paper';
 import type { Report } from '@/reports/report';
-import { useClock } from '@/stores/clock';
+import { reportDays, type Span } from '@/reports/reportDays';
 import { describeParts } from '@/wording/parts';
+import { usePaper } from './usePaper';
 
 export interface PagedReport {
   report: Report;
@@ -20,24 +18,23 @@ export interface PagedReport {
 }
 
 /**
- * `span` is a number of days that end today, of which those before the first entry are left off, or exact dates.
- * There is no report while a part of the diary is unread, or when the dates hold no entry.
+ * There is no report while a part of the diary is unread, or when the dates hold no entry. Any part may matter: the
+ * first entry, the last spell and the months around a preventive's start can all lie outside the dates.
  */
-export function useReport(kind: Kind, span: number | DateRange): LoadedRecords & { paged?: PagedReport } {
+export function useReport(kind: Kind, span: Span, withNotes: boolean): ReadState & { paged?: PagedReport } {
   const { today, conventions } = useCalendar();
-  const paper = useClock(({ zone, region }) => paperFor(countryAt(zone, region)));
-  const exact = typeof span !== 'number';
-  const { from, to } = exact ? span : windowEndingToday(today, span);
-  const loaded = useRecords({ from, to });
+  const paper = usePaper();
+  const { records, ...read } = useAllRecords();
+  const ready = !read.loading && read.failed.length === 0;
+  const damaged = describeParts(read.damaged);
+  const diary = useMemo(() => (ready ? wholeDiary(records, today) : []), [ready, records, today]);
 
   const paged = useMemo(() => {
-    const { records, loading, failed, damaged } = loaded;
-    if (loading || failed.length > 0) return undefined;
-    const days = exact ? daysOf(records, { from, to }) : daysSince(records, from, today);
-    if (!days.some(entryCount)) return undefined;
-    const report = buildReport(kind, { days, records, today, conventions, damaged: describeParts(damaged) });
-    return { report, pages: paginate(report.tables, paper), paper };
-  }, [conventions, exact, from, kind, loaded, paper, to, today]);
+    const dates = reportDays(records, diary, span, today);
+    if (!dates) return undefined;
+    const report = buildReport(kind, { ...dates, diary, records, today, conventions, damaged, withNotes });
+    return { report, pages: paginate(report, paper), paper };
+  }, [conventions, damaged, diary, kind, paper, records, span, today, withNotes]);
 
-  return { ...loaded, paged };
+  return { ...read, paged };
 }

@@ -1,24 +1,33 @@
-import { startDate } from '@/domain/logging/episodes';
+import { coveredDates } from '@/domain/logging/episodes';
 import { doseDate, type Records } from '@/domain/records/records';
-import { windowEndingToday, type DateKey } from '@/domain/time/dates';
+import { windowEndingToday, type DateKey, type DateRange } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
-import { daysOf, entryCount, type Day } from './days';
+import { daysOf, type Day } from './days';
 
-/** From the first entry on or after `from` until today, or until a later date that travel put an entry on. */
-export function daysSince(records: Records, from: DateKey, today: DateKey): Day[] {
-  const days = daysOf(records, { ...windowEndingToday(today, 1), from });
-  const used = days.filter((day) => entryCount(day) > 0).map(({ date }) => date);
-  const [first, last] = [used[0], used.at(-1)];
-  return first && last ? days.filter(({ date }) => date >= first && (date <= today || date <= last)) : [];
+/** From the first entry until today, or until a later date that travel put an entry on. Undefined for an empty diary. */
+export function diarySpan(records: Records, today: DateKey): DateRange | undefined {
+  const latest = windowEndingToday(today, 1).to;
+  const dates = [
+    ...records.episodes.flatMap((episode) => Object.values(coveredDates(episode))),
+    ...records.doses.map(doseDate),
+    ...records.warningSigns.map(({ at }) => dateOf(at)),
+    ...records.dailyLogs.map(({ date }) => date),
+  ].filter((date) => date <= latest);
+  if (dates.length === 0) return undefined;
+  return {
+    from: dates.reduce((first, date) => (date < first ? date : first)),
+    to: dates.reduce((last, date) => (date > last ? date : last), today),
+  };
+}
+
+/** So many days that end today, shortened only to the diary's first entry. */
+export function presetRange(diary: DateRange, days: number, today: DateKey): DateRange {
+  const { from } = windowEndingToday(today, days);
+  return { from: from > diary.from ? from : diary.from, to: diary.to };
 }
 
 /** Every day of the diary, from its first entry on. */
 export function wholeDiary(records: Records, today: DateKey): Day[] {
-  const first = [
-    ...records.episodes.map(startDate),
-    ...records.doses.map(doseDate),
-    ...records.warningSigns.map(({ at }) => dateOf(at)),
-    ...records.dailyLogs.map(({ date }) => date),
-  ].reduce((earliest, date) => (date < earliest ? date : earliest), today);
-  return daysSince(records, first, today);
+  const span = diarySpan(records, today);
+  return span ? daysOf(records, span) : [];
 }

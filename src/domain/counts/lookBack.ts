@@ -31,15 +31,16 @@ export type LookBackCount =
   | 'daysOffWork'
   | 'daysNotDriving';
 
-export type LookBackPeriod = Pick<LookBack, 'periodStart' | 'periodEnd'> & {
-  counts: Record<LookBackCount, number>;
+export type LookBackPeriod = Pick<LookBack, 'periodStart' | 'periodEnd' | 'incomplete'> & {
+  /** A question that was never answered has no count. */
+  counts: Partial<Record<LookBackCount, number>>;
 };
 
 /** The 30 days that end on `lastDay`, and their counts. */
 export function lookBackOver(records: Records, lastDay: DateKey, today: DateKey): LookBackPeriod {
   const { from, to } = windowEndingToday(lastDay, LOOK_BACK_DAYS);
   const range = { from, to: lastDay < today ? lastDay : to };
-  const { vertigo, headache, medication, inBed, offWork, noDriving } = countDays(
+  const { vertigo, headache, medication, inBed, offWork, noDriving, answered } = countDays(
     daysOf(records, range),
     lastDay,
   );
@@ -55,9 +56,9 @@ export function lookBackOver(records: Records, lastDay: DateKey, today: DateKey)
       headacheFreeDays: headache.free,
       headacheUnrecordedDays: headache.unrecorded,
       medicationDays: medication,
-      daysInBed: inBed,
-      daysOffWork: offWork,
-      daysNotDriving: noDriving,
+      ...(answered.inBed > 0 && { daysInBed: inBed }),
+      ...(answered.offWork > 0 && { daysOffWork: offWork }),
+      ...(answered.noDriving > 0 && { daysNotDriving: noDriving }),
     },
   };
 }

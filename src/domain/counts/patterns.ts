@@ -1,8 +1,7 @@
 import { KINDS, PERIODS, type Kind, type Period } from '@/domain/records/records';
-import { DAY_MS, weekdayOf } from '@/domain/time/dates';
-import { instantOf } from '@/domain/time/timestamps';
-import { dayStatus, episodesStartedOn, isRecorded, type Day } from './days';
-import { isPeriodAffected } from './periodMarks';
+import { weekdayOf } from '@/domain/time/dates';
+import { dayStatus, isRecorded, type Day } from './days';
+import { episodesInPeriod, periodMarks } from './periodMarks';
 import { affectedShare, shareOf, type Share } from './shares';
 
 /** Affected days out of recorded days, for each weekday from `firstWeekday` on. 0 is Sunday. */
@@ -21,21 +20,16 @@ export function byWeekday(
 
 /** Out of the affected days that say when it happened. A day can count in several periods. */
 export function byPeriod(days: readonly Day[], kind: Kind): { period: Period; share: Share }[] {
-  const timed = days
-    .map((day) => PERIODS.filter((period) => isPeriodAffected(day, period, kind)))
+  const affected = days.filter((day) => dayStatus(day, kind) === 'affected');
+  const marks = periodMarks(kind === 'headache' ? affected : []);
+  const isAffected = (day: Day, period: Period): boolean =>
+    kind === 'headache'
+      ? Boolean(marks.get(day.date)?.[period])
+      : episodesInPeriod(day, period, kind).length > 0;
+  const timed = affected
+    .map((day) => PERIODS.filter((period) => isAffected(day, period)))
     .filter((periods) => periods.length > 0);
   return PERIODS.map((period) => ({ period, share: shareOf(timed, (periods) => periods.includes(period)) }));
-}
-
-/** Warning signs after which a headache began within 24 hours, out of all warning signs. */
-export function signsFollowedByHeadache(days: readonly Day[]): Share {
-  const onsets = episodesStartedOn(days, 'headache')
-    .filter(({ timeUnknown }) => !timeUnknown)
-    .map(({ startedAt }) => instantOf(startedAt));
-  return shareOf(
-    days.flatMap(({ warningSigns }) => warningSigns.map(({ at }) => instantOf(at))),
-    (sign) => onsets.some((onset) => onset >= sign && onset - sign <= DAY_MS),
-  );
 }
 
 /** Days with both conditions, out of the days on which both were recorded. */

@@ -1,12 +1,15 @@
 import type { Day } from '@/domain/counts/days';
 import { affectedShare, type Share } from '@/domain/counts/shares';
-import type { Kind } from '@/domain/records/records';
-import { inRange, shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
+import type { Kind, Medication } from '@/domain/records/records';
+import { daysBetween, inRange, shiftDate, type DateKey, type DateRange } from '@/domain/time/dates';
 
 export const PREVENTIVE_WINDOW_DAYS = 30;
 export const FEW_RECORDED_DAYS = 20;
 
-export type LeftOut = 'unfinished' | 'beforeDiary' | 'noRecords';
+/** A window may begin so many days before the diary does. */
+const DAYS_BEFORE_DIARY = 10;
+
+export type LeftOut = 'afterStop' | 'unfinished' | 'beforeDiary' | 'noRecords';
 
 export interface PreventiveWindow extends DateRange {
   share: Share;
@@ -21,11 +24,17 @@ export interface PreventiveSide {
   average?: number;
 }
 
+/** Every preventive begun by a date, stopped and deleted ones too, the latest first. */
+export const preventivesTried = (medications: readonly Medication[], until: DateKey): Medication[] =>
+  medications
+    .filter(({ isPreventive, preventiveStart = until }) => isPreventive && preventiveStart <= until)
+    .sort((a, b) => (b.preventiveStart ?? '').localeCompare(a.preventiveStart ?? ''));
+
 /** Three windows before a preventive's start date, and three from it on. `days` begin where the diary does. */
 export function beforeAndAfter(
   days: readonly Day[],
   kind: Kind,
-  start: DateKey,
+  { start, stop }: { start: DateKey; stop?: DateKey },
   today: DateKey,
 ): Record<'before' | 'after', PreventiveSide> {
   const diaryStart = days[0]?.date ?? today;
@@ -38,8 +47,9 @@ export function beforeAndAfter(
       kind,
     );
     let leftOut: LeftOut | undefined;
-    if (range.to >= today) leftOut = 'unfinished';
-    else if (from < diaryStart) leftOut = 'beforeDiary';
+    if (stop && range.to > stop) leftOut = 'afterStop';
+    else if (range.to >= today) leftOut = 'unfinished';
+    else if (daysBetween(from, diaryStart) > DAYS_BEFORE_DIARY) leftOut = 'beforeDiary';
     else if (share.of === 0) leftOut = 'noRecords';
     return { ...range, share, leftOut, fewRecords: share.of < FEW_RECORDED_DAYS };
   }

@@ -134,12 +134,15 @@ const lookBack = v.object({
   periodStart: date,
   periodEnd: date,
   counts: v.nullish(counts, () => ({})),
+  /** Part of its 30 days was damaged when it was saved, so its counts may be too low. */
+  incomplete: yesOrNo,
   answers: v.nullish(v.pipe(v.array(note), v.maxLength(3, rule('threeAnswers'))), () => []),
   createdAt: timestamp,
   updatedAt,
 });
 
-const appointment = v.object({ id, at: timestamp, place: note, questions: texts, updatedAt });
+/** Without `at`, its questions wait for a date. */
+const appointment = v.object({ id, at: answer(timestamp), place: note, questions: texts, updatedAt });
 
 /** What a record must be, on the device and in a backup alike. */
 export const RECORD_SCHEMAS = {

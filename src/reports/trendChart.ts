@@ -1,0 +1,36 @@
+import { trendOf } from '@/domain/counts/trend';
+import { trendShapes } from '@/domain/counts/trendShapes';
+import type { Kind } from '@/domain/records/records';
+import type { MonthKey } from '@/domain/time/dates';
+import { shortMonthName } from '@/wording/formats';
+import { REPORT_WORDS, describeTrend } from '@/wording/reports';
+import { factsTable, type Fact, type ReportSource, type ReportTable } from './report';
+
+/** In font sizes. */
+const HEIGHT = 12;
+/** More lanes would crowd out page 1, where a table lists every preventive anyway. */
+const MOST_LANES = 6;
+const FEW_MONTHS = 7;
+
+const monthLabel = (month: MonthKey, letters: number): string =>
+  shortMonthName(month).slice(0, letters < 3 ? 1 : 3);
+
+/** History's chart, with a few facts beside it. */
+export function trendTable(
+  kind: Kind,
+  { days, records, today }: ReportSource,
+  facts: readonly Fact[],
+): ReportTable {
+  const trend = trendOf(days, kind, records.medications, today);
+  const courses = trend.courses.length > MOST_LANES ? [] : trend.courses;
+  return {
+    ...factsTable('', facts, 40),
+    chart: {
+      share: trend.months.length > FEW_MONTHS ? 0.52 : 0.44,
+      spoken: describeTrend(trend),
+      draw: (width, fontSize) =>
+        trendShapes({ ...trend, courses }, { width, fontSize, height: HEIGHT * fontSize, monthLabel }),
+    },
+    key: REPORT_WORDS.trendKey[kind],
+  };
+}
