@@ -12,6 +12,7 @@ import { KINDS } from '@/domain/records/records';
 import { A4, LETTER } from '@/reports/paper';
 import { expectAccessible } from './support/access';
 import { launch, tab, tap, touch } from './support/app';
+import { listFigures } from './support/listFigures';
 import { pageOneFigures } from './support/pageOneFigures';
 
 /** Makes a real PDF, and gives the text of each page: laid out as on paper, or `-raw`, cell after cell. */
@@ -39,6 +40,14 @@ async function printedPages(page: Page) {
   return pdf;
 }
 
+function expectOn(page: string, wanted: string[]) {
+  const text = `${page} `.replace(/-\n/g, '-').replace(/\),/g, ')').replace(/\s+/g, ' ');
+  expect(
+    wanted.filter((run) => !text.includes(` ${run} `)),
+    text,
+  ).toEqual([]);
+}
+
 for (const diary of [longAttacks, shortSpells, threeDayHeadaches, nearlyEmpty, bothConditions]) {
   test(`every figure on page 1 agrees with a naive count: ${diary.name}`, async ({ page }) => {
     const records = diary();
@@ -46,12 +55,8 @@ for (const diary of [longAttacks, shortSpells, threeDayHeadaches, nearlyEmpty, b
       const figures = pageOneFigures(records, kind);
       for (const paper of [A4, LETTER]) {
         const { pages } = await pdfOf(page, htmlOf(reportOf(kind, records), paper), '-raw');
-        const first = pages[0].replace(/-\n/g, '-').replace(/\s+/g, ' ');
-        const wanted = [...records.appointments[0].questions, ...figures];
-        expect(
-          wanted.filter((text) => !first.includes(` ${text} `)),
-          first,
-        ).toEqual([]);
+        expectOn(pages[0], [...records.appointments[0].questions, ...figures]);
+        expectOn(pages.slice(0, 2).join(' '), listFigures(records, kind));
       }
     }
   });

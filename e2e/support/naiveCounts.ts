@@ -15,6 +15,9 @@ export function between(from: string, to: string) {
 
 export const count = <T>(items: T[], test: (item: T) => unknown) => items.filter(test).length;
 
+export const outOf = (some: number, all: number, noun: string) =>
+  `${some} of ${all} ${noun}${all === 1 ? '' : 's'}`;
+
 export const started = (episode: Episode) => episode.startedAt.slice(0, 10);
 
 export const seconds = ({ startedAt, endedAt }: Episode) =>
@@ -63,4 +66,12 @@ export function naive(records: Records) {
       ),
     ].sort()[0],
   };
+}
+
+export function twelveWeeks(records: Records, kind: Kind, today: string) {
+  const dates = between([naive(records).first, plus(today, -83)].sort()[1], today);
+  const episodes = records.episodes.filter(
+    (episode) => episode.kind === kind && dates.includes(started(episode)),
+  );
+  return { dates, episodes };
 }

@@ -1,7 +1,7 @@
 import { TODAY } from '@/__tests__/support/reportSamples';
 import type { Kind, Records } from '@/domain/records/records';
 import { formatDurationInUnits } from '@/wording/formats';
-import { between, count, naive, plus, seconds, started } from './naiveCounts';
+import { between, count, naive, plus, outOf, seconds, started, twelveWeeks } from './naiveCounts';
 
 const LEVELS = ['none', 'slight', 'moderate', 'strong', 'extreme'];
 const THRESHOLDS = { simpleAnalgesic: 15, triptan: 10, combination: 10, ergot: 10, opioid: 10 };
@@ -10,16 +10,12 @@ const written = (date: string) =>
   new Date(date)
     .toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' })
     .replace('Sept', 'Sep');
-const outOf = (some: number, all: number, noun: string) => `${some} of ${all} ${noun}${all === 1 ? '' : 's'}`;
 
 /** Every run of text with a figure in it that page 1 of a twelve-week report must hold. */
 export function pageOneFigures(records: Records, kind: Kind): string[] {
   const { log, covers, covering, affected, recorded, dosesOn, medicineOf, rescueDays, share, first } =
     naive(records);
-  const dates = between([first, plus(TODAY, -83)].sort()[1], TODAY);
-  const episodes = records.episodes.filter(
-    (episode) => episode.kind === kind && dates.includes(started(episode)),
-  );
+  const { dates, episodes } = twelveWeeks(records, kind, TODAY);
   const [bad, known] = share(dates, kind);
   const labelled = (own: string[]) =>
     own.some((date) => covering(date, 'headache').some(({ headacheType }) => headacheType));
@@ -61,10 +57,12 @@ export function pageOneFigures(records: Records, kind: Kind): string[] {
     const [median, least, most] = [Math.round(middle), lengths[0], lengths.at(-1)!].map(
       (length) => length && formatDurationInUnits(length),
     );
-    const spread = least === most ? median : `Median ${median}, range ${least} to ${most}`;
+    const timed = `${median} (${lengths.length} of ${episodes.length} timed)`;
+    const spread = least === most ? timed : `Median ${timed} Range ${least} to ${most}`;
+    const unknown = episodes.length > asked ? `, ${episodes.length - asked} more unknown` : '';
     return [
-      `On a ${other} day ${asked ? outOf(both, asked, kind === 'vertigo' ? 'spell' : 'headache') : 'Not recorded'}`,
-      `Duration ${lengths.length ? `${spread} (${lengths.length} of ${episodes.length} timed)` : 'None timed'}`,
+      `On a ${other} day ${asked ? outOf(both, asked, kind === 'vertigo' ? 'spell' : 'headache') + unknown : 'Not recorded'}`,
+      `Duration ${lengths.length ? spread : 'None timed'}`,
     ];
   }
 

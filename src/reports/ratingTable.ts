@@ -17,7 +17,7 @@ export function ratingTable(source: ReportSource): ReportTable {
     ];
     return answers.some(Boolean) ? [[reportDate(log.date, source), ...answers]] : [];
   });
-  return withoutBlankColumns({
+  const table = withoutBlankColumns({
     title: WORDS.ratings,
     look: 'halves',
     columns: [
@@ -27,6 +27,14 @@ export function ratingTable(source: ReportSource): ReportTable {
       centered(WORDS.dailyLife, 52),
     ],
     rows,
-    key: `${WORDS.dayKey} ${WORDS.earsKey} ${WORDS.dailyLifeKey}`,
   });
+  const has = (...titles: string[]): boolean => table.columns.some(({ title }) => titles.includes(title));
+  const keys = [
+    has(WORDS.day) && WORDS.dayKey,
+    has(...Object.values(EAR_WORDS)) && WORDS.earsKey,
+    WORDS.unansweredKey,
+    has(WORDS.dailyLife) && WORDS.dailyLifeKey,
+    WORDS.ratingsKey,
+  ];
+  return { ...table, key: keys.filter(Boolean).join(' ') };
 }

@@ -72,9 +72,12 @@ export function spellTable(source: ReportSource): ReportTable {
     ];
   }
 
+  const anyEar = groups.flat().some((spell) => EARS.some((side) => earDigits(spell[side])));
+  const anyCluster = groups.some(({ length }) => length > 1);
   const keys = [
-    groups.flat().some((spell) => EARS.some((side) => earDigits(spell[side]))) && WORDS.earsKey,
-    groups.some(({ length }) => length > 1) && WORDS.clusterKey,
+    anyEar && `${WORDS.earsKey} ${WORDS.unansweredKey}`,
+    anyCluster && WORDS.clusterKey,
+    anyCluster && anyEar && WORDS.clusterEarsKey,
     begunEarlier(days, 'vertigo').length > 0 && WORDS.earlierKey,
   ];
   return withoutBlankColumns({

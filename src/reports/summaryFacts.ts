@@ -1,5 +1,5 @@
 import { withOtherCondition } from '@/domain/counts/attacks';
-import { episodesStartedOn, type DayCounts, type Impact } from '@/domain/counts/days';
+import { episodesStartedOn, isRecorded, type DayCounts, type Impact } from '@/domain/counts/days';
 import { durationFigures } from '@/domain/counts/durations';
 import { tally } from '@/domain/counts/shares';
 import { signsFollowedBy } from '@/domain/counts/warningSigns';
@@ -73,12 +73,15 @@ export function notedFacts(kind: Kind, { days, diary, range }: ReportSource): Fa
     diary.map((day) => (inRange(day.date, range) ? day : { ...day, warningSigns: [] })),
     kind,
   );
+  // "0 of 8" would say that the condition stayed away, in a diary that never speaks of it.
+  const known = followed.count > 0 || days.some((day) => isRecorded(day, kind));
+  const afterSigns = known ? describeShare(followed, 'warningSigns') : NOT_RECORDED;
   return [
     [REPORT_WORDS.severity, listCounts(severityCounts(episodes))],
     [REPORT_WORDS.painSites, chipCounts(episodes.flatMap(({ painSites }) => painSites))],
     [REPORT_WORDS.symptoms, chipCounts(episodes.flatMap(({ symptoms }) => symptoms))],
     [REPORT_WORDS.triggersNoted, chipCounts(episodes.flatMap(({ triggers }) => triggers))],
     [REPORT_WORDS.warningSigns, chipCounts(signs.flatMap((sign) => sign.signs))],
-    [REPORT_WORDS.followed[kind], signs.length > 0 ? describeShare(followed, 'warningSigns') : undefined],
+    [REPORT_WORDS.followed[kind], signs.length > 0 ? afterSigns : undefined],
   ];
 }

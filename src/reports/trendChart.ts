@@ -24,7 +24,7 @@ export function trendTable(
   const trend = trendOf(days, kind, records.medications, today);
   const courses = trend.courses.length > MOST_LANES ? [] : trend.courses;
   return {
-    ...factsTable('', facts, 40),
+    ...factsTable('', facts, 37),
     chart: {
       share: trend.months.length > FEW_MONTHS ? 0.52 : 0.44,
       spoken: describeTrend(trend),

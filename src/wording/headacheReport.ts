@@ -23,10 +23,10 @@ export const HEADACHE_REPORT_WORDS = {
   windows: 'Headache and medication days, by 30 days',
   migraineColumn: 'Labelled migraine',
   rescueColumn: 'Rescue medicine',
-  migraineKey: 'The label is the patient’s own; – means that no headache was labelled.',
+  migraineKey: 'The label is the patient’s own (–: none given).',
   daysKey: 'Headache days are out of recorded days.',
-  typesKey: 'Each type’s column is days with a dose of that type.',
-  anyKey: `“${MEDICATION_DAYS_WORDS.any}” is days with any type to its left, when two or more were used.`,
+  typesKey: 'Medicine columns are days with a dose.',
+  anyKey: `“${MEDICATION_DAYS_WORDS.any}” joins the types when two or more were used.`,
   thresholdsKey: (rows: readonly MedicationDays[]): string =>
     `* At or above the ICHD-3 threshold of days a month: ${rows.map(({ type, threshold }) => `${TYPE_TEXT[type]} ${threshold}`).join(', ')}.`,
 
@@ -46,5 +46,5 @@ export const HEADACHE_REPORT_WORDS = {
 
 export const describeMenstrual = ({ count, of }: Share): string =>
   of > 0
-    ? `A headache day in ${count} of ${counted(of, 'period')} (from 2 days before to day 3)`
+    ? `A headache day in ${count} of ${counted(of, 'period')}\n(2 days before to day 3)`
     : 'No day recorded around a period';

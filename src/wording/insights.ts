@@ -18,7 +18,7 @@ export const FACTOR_SPAN_WORDS: Record<FactorSpan, string> = {
 
 const FACTOR_WORDS: Record<PresetFactor, { yes: string; no: string }> = {
   ...DAY_FLAG_WORDS,
-  shortSleep: { yes: `Slept under ${SHORT_SLEEP_HOURS} h`, no: `Slept ${SHORT_SLEEP_HOURS} h or more` },
+  shortSleep: { yes: `Slept under ${SHORT_SLEEP_HOURS}\u00a0h`, no: `Slept ${SHORT_SLEEP_HOURS} h or more` },
   highStress: {
     yes: `Stress ${HIGH_STRESS} (${LEVEL_TEXT[HIGH_STRESS]}) or more`,
     no: `Stress under ${HIGH_STRESS}`,

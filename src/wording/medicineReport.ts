@@ -27,7 +27,7 @@ export const MEDICINE_REPORT_WORDS = {
     headache: 'Headache days after its start',
   } satisfies Record<Kind, string>,
   noStart: 'No start date',
-  preventiveKey: `Out of recorded days, in three ${PREVENTIVE_WINDOW_DAYS}-day windows a side. * Under ${FEW_RECORDED_DAYS} days recorded. In brackets, and not in the average: unfinished, unrecorded, begun before the diary, or past the stop date.`,
+  preventiveKey: `Three ${PREVENTIVE_WINDOW_DAYS}-day windows a side, of recorded days. * Under ${FEW_RECORDED_DAYS} recorded. In brackets: not averaged, as it is unfinished, empty, before the diary or past the stop.`,
 };
 
 /** "Sumatriptan ×3 (2 good, 1 partial)" or "Ibuprofen (no effect)". */

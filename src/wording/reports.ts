@@ -8,7 +8,7 @@ import { counted, formatDurationInUnits, formatMoment, formatMonth, type Convent
 import { NOT_RECORDED } from './summaries';
 
 const TREND_KEY =
-  'Pale: other recorded days. Narrow: rescue medicine days. Dashed, “?”: under 2/3 of the month counted. Line: a preventive.';
+  'Pale: other recorded days. Narrow: rescue medicine days. Dashed, “?”: under 2/3 of it counted. Line: a preventive.';
 
 /** What both reports say. */
 export const REPORT_WORDS = {
@@ -36,8 +36,8 @@ export const REPORT_WORDS = {
   rescueDays: 'Rescue medicine days',
   withOther: { vertigo: 'On a headache day', headache: 'On a vertigo day' } satisfies Record<Kind, string>,
   trendKey: {
-    vertigo: `Solid: vertigo days. ${TREND_KEY}`,
-    headache: `Solid: headache days. ${TREND_KEY}`,
+    vertigo: `Solid: vertigo days in the month. ${TREND_KEY}`,
+    headache: `Solid: headache days in the month. ${TREND_KEY}`,
   } satisfies Record<Kind, string>,
   ofAnswered: (count: number, of: number): string => `${count} of ${of} answered`,
   share: (count: number, of: number): string => `${count} of ${of}`,
@@ -72,16 +72,16 @@ export function describeDurations(figures: DurationFigures, episodes: number): s
   );
   return shortest === longest
     ? `${median} (${figures.timed} of ${episodes} timed)`
-    : `Median ${median}, range ${shortest} to ${longest} (${figures.timed} of ${episodes} timed)`;
+    : `Median ${median} (${figures.timed} of ${episodes} timed)\nRange ${shortest} to ${longest}`;
 }
 
 const EPISODE_NOUNS: Record<Kind, string> = { vertigo: 'spell', headache: 'headache' };
 
-/** "3 of 8 spells (not recorded for 2 more)". */
+/** "3 of 8 spells, 2 more unknown". */
 export function describeOverlap(kind: Kind, { count, of }: Share, episodes: number): string {
   if (of === 0) return NOT_RECORDED;
   const share = `${count} of ${counted(of, EPISODE_NOUNS[kind])}`;
-  return episodes > of ? `${share} (not recorded for ${episodes - of} more)` : share;
+  return episodes > of ? `${share}, ${episodes - of} more unknown` : share;
 }
 
 export const describeTrend = ({ kind, months }: Trend): string =>

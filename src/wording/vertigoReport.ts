@@ -50,15 +50,18 @@ export const VERTIGO_REPORT_WORDS = {
   symptomsAndTriggers: 'Symptoms and triggers',
   triggers: (triggers: string): string => `Triggers: ${triggers}`,
   running: 'Still going',
-  earsKey: `Ears: ringing / hearing loss / fullness, each ${scale(LEVEL_TEXT)}. Blank or –: not answered.`,
-  clusterKey: `${CLUSTER_FROM_SPELLS} or more spells on a date that were under ${SHORT_SPELL_MINUTES} min or not timed share a row, with each ear’s highest ratings.`,
+  earsKey: `Ears: ringing / hearing loss / fullness, each ${scale(LEVEL_TEXT)}.`,
+  unansweredKey: 'Blank or –: not answered.',
+  clusterKey: `${CLUSTER_FROM_SPELLS} or more spells on a date that were under ${SHORT_SPELL_MINUTES} min or not timed share a row.`,
+  clusterEarsKey: 'That row has each ear’s highest ratings.',
   earlierKey: 'A spell that began before these dates counts for its days here, but not as a spell.',
 
   ratings: 'Daily ratings',
   day: 'Day',
   dailyLife: 'Daily life',
   dayKey: `Day: dizziness / distress / how much could be done. The first two: ${scale(LEVEL_TEXT)}. The third: ${scale(ACTIVITY_TEXT)}.`,
-  dailyLifeKey: `Daily life: ${IMPACT_LETTERS.inBed} in bed, ${IMPACT_LETTERS.offWork} off work, ${IMPACT_LETTERS.noDriving} could not drive. Days with no answer are not listed.`,
+  dailyLifeKey: `Daily life: ${IMPACT_LETTERS.inBed} in bed, ${IMPACT_LETTERS.offWork} off work, ${IMPACT_LETTERS.noDriving} could not drive.`,
+  ratingsKey: 'A date with no answer is not listed.',
 };
 
 /** "3 / – / 0", or nothing when none was answered. */

@@ -1,4 +1,4 @@
-import { launch, phone, pick, prepare, relaunch, screen, tap } from '../support/app';
+import { launch, phone, pick, prepare, relaunch, screen, tap, wait } from '../support/app';
 import { LIGHT_DIARY } from '../support/reportSamples';
 
 const openReports = () => launch({ pro: true, path: '/reports', records: LIGHT_DIARY });
@@ -10,7 +10,9 @@ test('check 10: the headache PDF has the three periods and + marks, with the app
   await tap('Headache');
   expect(screen.getByText('Thursday 18 March 2027, 10:30, Neurology, City Hospital')).toBeOnTheScreen();
   await tap('Next page');
-  expect(screen.getAllByText('Morning: +++')).toHaveLength(2);
+  expect(screen.getByText('Morning: +++')).toBeOnTheScreen();
+  // Tuesday night's own mark carries on into Wednesday.
+  expect(screen.getByText('Morning: +')).toBeOnTheScreen();
 
   await tap('Share PDF');
   const { shared, files } = phone.storage.disk;
@@ -28,6 +30,7 @@ test('one switch leaves the notes out', async () => {
   await openReports();
   await tap('Headache', 'Share PDF');
   expect(printed().html).toContain('quoted');
+  await wait(1000);
   await tap('Include notes', 'Share PDF');
   expect(printed().html).not.toContain('quoted');
 });

@@ -99,6 +99,9 @@ test('warning signs count what followed in the daily log, for the condition on s
   };
   expect(factOf(reportOf('headache', records), 'Headache within 24 h')).toBe('3 of 3 warning signs');
   expect(factOf(reportOf('vertigo', records), 'Vertigo within 24 h')).toBe('1 of 3 warning signs');
+  expect(factOf(reportOf('vertigo', { ...records, episodes: [] }), 'Vertigo within 24 h')).toBe(
+    'Not recorded',
+  );
   const untilTheSign = { from: dates[0], to: '2027-03-06' };
   const eve = { ...records, warningSigns: [sign(at('2027-03-06', '20:00'))] };
   expect(factOf(reportOf('headache', eve, untilTheSign), 'Headache within 24 h')).toBe('1 of 1 warning sign');

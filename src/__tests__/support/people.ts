@@ -25,7 +25,7 @@ const later = (start: string, seconds: number) => shiftTimestamp(start, seconds 
 const doseIn = (episode: Episode, name: string, hours: number, turn: number) =>
   dose(name, later(episode.startedAt, hours * 3600), {
     episodeId: episode.id,
-    strength: '50 mg',
+    strength: name === 'Naproxen' ? '500 mg' : '50 mg',
     effect: (['good', 'partial', 'good', undefined, 'none'] as const)[turn % 5],
   });
 

@@ -21,13 +21,25 @@ function Figures({ columns, cells }: RowProps): ReactElement[] {
   ));
 }
 
+function Fact({ cells: [label, text] }: RowProps): ReactElement {
+  return (
+    <AppText variant="small">
+      <AppText variant="label" color={colors.goldText}>
+        {label}
+        {'  '}
+      </AppText>
+      <AppText variant="small">{text}</AppText>
+    </AppText>
+  );
+}
+
 /** A row's first cell is its heading, and each other cell that holds something follows its column's name. */
 function Entry({ columns, cells }: RowProps): ReactElement {
   const filled = columns.flatMap(({ title }, at) => (at > 0 && cells[at] ? { title, text: cells[at] } : []));
   return (
     <Column gap="none" accessible>
       <AppText variant="label" color={colors.goldText}>
-        {cells[0]?.replace('\n', ', ')}
+        {cells[0]?.replace('\n', ' · ')}
       </AppText>
       {filled.length === 0 && <Hint>Not recorded</Hint>}
       <Row wrap gap="none" style={styles.cells}>
@@ -44,7 +56,7 @@ function Entry({ columns, cells }: RowProps): ReactElement {
 
 export function PreviewTable({ table }: { table: ReportTable }): ReactElement {
   const { title, look, columns, rows, key, chart } = table;
-  const Cells = columns[0]?.centered ? Figures : Entry;
+  const Cells = look === 'facts' ? Fact : columns[0]?.centered ? Figures : Entry;
   const keyText = key !== undefined && (
     <AppText variant="caption" muted>
       {key}
