@@ -6,8 +6,8 @@ import { shortMonthName } from '@/wording/formats';
 import { REPORT_WORDS, describeTrend } from '@/wording/reports';
 import { factsTable, type Fact, type ReportSource, type ReportTable } from './report';
 
-/** In font sizes. */
-const HEIGHT = 12;
+/** In font sizes. From three preventives on, the bars give up some of their height to the lanes below. */
+const heightOver = (lanes: number): number => (lanes < 3 ? 12 : 9);
 /** More lanes would crowd out page 1, where a table lists every preventive anyway. */
 const MOST_LANES = 6;
 const FEW_MONTHS = 7;
@@ -29,7 +29,10 @@ export function trendTable(
       share: trend.months.length > FEW_MONTHS ? 0.52 : 0.44,
       spoken: describeTrend(trend),
       draw: (width, fontSize) =>
-        trendShapes({ ...trend, courses }, { width, fontSize, height: HEIGHT * fontSize, monthLabel }),
+        trendShapes(
+          { ...trend, courses },
+          { width, fontSize, height: heightOver(courses.length) * fontSize, monthLabel },
+        ),
     },
     key: REPORT_WORDS.trendKey[kind],
   };

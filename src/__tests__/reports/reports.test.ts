@@ -2,7 +2,7 @@ import { KINDS, noRecords } from '@/domain/records/records';
 import { datesIn } from '@/domain/time/dates';
 import { paginate } from '@/reports/pages';
 import { A4, LETTER } from '@/reports/paper';
-import { longAttacks, shortSpells } from '../support/people';
+import { bothConditions, longAttacks, shortSpells } from '../support/people';
 import {
   APPOINTMENT,
   LIGHT_DIARY,
@@ -87,6 +87,18 @@ test.each([A4, LETTER])(
       expect(
         paginate(reportOf('vertigo', records, 84, { withNotes: false }), paper).length,
       ).toBeLessThanOrEqual(4);
+  },
+);
+
+test.each(KINDS)(
+  'page 1 of the %s report holds five questions, four rescue medicines and three preventives on Letter paper',
+  (kind) => {
+    const records = bothConditions();
+    records.medications.push(...longAttacks().medications.filter(({ isPreventive }) => isPreventive));
+    const [first] = paginate(reportOf(kind, records), LETTER);
+    const rowsUnder = (title: string) => first.find(({ columns }) => columns[0]?.title === title)?.rows;
+    expect(rowsUnder('Rescue medicine')).toHaveLength(4);
+    expect(rowsUnder('Preventives tried')).toHaveLength(3);
   },
 );
 
