@@ -19,7 +19,7 @@ const ANSWERS: Record<keyof Ear, (level: string) => string> = {
 };
 
 /** "ringing moderate" and the like, for what was answered. */
-export const earAnswers = (ear: Ear | undefined): string[] =>
+const earAnswers = (ear: Ear | undefined): string[] =>
   EAR_SYMPTOMS.flatMap((symptom) => {
     const level = ear?.[symptom];
     return level === undefined ? [] : ANSWERS[symptom](LEVEL_TEXT[level]);
