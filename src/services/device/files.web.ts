@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { removePrintFrame } from '@/services/reports/printFrame';
 import type { OutgoingFile, PickedFile } from './files';
 
 /** A browser may start the download some time after the click. */
@@ -25,5 +26,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   };
 }
 
-/** A browser keeps none. */
-export function clearTemporaryFiles(): void {}
+/** A browser keeps only the last report, which a print dialog may still be about to read. */
+export function clearTemporaryFiles({ all = false } = {}): void {
+  if (all) removePrintFrame();
+}

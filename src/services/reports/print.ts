@@ -14,9 +14,6 @@ export const PDF_DELIVERY: 'share' | 'print' = 'share';
 /** Android would otherwise enlarge the text by the user's font size, and pages would overflow. */
 const TEXT_ZOOM = 100;
 
-/** On a phone the last report is a temporary file, and is cleared with the others. */
-export const forgetReport = (): void => undefined;
-
 export async function sharePdf({ name, html, paper: { width, height } }: Printable): Promise<void> {
   const { uri } = await printToFileAsync({ html, width, height, textZoom: TEXT_ZOOM });
   await shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content: { uri } });

@@ -1,19 +1,16 @@
 import type { Printable } from './print';
+import { PRINT_FRAME_ID, removePrintFrame } from './printFrame';
 
 export const PDF_DELIVERY = 'print';
-
-const FRAME_ID = 'report';
-
-export const forgetReport = (): void => document.getElementById(FRAME_ID)?.remove();
 
 /**
  * expo-print would print the app itself, so the report is printed from a frame. Some browsers return from `print`
  * before the dialog has read the frame, so it stays until the next report takes its place.
  */
 export async function sharePdf({ name, html }: Printable): Promise<void> {
-  forgetReport();
+  removePrintFrame();
   const frame = Object.assign(document.createElement('iframe'), {
-    id: FRAME_ID,
+    id: PRINT_FRAME_ID,
     title: name,
     srcdoc: html,
     tabIndex: -1,

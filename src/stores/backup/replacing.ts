@@ -9,7 +9,6 @@ import type { Settings } from '@/domain/records/settings';
 import type { Timestamp } from '@/domain/time/timestamps';
 import { clearTemporaryFiles, type PickedFile } from '@/services/device/files';
 import { logFailure, logged } from '@/services/failureLog';
-import { forgetReport } from '@/services/reports/print';
 import { checkEntitlement } from '@/stores/access/entitlement';
 import { now } from '@/stores/clock';
 import { forgetOldDiary, openNewDiary, useDiary } from '@/stores/diary/diary';
@@ -79,7 +78,6 @@ export const restoredStart = (): Promise<Timestamp | undefined> =>
 /** The receipt stays, so a purchase is not lost with the diary. */
 export async function deleteAllData(): Promise<void> {
   try {
-    forgetReport();
     clearTemporaryFiles({ all: true });
     await switchDiary(() => repository.erase());
   } finally {
