@@ -29,6 +29,9 @@ export const monthName = (month: MonthKey): string => MONTH_NAMES[Number(month.s
 export const shortMonthName = (month: MonthKey): string =>
   SHORT_MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
 
+export const monthInitial = (month: MonthKey): string =>
+  enUS.localize.month((Number(month.slice(5, 7)) - 1) as Month, { width: 'narrow' });
+
 export const formatMonth = (month: MonthKey): string => `${monthName(month)} ${month.slice(0, 4)}`;
 
 /** Takes `14:32`, and gives `14:32` or `2:32 PM`. */

@@ -11,7 +11,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useWidth } from '@/hooks/useWidth';
 import { fontStyle } from '@/services/device/fonts';
 import { useTextScale } from '@/services/device/textScale';
-import { shortMonthName } from '@/wording/formats';
+import { monthInitial, shortMonthName } from '@/wording/formats';
 import { trendSummary } from '@/wording/trend';
 
 const HEIGHT = 190;
@@ -21,7 +21,7 @@ const LABEL_SCALE = 1.2;
 export const TREND_COLORS = { free: '#3B405A', rescue: colors.outline };
 
 const monthLabel = (month: MonthKey, letters: number): string =>
-  shortMonthName(month).slice(0, letters < 3 ? 1 : 3);
+  letters < 3 ? monthInitial(month) : shortMonthName(month);
 
 export function TrendChart({
   trend,

@@ -77,7 +77,7 @@ test('a closed edit is taken back whole, doses included', async () => {
   await tap(/^Headache, 09:00/, 'Nausea', /^Start, /, 'Start: Another day');
   await pick('Start month', 'Jan');
   await type('Notes', 'Wrong entry');
-  await tap('Ibuprofen', 'Save', 'Undo: Changes saved, Headache at 09:00');
+  await tap('Ibuprofen', 'Save', 'Undo: Changes saved, Headache, Sun 10 Jan, 09:00');
   expect(await episodes()).toEqual([{ ...MORNING, updatedAt: NOW }]);
   expect((await stored()).doses).toEqual(doses);
 });
