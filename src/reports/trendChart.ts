@@ -1,9 +1,8 @@
 import { trendOf } from '@/domain/counts/trend';
 import { trendShapes } from '@/domain/counts/trendShapes';
 import type { Kind } from '@/domain/records/records';
-import type { MonthKey } from '@/domain/time/dates';
-import { shortMonthName } from '@/wording/formats';
-import { REPORT_WORDS, describeTrend } from '@/wording/reports';
+import { REPORT_WORDS } from '@/wording/reports';
+import { monthLabel, trendMonthWords } from '@/wording/trend';
 import { factsTable, type Fact, type ReportSource, type ReportTable } from './report';
 
 /** In font sizes. From three preventives on, the bars give up some of their height to the lanes below. */
@@ -11,9 +10,6 @@ const heightOver = (lanes: number): number => (lanes < 3 ? 12 : 9);
 /** More lanes would crowd out page 1, where a table lists every preventive anyway. */
 const MOST_LANES = 6;
 const FEW_MONTHS = 7;
-
-const monthLabel = (month: MonthKey, letters: number): string =>
-  shortMonthName(month).slice(0, letters < 3 ? 1 : 3);
 
 /** History's chart, with a few facts beside it. */
 export function trendTable(
@@ -27,7 +23,7 @@ export function trendTable(
     ...factsTable('', facts, 37),
     chart: {
       share: trend.months.length > FEW_MONTHS ? 0.52 : 0.44,
-      spoken: describeTrend(trend),
+      spoken: trend.months.map((month) => trendMonthWords(month, kind)).join('. '),
       draw: (width, fontSize) =>
         trendShapes(
           { ...trend, courses },

@@ -1,10 +1,8 @@
 import type { DurationFigures } from '@/domain/counts/durations';
 import type { Share } from '@/domain/counts/shares';
-import type { Trend } from '@/domain/counts/trend';
 import type { Appointment, Kind } from '@/domain/records/records';
 import type { DateKey } from '@/domain/time/dates';
-import { CONDITION_COUNTS } from './days';
-import { counted, formatDurationInUnits, formatMoment, formatMonth, type Conventions } from './formats';
+import { counted, formatDurationInUnits, formatMoment, type Conventions } from './formats';
 import { NOT_RECORDED } from './summaries';
 
 const TREND_KEY =
@@ -83,11 +81,3 @@ export function describeOverlap(kind: Kind, { count, of }: Share, episodes: numb
   const share = `${count} of ${counted(of, EPISODE_NOUNS[kind])}`;
   return episodes > of ? `${share}, ${episodes - of} more unknown` : share;
 }
-
-export const describeTrend = ({ kind, months }: Trend): string =>
-  months
-    .map(
-      ({ month, affected, recorded, rescue }) =>
-        `${formatMonth(month)}: ${CONDITION_COUNTS[kind].days(affected)} of ${recorded} recorded, ${counted(rescue, 'day')} with rescue medicine.`,
-    )
-    .join(' ');

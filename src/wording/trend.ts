@@ -1,10 +1,15 @@
 import type { Trend, TrendMonth } from '@/domain/counts/trend';
 import type { Course } from '@/domain/medicines/courses';
 import type { Kind } from '@/domain/records/records';
+import type { MonthKey } from '@/domain/time/dates';
 import { CONDITION_COUNTS } from './days';
-import { counted, formatDate, formatMonth, type Conventions } from './formats';
+import { counted, formatDate, formatMonth, monthInitial, shortMonthName, type Conventions } from './formats';
 
 export const TREND_TITLES: Record<Kind, string> = { vertigo: 'Vertigo days', headache: 'Headache days' };
+
+/** For a column with room for so many letters. */
+export const monthLabel = (month: MonthKey, letters: number): string =>
+  letters < 3 ? monthInitial(month) : shortMonthName(month);
 
 export const affectedOfRecorded = (
   { affected, recorded }: Pick<TrendMonth, 'affected' | 'recorded'>,

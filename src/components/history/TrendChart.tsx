@@ -11,17 +11,13 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useWidth } from '@/hooks/useWidth';
 import { fontStyle } from '@/services/device/fonts';
 import { useTextScale } from '@/services/device/textScale';
-import { monthInitial, shortMonthName } from '@/wording/formats';
-import { trendSummary } from '@/wording/trend';
+import { monthLabel, trendSummary } from '@/wording/trend';
 
 const HEIGHT = 190;
 /** Twelve columns leave no room for more. The table has the same figures at any size. */
 const LABEL_SCALE = 1.2;
 
 export const TREND_COLORS = { free: '#3B405A', rescue: colors.outline };
-
-const monthLabel = (month: MonthKey, letters: number): string =>
-  letters < 3 ? monthInitial(month) : shortMonthName(month);
 
 export function TrendChart({
   trend,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { AppText } from '@/components/common/AppText';
+import { TREND_COLORS } from '@/components/history/TrendChart';
 import { colors } from '@/constants/colors';
 import { typeStyles } from '@/constants/typography';
 import { TREND_INKS } from '@/domain/counts/trendShapes';
@@ -12,10 +13,10 @@ const { size: FONT, line: LINE } = typeStyles.caption;
 
 const INKS: Record<Ink, PathProps> = {
   grid: { stroke: colors.divider },
-  free: { fill: colors.outline, fillOpacity: 0.5 },
+  free: { fill: TREND_COLORS.free },
   thin: { stroke: colors.outline, strokeDasharray: '3 3' },
   affected: { fill: colors.gold },
-  rescue: { fill: colors.secondary },
+  rescue: { fill: TREND_COLORS.rescue },
   course: { stroke: colors.secondary },
 };
 
