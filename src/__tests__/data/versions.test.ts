@@ -16,8 +16,9 @@ const VERSIONS = [
 ] as const;
 
 function expectTheDiary(records: Records, updatedAt: string | undefined) {
-  const { episodes, doses, medications, dailyLogs, warningSigns, lookBacks, appointments } = inOrder(records);
-  expect(countRecords(records)).toBe(14);
+  const { weatherDays, ...ofBothVersions } = inOrder(records);
+  const { episodes, doses, medications, dailyLogs, warningSigns, lookBacks, appointments } = ofBothVersions;
+  expect(countRecords(records) - weatherDays.length).toBe(14);
   expect(episodes).toMatchObject([
     {
       startedAt: '2027-02-10T08:00:00+13:00',
@@ -29,7 +30,7 @@ function expectTheDiary(records: Records, updatedAt: string | undefined) {
     { endUnknown: true },
     { startedAt: '2027-03-10T08:55:00+01:00' },
   ]);
-  for (const list of Object.values(inOrder(records))) expect(list.at(-1)?.updatedAt).toBe(updatedAt);
+  for (const list of Object.values(ofBothVersions)) expect(list.at(-1)?.updatedAt).toBe(updatedAt);
   expect(episodes[1]?.severity).toBeUndefined();
   expect(doses).toMatchObject([{ episodeId: 'e2', effect: 'good' }, { medicationId: 'm3' }]);
   expect(medications).toMatchObject([
@@ -98,10 +99,15 @@ test('the fields that version 2 adds are read from a backup and from storage', a
     doses: [{ amount: 0.5, strength: '50 mg' }, {}],
     medications: [{ strength: '100 mg' }, { preventiveEnd: '2027-03-08' }, {}],
     dailyLogs: [{ factors: { 'Salty meal': true, 'Long drive': false }, note: 'Dark room all day' }, {}],
+    weatherDays: [{ date: '2027-03-01', lowHpa: 998.6, highHpa: 1009.4, largestFallHpa: 6.2 }],
     lookBacks: [{ incomplete: true }],
   });
   expect(records.appointments[0]?.at).toBeUndefined();
   const stored = await repositoryOver(storageOf(2)).read('all');
   for (const read of [settings, stored.settings])
-    expect(read?.customFactors).toEqual(['Salty meal', 'Long drive']);
+    expect(read).toMatchObject({
+      customFactors: ['Salty meal', 'Long drive'],
+      pressureUnit: 'inHg',
+      temperatureUnit: 'fahrenheit',
+    });
 });

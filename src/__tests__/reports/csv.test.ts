@@ -34,6 +34,18 @@ test('each kind of record has a file with a byte-order mark, distinct headers an
     'warning-signs.csv 1',
     'look-backs.csv 1',
     'appointments.csv 1',
+    'weather.csv 0',
+  ]);
+});
+
+test('weather is in hPa, whatever the screens show', () => {
+  expect(rowsOf('weather.csv', readBackup(fixture('backup-v2.json')).records)).toEqual([
+    {
+      Date: '2027-03-01',
+      'Lowest pressure (hPa)': '998.6',
+      'Highest pressure (hPa)': '1009.4',
+      'Largest 6-hour fall (hPa)': '6.2',
+    },
   ]);
 });
 
