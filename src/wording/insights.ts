@@ -5,9 +5,11 @@ import {
   type FactorSpan,
   type PresetFactor,
 } from '@/domain/counts/factors';
+import type { Units } from '@/domain/weather/units';
 import { DAY_FLAG_WORDS } from './dailyLog';
 import { LEVEL_TEXT } from './inSentence';
 import { isolate } from './isolate';
+import { deepLowWords, largeFallWords } from './weather';
 
 export const FACTOR_SPAN_WORDS: Record<FactorSpan, string> = {
   month: 'Month',
@@ -16,26 +18,29 @@ export const FACTOR_SPAN_WORDS: Record<FactorSpan, string> = {
   all: 'All',
 };
 
-const FACTOR_WORDS: Record<PresetFactor, { yes: string; no: string }> = {
+const presetWords = (units: Units): Record<PresetFactor, { yes: string; no: string }> => ({
   ...DAY_FLAG_WORDS,
   shortSleep: { yes: `Slept under ${SHORT_SLEEP_HOURS}\u00a0h`, no: `Slept ${SHORT_SLEEP_HOURS} h or more` },
   highStress: {
     yes: `Stress ${HIGH_STRESS} (${LEVEL_TEXT[HIGH_STRESS]}) or more`,
     no: `Stress under ${HIGH_STRESS}`,
   },
-};
+  largeFall: { yes: `Pressure fell ${largeFallWords(units)}`, no: 'No large pressure fall' },
+  deepLow: { yes: `Pressure of ${deepLowWords(units)}`, no: 'No deep low' },
+});
 
 /** The days with a factor, and the days without it. */
-export const factorWords = (factor: Factor): { yes: string; no: string } =>
+export const factorWords = (factor: Factor, units: Units): { yes: string; no: string } =>
   typeof factor === 'string'
-    ? FACTOR_WORDS[factor]
+    ? presetWords(units)[factor]
     : { yes: isolate(factor.own), no: `Without ${isolate(factor.own)}` };
 
 /** The sentences of Insights that name the condition on show. */
 export const INSIGHT_WORDS = {
   vertigo: {
     days: 'Vertigo days',
-    factorsKey: 'Vertigo days out of recorded days. A day with no answer is in neither column.',
+    factorsKey:
+      'Vertigo days out of recorded days. A day with no answer, or no forecast, is in neither column.',
     noFactors:
       'In the daily log, rate your dizziness and answer sleep, stress, meals, caffeine, alcohol or menstruation, on good days too. Days with and without each are then counted here.',
     byWeekday: 'Vertigo days by weekday',
@@ -48,7 +53,8 @@ export const INSIGHT_WORDS = {
   },
   headache: {
     days: 'Headache days',
-    factorsKey: 'Headache days out of recorded days. A day with no answer is in neither column.',
+    factorsKey:
+      'Headache days out of recorded days. A day with no answer, or no forecast, is in neither column.',
     noFactors:
       'In the daily log, rate your headache and answer sleep, stress, meals, caffeine, alcohol or menstruation, on good days too. Days with and without each are then counted here.',
     byWeekday: 'Headache days by weekday',

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/common/Box';
 import { colors } from '@/constants/colors';
 import type { FactorSummary } from '@/domain/counts/factors';
 import type { Share } from '@/domain/counts/shares';
+import { useUnits } from '@/hooks/useUnits';
 import { useTextScale } from '@/services/device/textScale';
 import { factorWords } from '@/wording/insights';
 import { describeShare, shortShare } from '@/wording/summaries';
@@ -56,7 +57,7 @@ function Side({ label, share, color }: { label: string; share: Share; color: str
 
 /** One factor on one row: the days with it, and the days without. */
 export function FactorPair({ summary, color }: { summary: FactorSummary; color: string }): ReactElement {
-  const { yes, no } = factorWords(summary.factor);
+  const { yes, no } = factorWords(summary.factor, useUnits());
   return (
     <PairRow name={yes}>
       <Side label={yes} share={summary.present} color={color} />

@@ -9,13 +9,14 @@ import { startDate } from '@/domain/logging/episodes';
 import type { Kind } from '@/domain/records/records';
 import { monthOf } from '@/domain/time/dates';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useAllRecords, useRecords, useStoredMonths } from '@/hooks/useRecords';
+import { useAllRecords, useRecords } from '@/hooks/useRecords';
 import { useStack } from '@/hooks/useScreen';
 import { FactorCard } from './FactorCard';
 import { PatternsCard } from './PatternsCard';
 import { PreventiveCard } from './PreventiveCard';
 import { RankingCard } from './RankingCard';
 import { Hint } from './Topic';
+import { useDiaryMonths } from './useDiaryMonths';
 
 function NothingYet(): ReactElement {
   const navigation = useStack();
@@ -54,7 +55,7 @@ function WholeDiaryCards({ kind }: { kind: Kind }): ReactElement {
 
 export function Summaries({ kind, onKind }: { kind: Kind; onKind: (kind: Kind) => void }): ReactElement {
   const { today } = useCalendar();
-  const { months, failed } = useStoredMonths();
+  const { months, failed } = useDiaryMonths();
   const month = monthOf(today);
   const { records, ...recent } = useRecords(
     factorRange(USUAL_FACTOR_SPAN, { month, firstMonth: month }, today),

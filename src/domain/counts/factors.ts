@@ -1,3 +1,4 @@
+import { hadLargeFall } from '@/domain/history/dayMarks';
 import type { Kind } from '@/domain/records/records';
 import {
   monthRange,
@@ -6,6 +7,7 @@ import {
   type DateRange,
   type MonthKey,
 } from '@/domain/time/dates';
+import { isDeepLow } from '@/domain/weather/evenings';
 import type { Day } from './days';
 import { affectedShare, type Share } from './shares';
 
@@ -30,7 +32,7 @@ export function factorRange(
   return windowEndingToday(today, SPAN_DAYS[span]);
 }
 
-/** Gives undefined for a day on which the factor was not answered. */
+/** Gives undefined for a day on which the factor was not answered, or whose weather is not known. */
 type FactorTest = (day: Day) => boolean | undefined;
 
 const FACTOR_TESTS = {
@@ -40,6 +42,8 @@ const FACTOR_TESTS = {
   caffeine: ({ log }) => log?.caffeine,
   alcohol: ({ log }) => log?.alcohol,
   menstruation: ({ log }) => log?.menstruation,
+  largeFall: hadLargeFall,
+  deepLow: ({ weather }) => weather && isDeepLow(weather.lowHpa),
 } satisfies Record<string, FactorTest>;
 
 export type PresetFactor = keyof typeof FACTOR_TESTS;
