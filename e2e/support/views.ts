@@ -163,7 +163,7 @@ export const TOURS: Record<string, { start: Start; views: View[] }> = {
       records: {
         episodes: Array.from({ length: 20 }, (_, day) => headache(`2027-01-${day + 10}T09:00:00+01:00`)),
       },
-      settings: { ...settings, dismissedQuestions: ['2027-03-09'] },
+      settings,
     },
     views: [
       { name: 'backup question', shows: 'Time for a backup?' },

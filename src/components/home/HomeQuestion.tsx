@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BackupQuestion } from '@/components/backup/BackupQuestion';
+import { useNeedsBackup } from '@/components/backup/useNeedsBackup';
 import { AppText } from '@/components/common/AppText';
 import { DayRating } from '@/components/logging/daily/DayRating';
 import { EffectChoice } from '@/components/medicines/EffectChoice';
@@ -28,14 +29,11 @@ export function HomeQuestion(): ReactElement | null {
   const openEntry = useOpenEntry();
   const { records, loading, failed } = useRecentRecords();
   const dismissed = useSetting('dismissedQuestions');
-  const question = nextQuestion(
-    records,
-    useSetting('mode'),
-    dismissed,
-    clock.now,
-    useSetting('lastBackupAt'),
-  );
+  const needsBackup = useNeedsBackup();
+  const question = nextQuestion(records, useSetting('mode'), dismissed, clock.now, needsBackup ?? false);
   if (!question || loading || failed.length > 0) return null;
+  // One question must not take another's place under a finger.
+  if (question.type === 'yesterday' && needsBackup === undefined) return null;
 
   const onDismiss = (): void =>
     void changeSettings({ dismissedQuestions: [...dismissed, ...question.subjects].slice(-DISMISSALS_KEPT) });

@@ -54,7 +54,7 @@ function dosesToRate({ doses, medications }: Records, now: Timestamp): Dose[] {
 }
 
 /** Dismissing the question puts it off for as long as a backup does. */
-function isBackupDue(
+export function isBackupDue(
   lastBackupAt: Timestamp | undefined,
   dismissed: readonly string[],
   today: DateKey,
@@ -67,13 +67,13 @@ function isBackupDue(
   );
 }
 
-/** The one thing that Home asks. `records` are only the recent ones, so `backup` is still subject to `WORTH_A_BACKUP`. */
+/** The one thing that Home asks. A backup comes before yesterday, which someone who logs only attacks never answers. */
 export function nextQuestion(
   records: Records,
   mode: Kind,
   dismissed: readonly string[],
   now: Timestamp,
-  lastBackupAt: Timestamp | undefined,
+  needsBackup: boolean,
 ): Question | undefined {
   const isLeft = ({ id }: { id: string }): boolean => !dismissed.includes(id);
   const doses = dosesToRate(records, now).filter(isLeft);
@@ -83,11 +83,10 @@ export function nextQuestion(
     return { type: 'headache', headache, dose: own[0], subjects: [headache, ...own].map(({ id }) => id) };
   }
   if (doses[0]) return { type: 'dose', dose: doses[0], subjects: doses.map(({ id }) => id) };
+  if (needsBackup) return { type: 'backup', subjects: [BACKUP_SUBJECT + dateOf(now)] };
+
   const date = shiftDate(dateOf(now), -1);
   const log = records.dailyLogs.find((other) => other.date === date);
   const kind = conditionsInUse(records, mode, dateOf(now)).find((one) => ratingOf(log, one) === undefined);
-  if (kind && isLeft({ id: date })) return { type: 'yesterday', date, kind, subjects: [date] };
-  return isBackupDue(lastBackupAt, dismissed, dateOf(now))
-    ? { type: 'backup', subjects: [BACKUP_SUBJECT + dateOf(now)] }
-    : undefined;
+  return kind && isLeft({ id: date }) ? { type: 'yesterday', date, kind, subjects: [date] } : undefined;
 }

@@ -3,13 +3,13 @@ import { headache } from '../../support/samples';
 
 const isAsked = () => screen.queryByText('Time for a backup?') !== null;
 
-/** Long ago, where launch does not read. Yesterday's question is out of the way. */
+/** Long ago, where launch does not read. */
 const start = (entries: number, lastBackupAt?: string) =>
   launch({
     records: {
       episodes: Array.from({ length: entries }, (_, day) => headache(`2026-05-${day + 10}T10:00:00+02:00`)),
     },
-    settings: { lastBackupAt, dismissedQuestions: ['2027-03-09', '2027-04-07', '2027-04-08'] },
+    settings: { lastBackupAt },
   });
 
 test.each([
@@ -20,6 +20,7 @@ test.each([
 ])('with %i entries and the last backup at %s, Home asks for one: %s', async (entries, at, asked) => {
   await start(entries, at);
   expect(isAsked()).toBe(asked);
+  expect(screen.queryByText('Yesterday?') === null).toBe(asked);
 });
 
 test('saving a backup answers the question', async () => {
