@@ -106,7 +106,7 @@ const DROPPED_ERRORS = [
 const LATE_IMPORT = { selector: 'ImportExpression', message: 'This folder is pure: it loads no code later.' };
 
 export default defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage'] },
+  { ignores: ['dist', '.cache', '**/.expo', 'android', 'ios', 'test-results', 'coverage'] },
   expo,
   {
     files: ['**/*.{ts,tsx}'],

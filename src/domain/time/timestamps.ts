@@ -35,7 +35,23 @@ function offsetOf(at: Timestamp): number {
 export const wallTimeOf = (at: Timestamp): string =>
   new Date(instantOf(at) + offsetOf(at) * MINUTE_MS).toISOString().slice(0, 19);
 
-const zoneOffset = (zone: string, instant: number): number => Math.round(tzOffset(zone, new Date(instant)));
+const askOffset = (zone: string, instant: number): number => Math.round(tzOffset(zone, new Date(instant)));
+
+const offsetsByDay = new Map<string, number>();
+
+function offsetAtMidnight(zone: string, day: number): number {
+  const key = `${zone} ${day}`;
+  const offset = offsetsByDay.get(key) ?? askOffset(zone, day * DAY_MS);
+  offsetsByDay.set(key, offset);
+  return offset;
+}
+
+/** `Intl` is slow, so it is asked about an instant only on a day when the clocks change. */
+function zoneOffset(zone: string, instant: number): number {
+  const day = Math.floor(instant / DAY_MS);
+  const offset = offsetAtMidnight(zone, day);
+  return offset === offsetAtMidnight(zone, day + 1) ? offset : askOffset(zone, instant);
+}
 
 export function withOffset(instant: number, offset: number): Timestamp {
   const wall = new Date(instant + offset * MINUTE_MS).toISOString().replace(/(\.000)?Z$/, '');
@@ -50,10 +66,8 @@ export const timestampAt = (instant: number, zone: string): Timestamp =>
 export function fromWallTime(wall: string, zone: string): Timestamp {
   const asUtc = Date.parse(`${wall}Z`);
   const before = zoneOffset(zone, asUtc - DAY_MS);
-  const after = zoneOffset(zone, asUtc + DAY_MS);
-  if (before === after) return withOffset(asUtc - before * MINUTE_MS, before);
   const fits = (offset: number): boolean => zoneOffset(zone, asUtc - offset * MINUTE_MS) === offset;
-  const offset = [before, after].find(fits) ?? before;
+  const offset = [before, zoneOffset(zone, asUtc + DAY_MS)].find(fits) ?? before;
   return timestampAt(asUtc - offset * MINUTE_MS, zone);
 }
 
