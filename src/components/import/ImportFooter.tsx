@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
+import { size } from '@/constants/layout';
 import { countEntries } from '@/domain/records/differences';
 import { countRecords } from '@/domain/records/records';
 import { useStack } from '@/hooks/useScreen';
 import { addToDiary, chooseFile, useImport } from '@/stores/import/importing';
 import { STEP_WORDS, previewBelowWords } from '@/wording/importing';
-import { size } from '@/constants/layout';
-import { Column } from '@/components/common/Box';
-import { StyleSheet } from 'react-native';
 
 /** The one thing to do next, or how far the work has come. */
 export function ImportFooter(): ReactElement {
