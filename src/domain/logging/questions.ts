@@ -55,7 +55,7 @@ function dosesToRate({ doses, medications }: Records, now: Timestamp): Dose[] {
 }
 
 /** Dismissing the question puts it off for as long as a backup does. */
-function isBackupDue(
+export function isBackupDue(
   lastBackupAt: Timestamp | undefined,
   dismissed: readonly string[],
   today: DateKey,
@@ -68,14 +68,14 @@ function isBackupDue(
   );
 }
 
-/** The one thing that Home asks. `records` are only the recent ones, so `backup` is still subject to `WORTH_A_BACKUP`. */
+/** The one thing that Home asks. A backup comes before yesterday, which someone who logs only attacks never answers. */
 export function nextQuestion(
   records: Records,
   mode: Kind,
   dismissed: readonly string[],
   now: Timestamp,
-  lastBackupAt: Timestamp | undefined,
-  alertsNeedAllowing = false,
+  needsBackup: boolean,
+  alertsNeedAllowing: boolean,
 ): Question | undefined {
   const isLeft = ({ id }: { id: string }): boolean => !dismissed.includes(id);
   const doses = dosesToRate(records, now).filter(isLeft);
@@ -87,11 +87,10 @@ export function nextQuestion(
   if (doses[0]) return { type: 'dose', dose: doses[0], subjects: doses.map(({ id }) => id) };
   // Ahead of what comes back every day, or the trial could end before its turn.
   if (alertsNeedAllowing && isLeft({ id: 'alerts' })) return { type: 'alerts', subjects: ['alerts'] };
+  if (needsBackup) return { type: 'backup', subjects: [BACKUP_SUBJECT + dateOf(now)] };
+
   const date = shiftDate(dateOf(now), -1);
   const log = records.dailyLogs.find((other) => other.date === date);
   const kind = conditionsInUse(records, mode, dateOf(now)).find((one) => ratingOf(log, one) === undefined);
-  if (kind && isLeft({ id: date })) return { type: 'yesterday', date, kind, subjects: [date] };
-  return isBackupDue(lastBackupAt, dismissed, dateOf(now))
-    ? { type: 'backup', subjects: [BACKUP_SUBJECT + dateOf(now)] }
-    : undefined;
+  return kind && isLeft({ id: date }) ? { type: 'yesterday', date, kind, subjects: [date] } : undefined;
 }
