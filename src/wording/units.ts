@@ -19,7 +19,7 @@ export const formatPressure = (hpa: number, { pressure }: Units): string =>
 
 /** A cut-off, without idle zeros: `6 hPa`, `0.18 inHg`. */
 export const formatPressureCutOff = (hpa: number, { pressure }: Units): string =>
-  `${Number(figureOf(hpa, pressure))} ${pressure}`;
+  `${Number(figureOf(hpa, pressure))}\u00a0${pressure}`;
 
 export const formatTemperature = (tempC: number, { temperature }: Units): string =>
   `${Math.round(temperatureIn(temperature, tempC))} ${TEMPERATURE_SIGNS[temperature]}`;

@@ -43,7 +43,7 @@ export const CONDITION_WORDS: Record<Conditions, string> = {
 };
 
 export const largeFallWords = (units: Units): string =>
-  `${formatPressureCutOff(DROP_HPA, units)} or more within ${DROP_HOURS} h`;
+  `${formatPressureCutOff(DROP_HPA, units)} or more within ${DROP_HOURS}\u00a0h`;
 
 export const deepLowWords = (units: Units): string => `${formatPressureCutOff(DEEP_LOW_HPA, units)} or less`;
 
