@@ -25,17 +25,19 @@ const LEAST_COLUMNS = 32;
 
 /** The extremes of a field, and the mean change from each row to the next, in stored numbers. */
 function survey(values: Int16Array, { rows, columns }: Grid) {
-  let [lowest, highest] = [Infinity, -Infinity];
+  // An import is looked up at each use, which over a hundred million values takes seconds.
+  const missing = MISSING;
+  let [lowest, highest] = [2 ** 15, -(2 ** 15)];
   const changes: number[] = [];
   for (let row = 0; row < rows; row++) {
     let [sum, count] = [0, 0];
     for (let cell = row * columns; cell < (row + 1) * columns; cell++) {
       const value = values[cell]!;
-      if (value === MISSING) continue;
+      if (value === missing) continue;
       if (value < lowest) lowest = value;
       if (value > highest) highest = value;
-      const above = row > 0 ? values[cell - columns]! : MISSING;
-      if (above === MISSING) continue;
+      const above = row > 0 ? values[cell - columns]! : missing;
+      if (above === missing) continue;
       sum += Math.abs(value - above);
       count++;
     }

@@ -47,8 +47,8 @@ export const NO_ALERT_WORDS = {
   bothOff: 'Alerts are switched off in Settings.',
   preDropOff: 'Pressure drop alerts are switched off in Settings.',
   eveningOff: 'Evening weather alerts are switched off in Settings.',
-  trialEnds: (when: string) => `No alert will come after the free trial ends (${when}).`,
-  proEnds: (when: string) => `No alert is set for after Pro renews or ends (${when}).`,
+  trialEnds: (when: string): string => `No alert will come after the free trial ends (${when}).`,
+  proEnds: (when: string): string => `No alert is set for after Pro renews or ends (${when}).`,
 };
 
 /** What stands in the way of each. */
