@@ -225,16 +225,17 @@ export const OWN_ROWS: Record<Collection, (row: OwnRow) => Partial<Records>> = {
         row.text('To ask the doctor'),
       ],
       counts: group(Object.entries(COUNT_HEADERS).map(([name, header]) => [name, number(row, header)])),
+      incomplete: flag(row, 'Counts may be too low'),
       createdAt: momentOf(periodEnd, {}, row.zone),
     });
     return { lookBacks: [lookBack] };
   },
   appointments(row) {
-    const at = moment(row);
+    const at = row.date('Date') && moment(row);
     return {
       appointments: [
         checkedRecord('appointments', {
-          id: idOf(row, 'visit', at),
+          id: idOf(row, 'visit', at ?? row.text('Questions')),
           at,
           place: row.text('Clinic'),
           questions: list(row, 'Questions', '\n'),

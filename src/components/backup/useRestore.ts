@@ -50,7 +50,7 @@ export function useRestore(): Restoring {
   async function confirm(comparison: Comparison, keep: boolean): Promise<void> {
     const show = (progress: number): void => setState({ comparison: { ...comparison, progress } });
     show(0);
-    await restore(comparison.backup, keep, show).then(
+    await restore(comparison.backup, show, keep).then(
       () => setState({}),
       (error: unknown) => refuse('storing', error),
     );

@@ -27,7 +27,7 @@ export type Question = { subjects: string[] } & (
   | { type: 'backup' }
 );
 
-const ratingOf = (log: DailyLog | undefined, kind: Kind): unknown =>
+export const ratingOf = (log: DailyLog | undefined, kind: Kind): unknown =>
   kind === 'vertigo' ? log?.dizziness : log?.headacheLevel;
 
 /** The mode's condition, and the other one if it was logged or rated in the last 30 days. */
