@@ -55,8 +55,8 @@ async function replaceAll(
 /** With `keep`, the file's records join the device's and do not replace them. */
 export async function restore(
   { records, settings, exportedAt }: Backup,
-  keep: boolean,
   onProgress: Progress,
+  keep = false,
 ): Promise<void> {
   const restored = (stored: Settings): Settings => ({
     ...restoredSettings(deviceSettings(stored), settings),
