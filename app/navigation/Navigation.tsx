@@ -4,12 +4,11 @@ import {
   useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
-import { useEmergencyNumber } from '@/components/emergency/useEmergencyNumber';
+import { SpellRehearsal } from '@/components/logging/spell/SpellRehearsal';
 import { colors } from '@/constants/colors';
 import { UNDATED_PARTS } from '@/data/diary/parts';
 import { isRunning } from '@/domain/logging/episodes';
@@ -21,6 +20,7 @@ import { showToast } from '@/stores/toast';
 import { crashScreen } from './crashScreen';
 import { laterPart, loadLaterCode } from './later';
 import { linking } from './links';
+import { createNativeStackNavigator } from './navigators';
 import { STACK, rowsOf, type StackRoutes } from './screens';
 import { Tabs } from './Tabs';
 
@@ -57,10 +57,19 @@ function Sheets(): ReactElement | null {
   );
 }
 
-/** Looks it up ahead of time, so that the timer does not wait for the table of time zones. */
-function EmergencyNumberLookup(): null {
-  useEmergencyNumber();
-  return null;
+/** A module runs when it is first named, and the clock's costs a tenth of the launch, so these are named only here. */
+function RestOfLaunch({ upkeep }: { upkeep: boolean }): ReactElement {
+  return (
+    <Contained quiet during="finishing the launch">
+      <Task run={loadLaterCode} />
+      <Task run={loadIcons} />
+      <Task run={runClock} />
+      <AfterPaint>
+        <SpellRehearsal />
+      </AfterPaint>
+      {upkeep && <Upkeep />}
+    </Contained>
+  );
 }
 
 export function Navigation(): ReactElement {
@@ -103,13 +112,7 @@ export function Navigation(): ReactElement {
       </Stack.Navigator>
       <Sheets />
       <AfterPaint>
-        <Contained quiet during="finishing the launch">
-          <Task run={loadLaterCode} />
-          <Task run={loadIcons} />
-          <Task run={runClock} />
-          <EmergencyNumberLookup />
-          {ready && open && <Upkeep />}
-        </Contained>
+        <RestOfLaunch upkeep={ready && open} />
       </AfterPaint>
     </NavigationContainer>
   );

@@ -18,7 +18,11 @@ const ICONS = {
   Settings: 'settings',
 } as const satisfies Record<keyof TabRoutes, IconName>;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'insets'> {
+  navigation: { navigate(name: string): void };
+}
+
+export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
   return (
     <View role="navigation">
       <Contained quiet during="showing the spell bar">

@@ -1,9 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StorageTrouble } from '@/components/recovery/StorageTrouble';
 import { useDiary } from '@/stores/diary/diary';
 import { useSettings } from '@/stores/diary/settings';
 import { laterPart, laterScreen } from './later';
+import { createBottomTabNavigator } from './navigators';
 import { TABS, rowsOf, type TabRoutes } from './screens';
 import { TabBar } from './TabBar';
 

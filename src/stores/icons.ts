@@ -1,17 +1,10 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import { create } from 'zustand';
-import glyphs from '@/data/bundled/icons.json';
-import font from '@/data/bundled/icons.ttf';
+import { Ionicons } from '@/services/device/iconFont';
 import { logged } from '@/services/failureLog';
 
-/** The Ionicons in use. `npm run icons` adds one that is new to the source. */
-export type IconName = keyof typeof glyphs;
-
-/** Undefined until the font is there. */
-export const useIcons = create<{ Glyph?: ReturnType<typeof createIconSet<IconName, 'icons'>> }>(() => ({}));
+export const useIconsReady = create<boolean>(() => false);
 
 /** Logging needs no icon, so they are loaded after the first paint. */
 export function loadIcons(): void {
-  const Glyph = createIconSet(glyphs, 'icons', font);
-  Glyph.loadFont().then(() => useIcons.setState({ Glyph }), logged('loading the icons'));
+  Ionicons.loadFont().then(() => useIconsReady.setState(true), logged('loading the icons'));
 }

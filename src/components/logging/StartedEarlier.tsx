@@ -24,13 +24,16 @@ export function StartedEarlier({ episode, aside }: { episode: Episode; aside?: s
     const seconds = minutes * 60;
     const label = formatDurationInUnits(seconds);
     const startedAt = shiftTimestamp(episode.startedAt, -seconds * 1000, zone);
-    const edits = retiming({ episode, doses: [] }, { ...timesOf(episode), startedAt }, zone);
     return {
       label,
       spoken: `Started earlier by ${formatDurationInUnits(seconds, 'spoken')}`,
       disabled:
         overlappingSpell({ ...episode, startedAt, endedAt: episode.startedAt }, episodes) !== undefined,
-      onPress: () => void saveWithUndo(`Started ${label} earlier`, ...edits),
+      onPress: () =>
+        void saveWithUndo(
+          `Started ${label} earlier`,
+          ...retiming({ episode, doses: [] }, { ...timesOf(episode), startedAt }, zone),
+        ),
     };
   });
   return (

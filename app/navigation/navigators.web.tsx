@@ -1,0 +1,65 @@
+// The same routers, without the headers and animations that the app never shows. In a browser those are all JavaScript,
+// and a fifth of the launch.
+import {
+  StackRouter,
+  TabRouter,
+  createNavigatorFactory,
+  useNavigationBuilder,
+  type NavigationState,
+} from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabBarProps } from './TabBar';
+
+interface ScenesProps {
+  state: NavigationState;
+  descriptors: Record<string, { render(): ReactNode }>;
+  opened?: readonly string[];
+}
+
+/** A screen is mounted when it is first shown, and then keeps its state while it is covered. */
+function Scenes({ state, descriptors, opened }: ScenesProps): ReactNode {
+  return state.routes.map(
+    ({ key }, index) =>
+      (opened?.includes(key) ?? true) && (
+        <View key={key} style={index === state.index ? styles.shown : styles.covered}>
+          {descriptors[key]?.render()}
+        </View>
+      ),
+  );
+}
+
+function Stack(props: { children: ReactNode }): ReactElement {
+  const { NavigationContent, state, descriptors } = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      <Scenes state={state} descriptors={descriptors} />
+    </NavigationContent>
+  );
+}
+
+function Tabs({
+  tabBar,
+  ...props
+}: {
+  children: ReactNode;
+  tabBar(props: TabBarProps): ReactNode;
+}): ReactElement {
+  const { NavigationContent, state, descriptors, navigation } = useNavigationBuilder(TabRouter, props);
+  const [opened, setOpened] = useState<string[]>([]);
+  const shown = state.routes[state.index]?.key;
+  if (shown && !opened.includes(shown)) setOpened([...opened, shown]);
+  return (
+    <NavigationContent>
+      <Scenes state={state} descriptors={descriptors} opened={opened} />
+      {tabBar({ state, navigation, insets: useSafeAreaInsets() })}
+    </NavigationContent>
+  );
+}
+
+export const createNativeStackNavigator = (): unknown => createNavigatorFactory(Stack)();
+
+export const createBottomTabNavigator = (): unknown => createNavigatorFactory(Tabs)();
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, covered: { display: 'none' } });
