@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 import { generateDiary } from '@/__tests__/support/generateDiary';
 import { NOW, spell } from '@/__tests__/support/samples';
 import { doubleTextSize } from './support/access';
-import { button, launch, setTime, stored, tab, tap, touch } from './support/app';
+import { button, launch, prepare, setTime, stored, tab, tap, touch } from './support/app';
+import { fixDate } from './support/finger';
 
 test('closed in the middle of a spell, the page comes back to the timer', async ({ page, context }) => {
   await launch(page);
@@ -120,4 +121,18 @@ test('the log button stays put while the rest loads, and nothing is asked of ano
   await expect(page.getByText('Pressure unavailable')).toBeVisible();
   expect(await button(page, 'Dizzy now').boundingBox()).toEqual(before);
   expect([...hosts]).toEqual([baseURL]);
+});
+
+test('the log button is drawn before the time zone is looked up, which is slow', async ({ page }) => {
+  await page.addInitScript(`Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+    construct(Real, args) {
+      window.hadButton ??= document.querySelector('[aria-label="Dizzy now"]') !== null;
+      return new Real(...args);
+    },
+  })`);
+  await fixDate(page);
+  await prepare(page, {});
+  await page.goto('/');
+  await expect(button(page, 'Took medicine')).toBeVisible();
+  expect(await page.evaluate('hadButton')).toBe(true);
 });

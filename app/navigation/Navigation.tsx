@@ -58,7 +58,14 @@ function Sheets(): ReactElement | null {
 }
 
 /** A module runs when it is first named, and the clock's costs a tenth of the launch, so these are named only here. */
-function RestOfLaunch({ upkeep }: { upkeep: boolean }): ReactElement {
+function RestOfLaunch({ upkeep }: { upkeep: boolean }): ReactElement | null {
+  // What a link has logged is stored first.
+  const storing = useDiary(
+    ({ status, unsaved }) => status === 'open' && unsaved.some(({ failed }) => !failed),
+  );
+  const [begun, setBegun] = useState(false);
+  if (!begun && !storing) setBegun(true);
+  if (!begun) return null;
   return (
     <Contained quiet during="finishing the launch">
       <Task run={loadLaterCode} />

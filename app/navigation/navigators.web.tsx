@@ -15,19 +15,21 @@ import type { TabBarProps } from './TabBar';
 interface ScenesProps {
   state: NavigationState;
   descriptors: Record<string, { render(): ReactNode }>;
-  opened?: readonly string[];
 }
 
 /** A screen is mounted when it is first shown, and then keeps its state while it is covered. */
-function Scenes({ state, descriptors, opened }: ScenesProps): ReactNode {
-  return state.routes.map(
-    ({ key }, index) =>
-      (opened?.includes(key) ?? true) && (
-        <View key={key} style={index === state.index ? styles.shown : styles.covered}>
-          {descriptors[key]?.render()}
-        </View>
-      ),
-  );
+function Scenes({ state, descriptors }: ScenesProps): ReactNode {
+  const keys = state.routes.map(({ key }) => key);
+  const shown = keys[state.index];
+  const [opened, setOpened] = useState([shown]);
+  if (!opened.includes(shown)) setOpened(keys.filter((key) => key === shown || opened.includes(key)));
+  return keys
+    .filter((key) => opened.includes(key))
+    .map((key) => (
+      <View key={key} style={key === shown ? styles.shown : styles.covered}>
+        {descriptors[key]?.render()}
+      </View>
+    ));
 }
 
 function Stack(props: { children: ReactNode }): ReactElement {
@@ -47,12 +49,9 @@ function Tabs({
   tabBar(props: TabBarProps): ReactNode;
 }): ReactElement {
   const { NavigationContent, state, descriptors, navigation } = useNavigationBuilder(TabRouter, props);
-  const [opened, setOpened] = useState<string[]>([]);
-  const shown = state.routes[state.index]?.key;
-  if (shown && !opened.includes(shown)) setOpened([...opened, shown]);
   return (
     <NavigationContent>
-      <Scenes state={state} descriptors={descriptors} opened={opened} />
+      <Scenes state={state} descriptors={descriptors} />
       {tabBar({ state, navigation, insets: useSafeAreaInsets() })}
     </NavigationContent>
   );
