@@ -23,7 +23,7 @@ export const inTimeOrder = (entries: readonly Entry[]): Entry[] =>
 
 /** A day's entries in time order. An episode that began on an earlier date comes first. */
 export function entriesOf(
-  { episodes, doses, warningSigns }: Day,
+  { episodes, doses, warningSigns }: Pick<Day, 'episodes' | 'doses' | 'warningSigns'>,
   unknown = unknownStarts(episodes),
 ): Entry[] {
   const isUntimed = ({ episodeId, takenAt }: Dose): boolean => {

@@ -1,4 +1,4 @@
-import type { Entry } from '@/domain/history/entries';
+import { entriesOf, type Entry } from '@/domain/history/entries';
 import { takeIn, type Incoming } from '@/domain/records/combining';
 import { changesBetween, countEntries } from '@/domain/records/differences';
 import {
@@ -53,11 +53,10 @@ export function outcomeOf(changes: readonly Change[]): Outcome {
 function examplesOf({ episodes, doses, warningSigns }: Records): Entry[] {
   const three = <T>(list: readonly T[]): T[] =>
     [...new Set([0, list.length >> 1, list.length - 1])].flatMap((index) => list[index] ?? []);
-  return [
-    ...three(episodes).map((record): Entry => ({ type: 'episode', record, at: record.startedAt })),
-    ...three(doses).map((record): Entry => ({ type: 'dose', record, at: record.takenAt })),
-    ...three(warningSigns).map((record): Entry => ({ type: 'warningSign', record, at: record.at })),
-  ].slice(0, 3);
+  const attacks = three(episodes);
+  const someDoses = three(doses).slice(0, 3 - attacks.length);
+  const someSigns = three(warningSigns).slice(0, 3 - attacks.length - someDoses.length);
+  return entriesOf({ episodes: attacks, doses: someDoses, warningSigns: someSigns });
 }
 
 export function previewOf(incoming: Incoming, device: Records): Preview {

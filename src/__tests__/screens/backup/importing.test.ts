@@ -63,6 +63,7 @@ test('a table’s questions come first, and its columns and medicine types can b
   expect(control('Add to my diary')).toBeDisabled();
   await tap('Vertigo', '1 February 2027 and 3 February 2027');
   shows(/^Line 4: “last winter” is not a date/);
+  shows(/^Wed 3 Feb, time not known/);
   await pick('Notes', 'Triggers');
   await wait(20);
   await pick('Type of Vertigon', 'Combination');
