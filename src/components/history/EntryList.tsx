@@ -1,8 +1,8 @@
 import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
+import { Paged } from '@/components/common/Paged';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { iconSize, space } from '@/constants/layout';
@@ -14,25 +14,6 @@ import { useMedicineNames } from '@/hooks/useMedicineNames';
 import { groupWords } from '@/wording/logging';
 import { medicineName } from '@/wording/medicines';
 import { EntryMark, EntryRow } from './EntryRow';
-
-const ROWS_AT_A_TIME = 40;
-
-/** Draws only so many rows at once, however many a day has. */
-function Paged<T>({ items, row }: { items: readonly T[]; row: (item: T) => ReactElement }): ReactElement {
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  return (
-    <>
-      {items.slice(0, shown).map(row)}
-      {items.length > shown && (
-        <Button
-          look="quiet"
-          label={`Show more (${items.length - shown})`}
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
-        />
-      )}
-    </>
-  );
-}
 
 interface Listing {
   /** The date that the entries are listed under. */

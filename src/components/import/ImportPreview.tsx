@@ -4,6 +4,7 @@ import { Column, Row } from '@/components/common/Box';
 import { Card } from '@/components/common/Card';
 import { KindMark } from '@/components/common/KindMark';
 import { Note } from '@/components/common/Note';
+import { Paged } from '@/components/common/Paged';
 import { Select } from '@/components/common/Select';
 import type { Found } from '@/data/import/readSource';
 import { knownMedicine } from '@/data/import/vocabulary';
@@ -19,8 +20,8 @@ import { unreadableWords } from '@/wording/importing';
 import { MEDICATION_TYPE_WORDS } from '@/wording/labels';
 import { describeParts } from '@/wording/parts';
 import { OutcomeLines } from './OutcomeLines';
-import { Paged } from './Paged';
 
+const FIRST_ROWS = 10;
 const TYPES = MEDICATION_TYPES.map((value) => ({ value, label: MEDICATION_TYPE_WORDS[value] }));
 
 /** In History's words. It is listed under no date, so it names its own. */
@@ -69,13 +70,15 @@ export function ImportPreview({ found, preview }: { found: Found; preview: Previ
             unreadable.length === 1 ? '1 row cannot be read' : `${unreadable.length} rows cannot be read`
           }
         >
-          <Paged items={unreadable} subject="rows">
-            {(row, index) => (
+          <Paged
+            items={unreadable}
+            first={FIRST_ROWS}
+            row={(row, index) => (
               <AppText key={index} variant="small">
                 {unreadableWords(row)}
               </AppText>
             )}
-          </Paged>
+          />
           <AppText variant="small" muted>
             You can add the rest now, then correct the file and import it again.
           </AppText>
@@ -86,8 +89,10 @@ export function ImportPreview({ found, preview }: { found: Found; preview: Previ
           <AppText variant="small" muted>
             Medication days are counted by type.
           </AppText>
-          <Paged items={untyped} subject="medicines">
-            {({ id, name, type }) => (
+          <Paged
+            items={untyped}
+            first={FIRST_ROWS}
+            row={({ id, name, type }) => (
               <Select
                 key={id}
                 label={name}
@@ -97,7 +102,7 @@ export function ImportPreview({ found, preview }: { found: Found; preview: Previ
                 onChange={(chosen) => chooseType(id, chosen)}
               />
             )}
-          </Paged>
+          />
         </Card>
       )}
       {examples.length > 0 && (
