@@ -80,6 +80,11 @@ const RAW_CONTROLS = {
   importNames: ['Alert', 'Animated', 'ActivityIndicator', 'LayoutAnimation', 'Switch'],
   message: 'Nothing may move, and Alert shows nothing in a browser. Use the common components.',
 };
+const RAW_MODAL = {
+  name: 'react-native',
+  importNames: ['Modal'],
+  message: 'Use Dialog, Sheet or Overlay, which never show two Modals at once.',
+};
 const PLAIN_NAVIGATION = {
   name: '@react-navigation/native',
   importNames: ['useNavigation'],
@@ -91,7 +96,7 @@ const restrict = (files, patterns) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { paths: [...WHOLE_LIBRARIES, RAW_CONTROLS, PLAIN_NAVIGATION], patterns },
+      { paths: [...WHOLE_LIBRARIES, RAW_CONTROLS, RAW_MODAL, PLAIN_NAVIGATION], patterns },
     ],
   },
 });
@@ -103,6 +108,23 @@ const DROPPED_ERRORS = [
 ].map((selector) => ({ selector, message: 'Do not drop an error: use it, or pass it to logFailure.' }));
 /** no-restricted-imports does not see import(). */
 const LATE_IMPORT = { selector: 'ImportExpression', message: 'This folder is pure: it loads no code later.' };
+
+const NOT_IN_HERMES = 'Hermes lacks it, and tests on Node would not notice.';
+const MISSING_PROPERTIES = [
+  ...['Locale', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'DisplayNames', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { property: 'toSorted' },
+].map((missing) => ({ ...missing, message: NOT_IN_HERMES }));
+/** Such as `map.values().filter()`. Lint has no types, so it knows an iterator only by the call that makes it. */
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+  message: `${NOT_IN_HERMES} Spread the iterator into an array first.`,
+};
 
 export default defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage'] },
@@ -151,26 +173,18 @@ export default defineConfig([
     files: ['app/**', 'src/**'],
     ignores: ['**/*.web.{ts,tsx}', '**/__tests__/**'],
     rules: {
-      'no-restricted-properties': [
-        'error',
-        ...['Locale', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'DisplayNames', 'Segmenter'].map(
-          (property) => ({
-            object: 'Intl',
-            property,
-            message: 'Hermes lacks it, and tests on Node would not notice.',
-          }),
-        ),
-      ],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-globals': ['error', { name: 'Iterator', message: NOT_IN_HERMES }],
     },
   },
   {
     files: ['app/**', 'src/**'],
     ignores: ['**/__tests__/**'],
-    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS] },
+    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS, ITERATOR_HELPER] },
   },
   {
     files: ['src/{reports,wording,domain,constants}/**'],
-    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS, LATE_IMPORT] },
+    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS, ITERATOR_HELPER, LATE_IMPORT] },
   },
   {
     files: ['**/__tests__/**', 'e2e/**', 'bench/**'],
@@ -179,5 +193,8 @@ export default defineConfig([
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  { files: ['**/*.config.js', 'plugins/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.config.js', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
 ]);

@@ -23,6 +23,7 @@ module.exports = {
     // Its exports are read off a promise, where Knip cannot follow them.
     'app/navigation/laterCode.ts',
     'metro.config.js',
+    'server/devForecast.ts',
     'scripts/makeCities.ts',
     // The benchmarks hand these to Metro and to the browser by path.
     'bench/bare/{index.tsx,metro.config.js}',

@@ -9,4 +9,12 @@ config.transformer.getTransformOptions = async () => ({
 
 config.resolver.assetExts.push('woff2');
 
+// A phone in Expo Go asks the dev server for its forecast.
+config.server.enhanceMiddleware = (metro) => (request, response, next) => {
+  if (request.url.split('?')[0] !== '/forecast') return metro(request, response, next);
+  return require('tsx/cjs/api')
+    .require('./server/devForecast.ts', __filename)
+    .answerForecast(request, response);
+};
+
 module.exports = config;

@@ -2,7 +2,6 @@ import { create } from 'zustand';
 import { loadFonts } from '@/services/device/fonts';
 import { logUncaught } from '@/services/recovery/uncaught';
 import { openDiary } from '@/stores/diary/diary';
-import { noteLaunchShortcut } from './navigation/links';
 
 export const useFontsReady = create<boolean>(() => false);
 
@@ -10,6 +9,5 @@ export const useFontsReady = create<boolean>(() => false);
 export function beginLaunch(): void {
   logUncaught();
   void openDiary();
-  noteLaunchShortcut();
   void loadFonts().then(() => useFontsReady.setState(true));
 }

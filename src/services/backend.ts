@@ -1,8 +1,15 @@
 import axios from 'axios';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-/** A browser talks to the server that served it. On phones the address is a build setting, and may be missing. */
-const address = Platform.OS === 'web' ? '/' : process.env.EXPO_PUBLIC_BACKEND_URL;
+/** A build setting, or else the dev server that the app was loaded from. A native build may have neither. */
+function phoneAddress(): string | undefined {
+  const devServer = Constants.expoConfig?.hostUri;
+  return process.env.EXPO_PUBLIC_BACKEND_URL || (devServer && `http://${devServer}`);
+}
+
+/** A browser talks to the server that served it. */
+const address = Platform.OS === 'web' ? '/' : phoneAddress();
 
 /** The only client that makes requests. */
 export const backend = axios.create({ baseURL: address, timeout: 10_000 });

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 const PATHS = 'import/no-restricted-paths';
 const NAMES = 'no-restricted-imports';
+const PROPERTIES = 'no-restricted-properties';
 const load = (path: string) => `export * from '${path}';`;
 const loadType = (path: string) => `export type { Something } from '${path}';`;
 const loadLater = (path: string) => `export const later = import('${path}');`;
@@ -35,6 +36,16 @@ const FORBIDDEN = [
   ['app/home/x.ts', load('../../server/app'), PATHS],
   ['server/x.ts', load('../src/domain/records/records'), PATHS],
   ['src/stores/x.ts', load('fast-check'), 'import/no-extraneous-dependencies'],
+  ['src/components/home/x.ts', "export { Modal } from 'react-native';", NAMES],
+  // What Hermes lacks.
+  ['src/domain/time/x.ts', 'new Intl.PluralRules();', PROPERTIES],
+  ['src/domain/time/x.ts', '[2, 1].toSorted();', PROPERTIES],
+  ['src/stores/x.ts', 'Object.groupBy([], String);', PROPERTIES],
+  ['src/reports/x.ts', 'Map.groupBy([], String);', PROPERTIES],
+  ['app/home/x.ts', 'Array.fromAsync([]);', PROPERTIES],
+  ['src/data/diary/x.ts', 'Iterator.from([]);', 'no-restricted-globals'],
+  ['src/data/diary/x.ts', 'new Map().values().toArray();', 'no-restricted-syntax'],
+  ['src/domain/time/x.ts', "'a'.matchAll(/a/g).map(String);", 'no-restricted-syntax'],
 ];
 
 const ALLOWED = [
@@ -47,6 +58,9 @@ const ALLOWED = [
   ['src/wording/x.ts', loadType('@/data/diary/parts')],
   ['src/constants/x.ts', loadType('@/domain/records/records')],
   ['server/x.ts', load('../src/domain/wire')],
+  ['server/x.ts', '[2, 1].toSorted();'],
+  ['src/domain/time/x.ts', 'Object.values({}).map(String);'],
+  ['src/domain/time/x.ts', '[...new Map().values()].map(String);'],
 ];
 
 // ESLint loads its config with import(), which Jest's sandbox lacks, so it gets a process of its own.

@@ -8,6 +8,10 @@ const scratch = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const generated = (path: string) => readFileSync(join(scratch, path), 'utf8');
 const manifest = () => generated('android/app/src/main/AndroidManifest.xml');
 const infoPlist = () => generated('ios/VertigoHeadacheDiary/Info.plist');
+const appDelegate = () => generated('ios/VertigoHeadacheDiary/AppDelegate.swift');
+const activity = () => generated('android/app/src/main/java/app/vertigoheadachediary/MainActivity.kt');
+const beforeStart = () => activity().slice(0, activity().indexOf('super.onCreate('));
+const installed = (path: string) => readFileSync(join(project, 'node_modules', path), 'utf8');
 
 beforeAll(() => {
   for (const name of ['app.json', 'package.json', 'plugins', 'assets'])
@@ -66,8 +70,49 @@ test('both phones open the app’s links', () => {
 });
 
 test('Android hides the app in its switcher, and does not replay a log link', () => {
-  const activity = generated('android/app/src/main/java/app/vertigoheadachediary/MainActivity.kt');
-  const beforeStart = activity.slice(0, activity.indexOf('super.onCreate('));
-  expect(beforeStart).toContain('setRecentsScreenshotEnabled(false)');
-  expect(beforeStart).toContain('FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY');
+  expect(beforeStart()).toContain('setRecentsScreenshotEnabled(false)');
+  expect(beforeStart()).toContain('FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY');
+});
+
+test('iOS starts the app from a scene, without which iOS 27 ends it at launch', () => {
+  expect(infoPlist()).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  expect(appDelegate()).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+  expect(appDelegate()).not.toContain('startReactNative');
+});
+
+test('both phones turn a shortcut into a link, at a start and while running', () => {
+  expect(appDelegate()).toMatch(
+    /performActionFor shortcutItem[^}]+"vertigo-headache-diary:\/\/" \+ shortcutItem\.type/,
+  );
+  expect(activity()).toContain('parse("vertigo-headache-diary://" + shortcut.id)');
+  expect(beforeStart()).toContain('intent = asLink(intent)');
+  expect(activity().match(/fun onNewIntent.*\s+.*/g)).toEqual([
+    expect.stringContaining('super.onNewIntent(asLink(intent))'),
+  ]);
+});
+
+// No compiler sees the added Kotlin and Swift, so an upgrade that takes away what they rest on must fail here.
+test.each([
+  [
+    'expo/ios/AppDelegates/ExpoAppDelegate.swift',
+    /open func application\(\s+_ application: UIApplication,\s+performActionFor shortcutItem: UIApplicationShortcutItem,\s+completionHandler: @escaping \(Bool\) -> Void\s+\)/,
+  ],
+  [
+    'expo/ios/AppDelegates/ExpoAppSceneDelegate.swift',
+    /connectionOptions\.shortcutItem \{\s+forwarder\.perform/,
+  ],
+  [
+    'expo-linking/ios/LinkingAppDelegateSubscriber.swift',
+    /open url: URL.*\s+ExpoLinkingRegistry\.shared\.initialURL = url/,
+  ],
+  [
+    'expo-linking/android/src/main/java/expo/modules/linking/LinkingReactActivityLifecycleListener.kt',
+    /fun onCreate.*\s+onReceiveURL[^]+fun onNewIntent.*\s+onReceiveURL[^]+initialURL = url/,
+  ],
+  [
+    'expo-quick-actions/android/src/main/java/expo/modules.quickactions/ExpoQuickActionsModule.kt',
+    /^package expo\.modules\.quickactions[^]+^ +fun convertShortcutIntent\(intent: Intent\): ActionObject\?/m,
+  ],
+])('%s is still as the shortcuts need it', (path, source) => {
+  expect(installed(path)).toMatch(source);
 });

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 import { App } from '../../../app/App';
 import { beginLaunch } from '../../../app/launch';
 import { recordsIn, repositoryOver } from './memoryStorage';
+import { keepLink, sendLinkEvent } from './native/links';
 import { phone } from './phone';
 import { resetStores } from './restartableStores';
 import { NOW } from './samples';
@@ -10,14 +11,7 @@ import { PRO_RECEIPT, storedValues, type Start } from './startingDiary';
 
 export { phone, screen };
 
-const SCHEME = 'vertigo-headache-diary:/';
 const appStateListeners = new Set<(state: string) => void>();
-const linkListeners = new Set<(event: { url: string }) => void>();
-
-const collectInto = (listeners: Set<never>) => (_: string, listener: never) => {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-};
 
 /** Lets promises, and the effects and renders that follow from them, run out. No time passes. */
 export async function settle() {
@@ -32,11 +26,11 @@ export async function wait(ms: number) {
 
 async function start(path?: string) {
   resetStores();
-  jest
-    .mocked(AppState.addEventListener)
-    .mockImplementation(collectInto(appStateListeners as Set<never>) as never);
-  jest.mocked(Linking.addEventListener).mockImplementation(collectInto(linkListeners as Set<never>) as never);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? SCHEME + path : null);
+  jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
+    appStateListeners.add(listener as never);
+    return { remove: () => appStateListeners.delete(listener as never) };
+  });
+  keepLink(path);
   beginLaunch();
   render(<App />);
   await settle();
@@ -63,6 +57,14 @@ export async function relaunch({ now, path }: { now?: string; path?: string } = 
   await start(path);
 }
 
+/** Android has closed the app's window but kept its process, and now opens a new window, perhaps for a link. */
+export async function reopenWindow(path?: string) {
+  screen.unmount();
+  if (path) keepLink(path);
+  render(<App />);
+  await settle();
+}
+
 export async function setAppState(state: 'active' | 'inactive' | 'background') {
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
   await settle();
@@ -76,7 +78,8 @@ export async function returnAt(now: string) {
 }
 
 export async function openLink(path: string) {
-  act(() => [...linkListeners].forEach((listener) => listener({ url: SCHEME + path })));
+  keepLink(path);
+  act(() => sendLinkEvent(path));
   await settle();
 }
 

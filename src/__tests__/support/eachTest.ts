@@ -1,3 +1,4 @@
+import { modals } from './native/modals';
 import { resetPhone } from './phone';
 import { NOW } from './samples';
 
@@ -8,3 +9,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse(NOW) });
   resetPhone();
 });
+
+// Two at once can freeze iOS, and nothing else here would show it.
+afterEach(() => expect(modals.most).toBeLessThanOrEqual(1));

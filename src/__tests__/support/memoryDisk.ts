@@ -21,6 +21,8 @@ export class MemoryDisk {
   unreadable = new Set<string>();
   full = false;
   canShare = true;
+  /** The user closes the share sheet without choosing a receiver. */
+  cancelsSharing = false;
 
   under(folder: string) {
     return [...this.files.keys()].filter((uri) => uri.startsWith(`${folder}/`));

@@ -15,8 +15,6 @@ const newPhone = () => ({
   haptics: [] as string[],
   awake: false,
   shortcuts: [] as { id: string; title: string }[],
-  launchShortcut: undefined as string | undefined,
-  pressShortcut: undefined as ((action: { id: string }) => void) | undefined,
   ids: 0,
 });
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { AppText } from './AppText';
-import { Overlay } from './Overlay';
+import { Overlay, useIsInOverlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -16,10 +16,11 @@ interface Props {
 
 /** On screen for as long as it is mounted. */
 export function Dialog({ title, message, onClose, children }: Props): ReactElement {
+  const inPlace = useIsInOverlay();
   return (
     <Overlay label={title} onClose={onClose}>
       <ScrollView
-        style={styles.dialog}
+        style={[styles.dialog, inPlace && styles.inPlace]}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
@@ -33,5 +34,6 @@ export function Dialog({ title, message, onClose, children }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   dialog: { flexGrow: 0, margin: space.lg, borderRadius: radius.sheet, backgroundColor: colors.raised },
+  inPlace: { margin: 0, borderRadius: radius.row },
   content: { gap: space.md, padding: space.lg },
 });

@@ -53,7 +53,8 @@ export function SaveButton({ label = 'Save', lacking, onSave }: SaveProps): Reac
   useEffect(() => void (presses > 0 && judge()), [presses]);
   return (
     <>
-      <FieldError message={presses > 0 ? problem : undefined} />
+      {/* New at each press, so that a screen reader says it again. */}
+      <FieldError key={presses} message={presses > 0 ? problem : undefined} />
       <Button
         label={label}
         onPress={() => {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +23,7 @@ interface Props {
 
 export function Note({ text, tone = 'plain', icon, children }: Props): ReactElement {
   const { ink, ground } = TONES[tone];
+  useAnnouncement(tone === 'error' ? text : undefined);
   return (
     <Column gap="sm" style={[styles.note, { backgroundColor: ground }]}>
       <Row style={styles.top}>
@@ -41,6 +43,7 @@ export function Note({ text, tone = 'plain', icon, children }: Props): ReactElem
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
     <AppText variant="small" color={colors.redText} role="alert">
       {message}

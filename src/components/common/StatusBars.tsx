@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCurrentToasts } from '@/hooks/useCurrentToasts';
+import { announce } from '@/services/device/screenReader';
 import { useDiary } from '@/stores/diary/diary';
 import { retrySaving } from '@/stores/diary/saving';
 import { useSettings } from '@/stores/diary/settings';
@@ -22,17 +24,19 @@ export function UnsavedBar(): ReactElement | null {
   const entries = useDiary(useShallow(({ unsaved }) => unsaved.filter(({ failed }) => failed)));
   const settingsFailed = useSettings(({ saveFailed }) => saveFailed);
   const all = [...entries, ...(settingsFailed ? [{ label: 'Settings', failed: settingsFailed }] : [])];
+  const what = `Not stored yet: ${[...new Set(all.map(({ label }) => label))].join('; ')}.`;
+  const why = [...new Set(all.map(({ failed = 'unknown' }) => UNSTORED_WORDS[failed]))].join(' ');
+  useAnnouncement(all.length > 0 ? `${what} ${why}` : undefined);
   if (all.length === 0) return null;
-  const causes = new Set(all.map(({ failed = 'unknown' }) => UNSTORED_WORDS[failed]));
   return (
     <Row style={[styles.bar, styles.unsaved]}>
       <Icon name="warning-outline" color={colors.redText} />
       <Column gap="none" fill role="alert" style={styles.words}>
         <AppText variant="small" maxScale={MAX_SCALE} numberOfLines={2}>
-          Not stored yet: {[...new Set(all.map(({ label }) => label))].join('; ')}.
+          {what}
         </AppText>
         <AppText variant="small" maxScale={MAX_SCALE} color={colors.redText}>
-          {[...causes].join(' ')}
+          {why}
         </AppText>
       </Column>
       <Button look="quiet" label="Retry" maxScale={MAX_SCALE} onPress={() => void retrySaving()} />
@@ -54,7 +58,8 @@ export function UndoButton({ toast }: { toast: Toast }): ReactElement {
 
 function ToastRow({ toast }: { toast: Toast }): ReactElement {
   useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') announce(toast.text);
   }, [toast]);
   return (
     <Row style={styles.bar}>

@@ -44,6 +44,8 @@ export function TextField({
         aria-label={label}
         value={value}
         multiline={multiline}
+        // iOS lifts a field clear of the keyboard only if it does not scroll itself. It grows with its text instead.
+        scrollEnabled={multiline ? false : undefined}
         onChange={noteActivity}
         autoComplete="off"
         keyboardAppearance="dark"

@@ -6,19 +6,23 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
+import { announce } from '@/services/device/screenReader';
 import { dial } from '@/services/emergency/dialler';
 import { useEmergencyNumber } from './useEmergencyNumber';
+
+const BY_HAND = 'If no call started, dial';
 
 export function CallButton(): ReactElement {
   const { digits, isGuess } = useEmergencyNumber();
   const [dialByHand, setDialByHand] = useState(false);
+  async function call(): Promise<void> {
+    const opened = await dial(digits);
+    setDialByHand(!opened);
+    if (!opened) announce(`${BY_HAND} ${digits}`);
+  }
   return (
     <Column gap="xs">
-      <Tap
-        label={`Call ${digits}`}
-        style={styles.button}
-        onPress={() => void dial(digits).then((opened) => setDialByHand(!opened))}
-      >
+      <Tap label={`Call ${digits}`} style={styles.button} onPress={() => void call()}>
         <Icon name="call" color={colors.redText} size="large" />
         <AppText variant="screenTitle" role={undefined} maxScale={1.6} digits style={styles.label}>
           Call {digits}
@@ -27,7 +31,7 @@ export function CallButton(): ReactElement {
       {dialByHand && (
         <Column gap="none" role="alert">
           <AppText variant="small" maxScale={1.2} center>
-            If no call started, dial
+            {BY_HAND}
           </AppText>
           <AppText variant="display" maxScale={1.2} center digits selectable>
             {digits}

@@ -66,7 +66,7 @@ export function MedicineChips({ onPick, chosen, accent, large }: Props): ReactEl
           onPress={() => setAdding(!adding)}
         />
       </Row>
-      {/* In place, since a dialog would cover Call, and a second Modal over a sheet can freeze iOS. */}
+      {/* In place, since a dialog would cover Call. */}
       {adding && (
         <Card>
           <NewMedicineForm

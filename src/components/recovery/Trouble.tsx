@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { EmergencyCard } from '@/components/emergency/EmergencySigns';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface Props {
   title: string;
@@ -17,6 +18,7 @@ interface Props {
 /** Takes a screen's place when it cannot be shown. The emergency signs and Call work whatever went wrong. */
 export function Trouble({ title, message, onRetry, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(`${title}. ${message}`);
   return (
     <ScrollView
       role="main"

@@ -14,8 +14,10 @@ function dateOrderOf(languageTag: string): Conventions['dateOrder'] {
     numberingSystem: 'latn',
     timeZone: 'UTC',
   }).format(Date.UTC(2033, 10, 22));
-  if (sample.indexOf('33') < sample.indexOf('22')) return 'ymd';
-  return sample.indexOf('11') < sample.indexOf('22') ? 'mdy' : 'dmy';
+  // A year is known by its length, since Hermes on Android ignores `calendar` and gives Thai the year 2576.
+  const [first = ''] = sample.match(/\d+/) ?? [];
+  if (first.length > 2) return 'ymd';
+  return first === '11' ? 'mdy' : 'dmy';
 }
 
 export function readDeviceLocale(): DeviceLocale {

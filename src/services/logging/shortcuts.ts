@@ -1,4 +1,4 @@
-import { addListener, initial, setItems, type Action } from 'expo-quick-actions';
+import { setItems, type Action } from 'expo-quick-actions';
 import { logged } from '@/services/failureLog';
 import { LOG_WORDS } from '@/wording/labels';
 
@@ -7,12 +7,8 @@ const SHORTCUTS: Action[] = [
   { id: 'log/headache', title: LOG_WORDS.headache, icon: 'symbol:bolt' },
 ];
 
-/** Puts the two log actions on the app icon's long-press menu. A shortcut's id is the path that it opens. */
+/**
+ * Puts the two log actions on the app icon's long-press menu. A shortcut's id is a path, and it reaches the app as
+ * the link to that path: see plugins/withShortcutsAsLinks.js.
+ */
 export const installShortcuts = (): void => void setItems(SHORTCUTS).catch(logged('adding the shortcuts'));
-
-export const launchShortcut = (): string | undefined => initial?.id;
-
-export function onShortcut(listener: (path: string) => void): () => void {
-  const subscription = addListener(({ id }) => listener(id));
-  return () => subscription.remove();
-}

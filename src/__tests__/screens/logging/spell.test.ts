@@ -163,15 +163,3 @@ test('a link logs from a cold start, even before first launch, and again only re
   expect(screen.getByRole('timer')).toHaveTextContent('00:09');
   expect(await episodes()).toMatchObject([{ startedAt: NOW }]);
 });
-
-test('the app icon’s shortcuts log from a cold start and while open', async () => {
-  phone.launchShortcut = 'log/headache';
-  await prepare();
-  await relaunch();
-  expect(phone.shortcuts.map(({ title }) => title)).toEqual(['Dizzy now', 'Hurts now']);
-  expect(screen.getByText('Saved 14:32')).toBeOnTheScreen();
-  act(() => phone.pressShortcut?.(phone.shortcuts[0]));
-  await settle();
-  expect(screen.getByRole('timer')).toBeOnTheScreen();
-  expect((await episodes()).map(({ kind }) => kind).sort()).toEqual(['headache', 'vertigo']);
-});

@@ -30,14 +30,6 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-linking', () => {
-  const openURL = async (url: string) => {
-    if (!mockPhone.canOpenUrls) throw new Error('No app opens this');
-    mockPhone.openedUrls.push(url);
-  };
-  return { openURL, openSettings: () => openURL('app-settings:') };
-});
-
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success' },
   selectionAsync: async () => void mockPhone.haptics.push('tick'),
@@ -47,15 +39,4 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => void (mockPhone.awake = true),
   deactivateKeepAwake: async () => void (mockPhone.awake = false),
-}));
-
-jest.mock('expo-quick-actions', () => ({
-  get initial() {
-    return mockPhone.launchShortcut && { id: mockPhone.launchShortcut };
-  },
-  setItems: async (items: never[]) => void (mockPhone.shortcuts = items),
-  addListener: (listener: never) => {
-    mockPhone.pressShortcut = listener;
-    return { remove: () => (mockPhone.pressShortcut = undefined) };
-  },
 }));

@@ -80,9 +80,11 @@ jest.mock('expo-file-system', () => {
 
 jest.mock('expo-sharing', () => ({
   async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}) {
-    const { files, shared, canShare } = mockPhone.storage.disk;
+    const { files, shared, canShare, cancelsSharing } = mockPhone.storage.disk;
     const bytes = files.get(uri);
     if (!bytes || !canShare) throw new Error('Failed to share the file');
+    // On both phones it resolves, just as when the file was taken.
+    if (cancelsSharing) return;
     shared.push({ name: uri.slice(uri.lastIndexOf('/') + 1), mimeType, uri, bytes });
   },
 }));

@@ -1,0 +1,2 @@
+/** A browser reads out `role="alert"` and `aria-live` by itself. */
+export const announce = (_text: string): void => undefined;
