@@ -25,6 +25,7 @@ module.exports = {
     'metro.config.js',
     'server/devForecast.ts',
     'scripts/makeCities.ts',
+    'worker/main.ts',
     // The benchmarks hand these to Metro and to the browser by path.
     'bench/bare/{index.tsx,metro.config.js}',
     'bench/stopwatch.js',

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { loadFonts } from '@/services/device/fonts';
+import { listenForInstall } from '@/services/install/homeScreen';
 import { logUncaught } from '@/services/recovery/uncaught';
 import { openDiary } from '@/stores/diary/diary';
 
@@ -9,5 +10,6 @@ export const useFontsReady = create<boolean>(() => false);
 export function beginLaunch(): void {
   logUncaught();
   void openDiary();
+  listenForInstall();
   void loadFonts().then(() => useFontsReady.setState(true));
 }

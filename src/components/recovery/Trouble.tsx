@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 interface Props {
   title: string;
   message: string;
-  onRetry: () => void;
+  onRetry?: () => void;
   children?: ReactNode;
 }
 
@@ -33,7 +33,7 @@ export function Trouble({ title, message, onRetry, children }: Props): ReactElem
       <AppText muted role="alert">
         {message}
       </AppText>
-      <Button label="Retry" onPress={onRetry} />
+      {onRetry && <Button label="Retry" onPress={onRetry} />}
       {children}
     </ScrollView>
   );
