@@ -5,7 +5,6 @@ import {
   openLink,
   phone,
   pick,
-  prepare,
   relaunch,
   returnAt,
   screen,

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { readDeviceLocale } from '@/services/device/deviceLocale';
 import { control, launch, phone, relaunch, screen, stored, tap, wait } from '../../support/app';
-import { runBackgroundTasks } from '../../support/native/backgroundTasks';
 import { hoursAfter, timeAfter } from '../../support/forecasts';
+import { runBackgroundTasks } from '../../support/native/backgroundTasks';
 import {
   notifications,
   pendingNotifications,
