@@ -9,7 +9,7 @@ config.transformer.getTransformOptions = async () => ({
 
 config.resolver.assetExts.push('woff2');
 
-// A phone in Expo Go asks the dev server for its forecast.
+// A phone in Expo Go asks the dev server for its forecast. The route is loaded at the first request.
 config.server.enhanceMiddleware = (metro) => (request, response, next) => {
   if (request.url.split('?')[0] !== '/forecast') return metro(request, response, next);
   return require('tsx/cjs/api')

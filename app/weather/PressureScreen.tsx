@@ -12,6 +12,7 @@ import { useForecast } from '@/components/weather/useForecast';
 import { colors } from '@/constants/colors';
 import { useMay } from '@/hooks/useAccess';
 import { useStack } from '@/hooks/useScreen';
+import { hasBackend } from '@/services/backend';
 import { refreshForecast } from '@/stores/weather/updates';
 import { PRESSURE_UNAVAILABLE, SAMPLE_FORECAST } from '@/wording/weather';
 
@@ -48,6 +49,18 @@ export function PressureScreen(): ReactElement {
     const hint = `The forecast for ${place} could not be fetched. Logging works without it.`;
     return (
       <EmptyState icon="cloud-offline-outline" title={PRESSURE_UNAVAILABLE} hint={hint} action={retry} />
+    );
+  }
+
+  if (!hasBackend) {
+    return (
+      <Screen tab title="Pressure">
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={PRESSURE_UNAVAILABLE}
+          hint="This copy of the app was built without a forecast server. Everything else works without it."
+        />
+      </Screen>
     );
   }
 

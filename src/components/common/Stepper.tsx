@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants/layout';
-import { AppText } from './AppText';
 import { Row } from './Box';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { LiveText } from './LiveText';
 import { Tap } from './Tap';
 
 export interface StepperProps {
@@ -20,9 +20,9 @@ export interface StepperProps {
 
 export function Stepper({ unit, title, atFirst, atLast, onStep, onChoose }: StepperProps): ReactElement {
   const heading = (
-    <AppText variant="cardTitle" aria-live="polite" center maxScale={1.2} style={styles.title}>
+    <LiveText variant="cardTitle" center maxScale={1.2} style={styles.title}>
       {title}
-    </AppText>
+    </LiveText>
   );
   return (
     <Row gap="none">

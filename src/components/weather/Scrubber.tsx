@@ -57,7 +57,8 @@ export function Scrubber({ value, last, step, spokenValue, onChange }: Props): R
       />
       <View
         accessible
-        role="slider"
+        // A browser takes this for a slider. iOS does not take `role="slider"` for adjustable.
+        accessibilityRole="adjustable"
         aria-label="Forecast time"
         aria-valuemin={0}
         aria-valuemax={last}

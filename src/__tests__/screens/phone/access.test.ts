@@ -1,5 +1,8 @@
+import { fireEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { control, launch, phone, tap, type, wait } from '../../support/app';
+import { headache } from '../../support/samples';
+import { launchWithForecast } from '../../support/weather';
 
 const spoken = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
 const said = () => spoken.mock.calls.map(([text]) => text);
@@ -39,12 +42,28 @@ describe('a screen reader is told of', () => {
     expect(said()).toEqual(Array(2).fill('If no call started, dial 112'));
   });
 
+  test('the month that a step leads to', async () => {
+    await launch({ path: '/history', records: { episodes: [headache('2027-02-01T09:00:00+01:00')] } });
+    await tap('Previous month');
+    expect(said()).toEqual(['February 2027']);
+  });
+
   test('a file that could not be saved', async () => {
     await launch({ path: '/settings' });
     phone.storage.disk.canShare = false;
     await tap('Save backup');
     expect(said()).toEqual([expect.stringMatching(/^No file was saved/)]);
   });
+});
+
+test('a screen reader can adjust the forecast’s time', async () => {
+  await launchWithForecast({ path: '/pressure' });
+  const scrubber = () => control('Forecast time');
+  // `role` would win over `accessibilityRole`, and none of its values gives iOS the adjustable trait.
+  expect([scrubber().props.accessibilityRole, scrubber().props.role]).toEqual(['adjustable', undefined]);
+  for (const actionName of ['increment', 'increment', 'decrement'])
+    fireEvent(scrubber(), 'accessibilityAction', { nativeEvent: { actionName } });
+  expect(scrubber()).toHaveAccessibilityValue({ now: 1 });
 });
 
 test('Notes does not scroll by itself, so that iOS lifts it clear of the keyboard', async () => {

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { LiveText } from '@/components/common/LiveText';
 import { stepSleep } from '@/domain/logging/dailyLog';
 import { hapticTick } from '@/services/device/haptics';
 
@@ -38,8 +39,8 @@ export function SleepStepper({ hours, onChange }: Props): ReactElement {
           style={styles.step}
           onPress={() => step(-1)}
         />
-        <Column fill aria-live="polite">
-          <AppText
+        <Column fill>
+          <LiveText
             variant={hours === undefined ? 'small' : 'screenTitle'}
             role="none"
             muted={hours === undefined}
@@ -47,7 +48,7 @@ export function SleepStepper({ hours, onChange }: Props): ReactElement {
             digits
           >
             {hours === undefined ? 'Not answered' : `${hours} h`}
-          </AppText>
+          </LiveText>
         </Column>
         <Chip
           boxed
