@@ -128,7 +128,7 @@ const ITERATOR_HELPER = {
 };
 
 export default defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage'] },
+  { ignores: ['dist', '.cache', '**/.expo', 'android', 'ios', 'test-results', 'coverage'] },
   expo,
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,4 +1,4 @@
-import { launch, phone, pick, prepare, relaunch, screen, tap } from '../support/app';
+import { launch, phone, pick, prepare, relaunch, screen, tap, wait } from '../support/app';
 import { LIGHT_DIARY } from '../support/reportSamples';
 
 const openReports = () => launch({ pro: true, path: '/reports', records: LIGHT_DIARY });
@@ -10,7 +10,9 @@ test('check 10: the headache PDF has the three periods and + marks, with the app
   await tap('Headache');
   expect(screen.getByText('Thursday 18 March 2027, 10:30, Neurology, City Hospital')).toBeOnTheScreen();
   await tap('Next page');
-  expect(screen.getAllByText('Morning: +++')).toHaveLength(2);
+  expect(screen.getByText('Morning: +++')).toBeOnTheScreen();
+  // Tuesday night's own mark carries on into Wednesday.
+  expect(screen.getByText('Morning: +')).toBeOnTheScreen();
 
   await tap('Share PDF');
   const { shared, files } = phone.storage.disk;
@@ -22,6 +24,15 @@ test('check 10: the headache PDF has the three periods and + marks, with the app
     .split('<section');
   expect(first).toMatch(/18 March 2027, 10:30, Neurology, City Hospital[^]*Should I change my preventive\?/);
   expect(second).toMatch(/Morning +Afternoon +Night[^]*Tue 2 Mar +\+\+\+ +\+\+\+ +\+ /);
+});
+
+test('one switch leaves the notes out', async () => {
+  await openReports();
+  await tap('Headache', 'Share PDF');
+  expect(printed().html).toContain('quoted');
+  await wait(1000);
+  await tap('Include notes', 'Share PDF');
+  expect(printed().html).not.toContain('quoted');
 });
 
 test('the paper is Letter in the United States, whatever the language', async () => {
@@ -43,7 +54,8 @@ test('chosen dates are kept exactly, and backward or future ones are refused', a
 });
 
 test('no report is made while a month cannot be read', async () => {
-  await launch({ pro: true, records: LIGHT_DIARY });
+  const dailyLogs = [...LIGHT_DIARY.dailyLogs, { date: '2026-12-20', stress: 1 as const }];
+  await launch({ pro: true, records: { ...LIGHT_DIARY, dailyLogs } });
   phone.storage.fail((operation, key) => operation === 'get' && key.endsWith('2026-12'));
   await tap('Insights', 'Reports');
   expect(screen.getByText(/^Could not read the records of December 2026/)).toBeOnTheScreen();
