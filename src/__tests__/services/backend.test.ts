@@ -2,13 +2,12 @@ jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
 function addressWith(setting: string, hostUri: string | undefined) {
   jest.resetModules();
-  jest.replaceProperty(process, 'env', { ...process.env, EXPO_PUBLIC_BACKEND_URL: setting });
+  // Expo's Babel preset reads `process.env.EXPO_PUBLIC_…` from this module.
+  jest.doMock('expo/virtual/env', () => ({ env: { EXPO_PUBLIC_BACKEND_URL: setting } }));
   jest.doMock('expo-constants', () => ({ expoConfig: { hostUri } }));
   const { backend, hasBackend } = require('@/services/backend');
   return hasBackend ? backend.defaults.baseURL : 'none';
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['the build’s setting', 'https://backend.test', '192.168.1.5:8081', 'https://backend.test'],
