@@ -31,6 +31,13 @@ export async function tap(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await touch(button(page, name).last());
 }
 
+/** Taps a control that opens the file chooser. The file's name and type say nothing of its content. */
+export async function giveFile(page: Page, action: string, content: Buffer | string) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, action)]);
+  const buffer = Buffer.from(content);
+  await chooser.setFiles({ name: 'attachment.bin', mimeType: 'application/octet-stream', buffer });
+}
+
 /** Writes values into the browser’s store or, given none, reads all that it holds. */
 export const exchangeValues = (page: Page, values: [string, string][] = []) =>
   page.evaluate(
