@@ -12,6 +12,7 @@ import { OutcomeLines } from '@/components/import/OutcomeLines';
 import { failureOf } from '@/data/backup/format';
 import { ImportError } from '@/data/import/format';
 import { outcomeOf } from '@/domain/import/preview';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { leaveImport, undoImport, useImport } from '@/stores/import/importing';
 import { failureWords } from '@/wording/backup';
 import {
@@ -29,6 +30,7 @@ export function ImportScreen(): ReactElement {
   const { source, answers, reading, preview, done, busy, failure } = useImport();
   const outcome = useMemo(() => done && outcomeOf(done.changes), [done]);
   useEffect(() => leaveImport, []);
+  useAnnouncement(done && RECORDS_ADDED);
   const note = failure && (
     <Note tone="error" text={importFailureWords(failure.step, causeOf(failure.error))} />
   );

@@ -79,7 +79,7 @@ export function MedicinesScreen(): ReactElement {
       <Archive medications={records.medications} />
       {edited && <MedicineForm medicine={edited} onDone={close} />}
       {form && !form.id && (
-        <Dialog title="New medicine" onClose={close}>
+        <Dialog grows title="New medicine" onClose={close}>
           <NewMedicineForm onDone={close} />
         </Dialog>
       )}

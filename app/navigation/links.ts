@@ -15,7 +15,7 @@ export const linking: LinkingOptions<StackRoutes> = {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACK) },
   },
-  getInitialURL: takeLink,
+  getInitialURL: () => takeLink(),
   subscribe: (open) =>
     onLink((url) => {
       // Nothing may be left over the timer or Call.

@@ -10,17 +10,19 @@ interface Props {
   message?: string;
   /** Dismissing must always be the harmless answer. */
   onClose: () => void;
+  /** Its answers add to it, so it hangs from the top, where that moves no control above. */
+  grows?: boolean;
   /** Fields, then buttons. */
   children: ReactNode;
 }
 
 /** On screen for as long as it is mounted. */
-export function Dialog({ title, message, onClose, children }: Props): ReactElement {
+export function Dialog({ title, message, onClose, grows, children }: Props): ReactElement {
   const inPlace = useIsInOverlay();
   return (
     <Overlay label={title} onClose={onClose}>
       <ScrollView
-        style={[styles.dialog, inPlace && styles.inPlace]}
+        style={[styles.dialog, grows && styles.atTop, inPlace && styles.inPlace]}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
@@ -34,6 +36,7 @@ export function Dialog({ title, message, onClose, children }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   dialog: { flexGrow: 0, margin: space.lg, borderRadius: radius.sheet, backgroundColor: colors.raised },
+  atTop: { marginBottom: 'auto' },
   inPlace: { margin: 0, borderRadius: radius.row },
   content: { gap: space.md, padding: space.lg },
 });

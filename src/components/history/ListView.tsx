@@ -1,9 +1,9 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { LiveText } from '@/components/common/LiveText';
 import { ReadProblems } from '@/components/recovery/ReadProblems';
 import { space } from '@/constants/layout';
 import type { ShownDay } from '@/domain/access/shownDays';
@@ -46,11 +46,11 @@ export function ListView({ search, onSearch }: Props): ReactElement {
       <ReadProblems failed={failed} damaged={damaged} />
       {showsLock && <UnlockNote lead={narrowed ? 'Locked days are left out.' : undefined} />}
       {narrowed && (loading || found > 0) && (
-        <AppText variant="small" muted aria-live="polite">
+        <LiveText variant="small" muted>
           {loading
             ? 'Searching…'
             : `${counted(found, 'entry', 'entries')} found, on ${counted(days.length, 'day')}`}
-        </AppText>
+        </LiveText>
       )}
     </Column>
   );

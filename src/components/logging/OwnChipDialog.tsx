@@ -35,7 +35,7 @@ export function OwnChipDialog({
     onClose();
   });
   return (
-    <Dialog title="Your own chip" onClose={onClose}>
+    <Dialog grows title="Your own chip" onClose={onClose}>
       <TextField
         label="Name"
         value={draft.value}

@@ -31,7 +31,7 @@ export function MedicineForm({
 
   return (
     <Form>
-      <Dialog title="Edit medicine" onClose={onDone}>
+      <Dialog grows title="Edit medicine" onClose={onDone}>
         <StoredText
           label="Medicine name"
           value={medicine.name}
