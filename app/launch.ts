@@ -3,7 +3,6 @@ import { loadFonts } from '@/services/device/fonts';
 import { listenForInstall } from '@/services/install/homeScreen';
 import { logUncaught } from '@/services/recovery/uncaught';
 import { openDiary } from '@/stores/diary/diary';
-import { noteLaunchShortcut } from './navigation/links';
 
 export const useFontsReady = create<boolean>(() => false);
 
@@ -11,7 +10,6 @@ export const useFontsReady = create<boolean>(() => false);
 export function beginLaunch(): void {
   logUncaught();
   void openDiary();
-  noteLaunchShortcut();
   listenForInstall();
   void loadFonts().then(() => useFontsReady.setState(true));
 }

@@ -13,6 +13,7 @@ import { useRetry } from '@/components/weather/useRetry';
 import { colors } from '@/constants/colors';
 import { useMay } from '@/hooks/useAccess';
 import { useStack } from '@/hooks/useScreen';
+import { hasBackend } from '@/services/backend';
 import { refreshForecast } from '@/stores/weather/updates';
 import { FETCH_FAILURE_WORDS, PRESSURE_UNAVAILABLE, SAMPLE_FORECAST } from '@/wording/weather';
 
@@ -56,6 +57,18 @@ export function PressureScreen(): ReactElement {
         hint={hint}
         action={remedy}
       />
+    );
+  }
+
+  if (!hasBackend) {
+    return (
+      <Screen tab title="Pressure">
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={PRESSURE_UNAVAILABLE}
+          hint="This copy of the app was built without a forecast server. Everything else works without it."
+        />
+      </Screen>
     );
   }
 
