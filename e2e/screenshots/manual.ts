@@ -18,7 +18,7 @@ test('the manual’s pictures', async ({ page }) => {
 
   await page.route('**/forecast?*', async (route) =>
     route.fulfill({
-      json: (await sampleForecaster({ lat: 52.5, lon: 13.4 }, Date.parse(NOW))).points,
+      json: (await sampleForecaster(Date.parse(NOW))({ lat: 52.5, lon: 13.4 }, Date.parse(NOW))).points,
       headers: { 'X-Forecast-Source': 'sample' },
     }),
   );
