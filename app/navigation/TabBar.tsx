@@ -1,3 +1,4 @@
+import { WhileInFront } from '@/components/common/WhileInFront';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
   return (
     <View role="navigation">
       <Contained quiet during="showing the spell bar">
-        <SpellBar />
+        <WhileInFront><SpellBar /></WhileInFront>
       </Contained>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map(({ key, name }, index) => {

@@ -14,12 +14,15 @@ export function useSecondHand(startedAt: Timestamp): Timestamp {
   const [time, setTime] = useState(now);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    const tick = (): void => {
+    function wait(): void {
       clearTimeout(timer);
-      setTime(now());
       timer = setTimeout(tick, 1000 - (Math.abs(Date.now() - instantOf(startedAt)) % 1000));
-    };
-    tick();
+    }
+    function tick(): void {
+      setTime(now());
+      wait();
+    }
+    wait();
     const stopListening = onForeground(tick);
     return () => {
       clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { clear, createStore, get, keys, promisifyRequest } from 'idb-keyval';
+import { clear, createStore, keys, promisifyRequest } from 'idb-keyval';
 import { logged } from '@/services/failureLog';
 import type { KeyValueStore, Writes } from './keyValueStore';
 
@@ -10,6 +10,16 @@ export function openDeviceStore(): KeyValueStore {
   // Opening the database is the slowest step, so it starts now. A failure shows at the first real read.
   database('readonly', () => undefined).catch(logged('opening the database'));
   const otherTabs = new BroadcastChannel(NAME);
+
+  /** Reads that are asked for together share a transaction, which costs far more than a read. */
+  let reading: Promise<IDBObjectStore> | undefined;
+  async function get(key: string): Promise<string | null> {
+    reading ??= database('readonly', (store) => store).finally(() => (reading = undefined));
+    const request: IDBRequest<string | undefined> = (await reading).get(key);
+    // Or one value that cannot be read would take the others with it.
+    request.addEventListener('error', (event) => event.preventDefault());
+    return (await promisifyRequest(request)) ?? null;
+  }
 
   async function write(writes: Writes): Promise<void> {
     await database('readwrite', (store) => {
@@ -28,7 +38,7 @@ export function openDeviceStore(): KeyValueStore {
   }
 
   return {
-    get: async (key) => (await get<string>(key, database)) ?? null,
+    get,
     keys: () => keys<string>(database),
     write,
     writeEach: write,
