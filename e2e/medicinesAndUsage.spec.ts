@@ -40,7 +40,7 @@ test('with Send, requests hold only listed names, and opting out deletes the ins
   for (const { screen, feature, ...rest } of sent) {
     expect(USAGE_SCREENS).toContain(screen);
     expect(USAGE_FEATURES).toContain(feature);
-    expect(rest).toEqual({ appVersion: '1.0.0', installId: await storedId() });
+    expect(rest).toEqual({ appVersion: '1.1.0', installId: await storedId() });
   }
   await tap(page, 'Back');
   await touch(tab(page, 'Settings'));

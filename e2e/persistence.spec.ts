@@ -37,7 +37,7 @@ test('an uncaught error and a rejection are in the problem log after a reload, a
   await tap(page, 'Problem log: 2 problems');
   const [file] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share log')]);
   expect(readFileSync(await file.path(), 'utf8').split('\n')).toEqual([
-    'Vertigo Headache Diary 1.0.0, web',
+    'Vertigo Headache Diary 1.1.0, web',
     '2027-03-10T13:32:00+00:00 While working in the background: Error: Refused …',
     '2027-03-10T13:32:00+00:00 While running the app: RangeError: Too deep',
     '',
