@@ -1,4 +1,3 @@
-import { WhileInFront } from '@/components/common/WhileInFront';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Contained } from '@/components/common/Contained';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
+import { WhileInFront } from '@/components/common/WhileInFront';
 import { SpellBar } from '@/components/logging/spell/SpellBar';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
