@@ -7,6 +7,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The browser build has app.json compiled into it, which Metro's cache does not know.
+config.cacheVersion += JSON.stringify(require('./app.json'));
+
 config.resolver.assetExts.push('woff2');
 
 // A phone in Expo Go asks the dev server for its forecast. The route is loaded at the first request.

@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { BERLIN, START, fall, series, timeAfter } from '@/__tests__/support/forecasts';
 import { size } from '@/constants/layout';
 import { doubleTextSize, expectAccessible } from './support/access';
-import { button, launch, prepare, setTime, stored, tab, tap, touch } from './support/app';
+import { button, exchangeValues, launch, prepare, setTime, stored, tab, tap, touch } from './support/app';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -50,6 +50,7 @@ test('check 8: offline, the cache shows with its age and logging works; reconnec
   await serveFall(page);
   await launch(page, { now: START, settings: BERLIN });
   await expect(strip(page)).toContainText('1016.0 hPa');
+  await expect.poll(async () => new Map(await exchangeValues(page)).has('device/forecast')).toBe(true);
   await page.route(FORECAST, (route) => route.abort('internetdisconnected'));
   await setTime(page, timeAfter(3));
   await page.reload();
