@@ -6,10 +6,19 @@ const NATIVE = `${__dirname}/src/__tests__/support/native`;
 const nativeModules = readdirSync(NATIVE).map((name) => `${NATIVE}/${name}`);
 const ON_PHONES = ['acceptance', 'screens'].map((folder) => `<rootDir>/src/__tests__/${folder}/`);
 
-/** Screen tests mount the whole app, once as each phone. */
-const phone = ({ watchPlugins: _unused, ...preset }) => ({
+/** The acceptance checks, and the tests that reach code in which the two phones differ. */
+const ON_ANDROID_TOO = [
+  'acceptance/*',
+  'screens/phone/*',
+  'screens/backup/dataSettings',
+  'screens/logging/{home,doubleTap}',
+  'screens/weather/notifications',
+].map((path) => `<rootDir>/src/__tests__/${path}.test.ts?(x)`);
+
+/** Screen tests mount the whole app. */
+const phone = ({ watchPlugins: _unused, ...preset }, testMatch) => ({
   ...preset,
-  testMatch: ON_PHONES.map((folder) => `${folder}**/*.test.ts?(x)`),
+  testMatch,
   moduleNameMapper: { ...alias, ...preset.moduleNameMapper },
   setupFiles: [...preset.setupFiles, ...nativeModules],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/eachTest.ts'],
@@ -28,7 +37,10 @@ module.exports = {
       moduleNameMapper: alias,
       transformIgnorePatterns: ['/node_modules/(?!netcdfjs|iobuffer)'],
     },
-    phone(getIOSPreset()),
-    phone(getAndroidPreset()),
+    phone(
+      getIOSPreset(),
+      ON_PHONES.map((folder) => `${folder}**/*.test.ts?(x)`),
+    ),
+    phone(getAndroidPreset(), ON_ANDROID_TOO),
   ],
 };
