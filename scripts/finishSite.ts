@@ -10,7 +10,7 @@ import { isNamedByContent } from '../server/site';
 const root = process.argv[2] ?? 'dist';
 const WORKER = 'worker.js';
 const COMPRESSIONS = { br: promisify(brotliCompress), gz: promisify(gzip) };
-const COMPRESSIBLE = /\.(js|html|ttf|ico|webmanifest)$/;
+const COMPRESSIBLE = /\.(js|html|ttf|webmanifest)$/;
 /** Expo's own note of the export, the pictures of headers that the app never shows, and what this script makes. */
 const NOT_NEEDED = new RegExp(`^/(metadata\\.json|${WORKER})$|/@react-navigation/|\\.(br|gz|map)$`);
 

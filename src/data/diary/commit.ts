@@ -42,14 +42,16 @@ export async function planCommit(
   }
 
   for (const edit of edits) {
-    await load([partOf(edit.collection, edit.record)]);
-    if (!locate(parts, edit)) {
-      // A month that cannot be read must not keep a new spell from being stored.
-      await load(otherPartsOf(edit)).catch((error: unknown) => {
+    const own = partOf(edit.collection, edit.record);
+    // A month that cannot be read must not keep a new spell from being stored.
+    const loadOthers = (): Promise<void> =>
+      load(otherPartsOf(edit).filter((name) => name !== own)).catch((error: unknown) => {
         if (again) throw error;
         logFailure('reading a part beside a new entry', error);
       });
-    }
+    // A new record will not be in its own part, so the others are asked for at once.
+    await Promise.all([load([own]), !edit.existing && loadOthers()]);
+    if (edit.existing && !locate(parts, edit)) await loadOthers();
     // Another tab, or an earlier try, may have moved the record. Looking everywhere prevents a second copy.
     if (edit.existing && !locate(parts, edit)) {
       await load([...UNDATED_PARTS, ...(await diary.months())]);
