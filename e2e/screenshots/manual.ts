@@ -36,7 +36,9 @@ test('the manual’s pictures', async ({ page }) => {
   await picture('timer');
   await tap(page, 'Stop', 'Severity, moderate', 'Spinning', 'Nausea');
   await picture('details');
-  await tap(page, 'Save', 'Headache', 'Hurts now', 'Severity, mild');
+  await tap(page, 'Save');
+  await page.reload();
+  await tap(page, 'Headache', 'Hurts now');
   await picture('headache');
   await page.goto('/history');
   await picture('history');

@@ -25,9 +25,6 @@ import { FactorPair, PairHeader } from './FactorPair';
 import { ShareBar } from './ShareBar';
 import { Hint } from './Topic';
 
-/** The four spans share one row on the smallest phone. */
-const SPAN_WIDTH = 58;
-
 /** It reads only its own dates, so that it never waits for a long diary. */
 function FactorCounts({ range, kind }: { range: DateRange; kind: Kind }): ReactElement {
   const { records, loading, failed, damaged } = useRecords(range);
@@ -72,7 +69,6 @@ export function FactorCard({ firstMonth, kind }: { firstMonth: MonthKey; kind: K
     <Card title="Days with and without">
       <ButtonGrid
         subject="Dates"
-        width={SPAN_WIDTH}
         buttons={FACTOR_SPANS.map((option) => ({
           label: FACTOR_SPAN_WORDS[option],
           selected: option === span,
