@@ -27,7 +27,9 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
   return (
     <View role="navigation">
       <Contained quiet during="showing the spell bar">
-        <WhileInFront><SpellBar /></WhileInFront>
+        <WhileInFront>
+          <SpellBar />
+        </WhileInFront>
       </Contained>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map(({ key, name }, index) => {
