@@ -23,6 +23,12 @@ export interface PlannedCommit {
   allFound: boolean;
 }
 
+/** The parts that an edit needs, unless its record has moved. */
+export const likelyPartsOf = (edit: Edit): PartName[] => [
+  partOf(edit.collection, edit.record),
+  ...otherPartsOf(edit),
+];
+
 /** Works the edits out against what is stored, and writes nothing. */
 export async function planCommit(
   diary: StoredDiary,
@@ -49,9 +55,8 @@ export async function planCommit(
         if (again) throw error;
         logFailure('reading a part beside a new entry', error);
       });
-    // A new record will not be in its own part, so the others are asked for at once.
-    await Promise.all([load([own]), !edit.existing && loadOthers()]);
-    if (edit.existing && !locate(parts, edit)) await loadOthers();
+    await load([own]);
+    if (!edit.existing || !locate(parts, edit)) await loadOthers();
     // Another tab, or an earlier try, may have moved the record. Looking everywhere prevents a second copy.
     if (edit.existing && !locate(parts, edit)) {
       await load([...UNDATED_PARTS, ...(await diary.months())]);

@@ -1,6 +1,7 @@
 import { logFailure, logged } from '@/services/failureLog';
 import { SETTINGS } from './parts';
 import type { KeyValueStore } from './storage/keyValueStore';
+import type { Reader } from './storage/readAhead';
 import { writeFailureOf } from './writeFailure';
 
 /**
@@ -26,7 +27,7 @@ const generationOf = (key: string): number => Number(PREFIX.exec(key)?.[1]);
 export const generationsIn = (keys: readonly string[]): number[] =>
   [...new Set(keys.map(generationOf))].filter(Number.isInteger).sort((a, b) => a - b);
 
-export async function readPointer(store: KeyValueStore): Promise<number | undefined> {
+export async function readPointer(store: Reader): Promise<number | undefined> {
   const text = await store.get(CURRENT);
   return /^[1-9]\d{0,8}$/.test(text ?? '') ? Number(text) : undefined;
 }

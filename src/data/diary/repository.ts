@@ -5,7 +5,7 @@ import { noRecords, type Records } from '@/domain/records/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
 import { logFailure, logged } from '@/services/failureLog';
 import { planAmendment, type Amendment } from './amendment';
-import { planCommit } from './commit';
+import { likelyPartsOf, planCommit } from './commit';
 import { clearShelf, dismissals, healthOf, mend, type CopyReader, type Health } from './damage';
 import { getDeviceValue, isDeviceKey, setDeviceValue } from './deviceValues';
 import { contentsCodec, recordsCodec, settingsCodec } from './documents';
@@ -132,26 +132,23 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
   let lastSeen: Outline | undefined;
   const mendListeners = new Set<(names: PartName[]) => void>();
 
-  const open = (): Promise<StoredDiary> =>
-    openStoredDiary(store, {
-      lastSeen,
-      saw: (outline) => (lastSeen = outline),
-      copiedNames: spare.names,
-      wrote: spare.changed,
-    });
+  const saw = (outline: Outline): void => void (lastSeen = outline);
+  const open = (wanted: readonly PartName[] = []): Promise<StoredDiary> =>
+    openStoredDiary(store, { lastSeen, saw, copiedNames: spare.names, wrote: spare.changed }, wanted);
   const inDiary = <T>(task: (diary: StoredDiary) => Promise<T>): Promise<T> =>
     store.exclusive(async () => task(await open()));
 
   /**
-   * Runs `look`, which must not write. If it met damage that the copy can mend, that is done and it runs again.
-   * When mending fails the call goes on without, provided that what it found `mayGoOn`.
+   * Runs `look`, which starts with the `wanted` values and must not write. If it met damage that the copy can mend,
+   * that is done and it runs again. When mending fails the call goes on without, provided that what it found `mayGoOn`.
    */
   async function mendedLook<T>(
+    wanted: readonly PartName[],
     look: (diary: StoredDiary) => Promise<T>,
     mayGoOn: (found: T) => boolean = () => true,
     mendsLeft = MENDS_PER_CALL,
   ): Promise<[T, StoredDiary]> {
-    const diary = await open();
+    const diary = await open(wanted);
     const found = await look(diary);
     if (diary.damaged.size === 0 || mendsLeft === 0) return [found, diary];
     try {
@@ -164,7 +161,7 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
       return [await look(after), after];
     }
     mendListeners.forEach((listener) => listener([...diary.damaged].filter((name) => name !== SETTINGS)));
-    return mendedLook(look, mayGoOn, mendsLeft - 1);
+    return mendedLook(wanted, look, mayGoOn, mendsLeft - 1);
   }
 
   const replacing = (task: () => Promise<unknown>): Promise<void> =>
@@ -176,11 +173,16 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
     });
 
   return {
-    read: (names) => store.exclusive(async () => (await mendedLook((diary) => readDiary(diary, names)))[0]),
+    read: (names) =>
+      store.exclusive(async () => {
+        const wanted = names === 'all' ? [] : [SETTINGS, ...names];
+        return (await mendedLook(wanted, (diary) => readDiary(diary, names)))[0];
+      }),
     months: () => inDiary((diary) => diary.months()),
     commit: (edits, { again = false } = {}) =>
       store.exclusive(async () => {
         const [{ writes, slots }, diary] = await mendedLook(
+          edits.flatMap(likelyPartsOf),
           (stored) => planCommit(stored, edits, again),
           ({ allFound }) => allFound,
         );
@@ -190,6 +192,7 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
     amend: (amendment) =>
       store.exclusive(async () => {
         const [{ writes, settings, amended }, diary] = await mendedLook(
+          [],
           (stored) => planAmendment(stored, amendment),
           () => false,
         );
@@ -198,14 +201,16 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
       }),
     changeSettings: (update) =>
       store.exclusive(async () => {
-        const [{ key, value }, diary] = await mendedLook((stored) => stored.settings());
+        const [{ key, value }, diary] = await mendedLook([SETTINGS], (stored) => stored.settings());
         const settings = update(value);
         await diary.write([[key, settingsCodec.encode(settings)]], settings);
         return settings;
       }),
     replace: (records, settingsFrom, onProgress) =>
       replacing(async () => {
-        const old = await mendedLook((diary) => diary.settings()).catch(logged('reading the old settings'));
+        const old = await mendedLook([SETTINGS], (diary) => diary.settings()).catch(
+          logged('reading the old settings'),
+        );
         const settings = settingsFrom(old?.[0].value ?? DEFAULT_SETTINGS);
         await switchGeneration(store, textsOf(records, settings), onProgress);
       }),
@@ -227,6 +232,7 @@ export function createRepository(store: KeyValueStore, spare = NO_SPARE): Reposi
     dismissDamage: (names) =>
       store.exclusive(async () => {
         const [writes, diary] = await mendedLook(
+          [],
           (stored) => dismissals(stored, names),
           () => false,
         );

@@ -1,5 +1,5 @@
 import type { Codec } from './documents';
-import type { KeyValueStore } from './storage/keyValueStore';
+import type { Reader } from './storage/readAhead';
 
 export interface Slot<T> {
   value: T;
@@ -11,17 +11,20 @@ export interface Slot<T> {
 
 export const SUCCESSOR_MARK = '+';
 
+/** What reading a named value starts with. */
+export const firstKeysOf = (name: string): [string, string] => [name, name + SUCCESSOR_MARK];
+
 /**
  * Reads a named value. One that is damaged, or `expected` and missing, is left so: whatever can be read of it is
  * carried on under the same key with a `+` added, so that logging goes on and the loss is not covered up.
  */
 export async function readSlot<T>(
-  store: KeyValueStore,
+  store: Reader,
   name: string,
   codec: Codec<T>,
   expected = false,
 ): Promise<Slot<T>> {
-  const successor = name + SUCCESSOR_MARK;
+  const [, successor] = firstKeysOf(name);
   const [text, later] = await Promise.all([store.get(name), store.get(successor)]);
   if (later !== null) return { ...(await readSlot(store, successor, codec)), damaged: true };
   const { value, whole } = codec.decode(text);

@@ -4,8 +4,9 @@ import type { Settings } from '@/domain/records/settings';
 import { contentsCodec, recordsCodec, settingsCodec, type Codec, type Contents } from './documents';
 import { CONTENTS, CURRENT, chooseGeneration, generationsIn, prefixOf, readPointer } from './generations';
 import { SETTINGS, UNDATED_PARTS, isMonthPart, type PartName } from './parts';
-import { readSlot, type Slot } from './slots';
+import { firstKeysOf, readSlot, type Slot } from './slots';
 import type { KeyValueStore } from './storage/keyValueStore';
+import { readAhead, type Reader } from './storage/readAhead';
 
 export type Write = [key: string, text: string | null];
 
@@ -56,7 +57,7 @@ export const partWrite = (key: string, records: Records): Write => [
   countRecords(records) === 0 && isMonthPart(key.replace(/.*\//, '')) ? null : recordsCodec.encode(records),
 ];
 
-const readContents = async (store: KeyValueStore, generation: number): Promise<Contents | undefined> =>
+const readContents = async (store: Reader, generation: number): Promise<Contents | undefined> =>
   contentsCodec.decode(await store.get(prefixOf(generation) + CONTENTS));
 
 /** For a diary of version 1, which has no contents list, or one whose pointer or list is unsound. */
@@ -81,9 +82,20 @@ async function rebuildOutline(
   };
 }
 
-export async function openStoredDiary(store: KeyValueStore, witnesses: Witnesses): Promise<StoredDiary> {
-  const named = await readPointer(store);
-  const contents = named === undefined ? undefined : await readContents(store, named);
+/** `wanted` names what the caller is likely to read before it writes. */
+export async function openStoredDiary(
+  store: KeyValueStore,
+  witnesses: Witnesses,
+  wanted: readonly PartName[],
+): Promise<StoredDiary> {
+  const reader = readAhead(store);
+  const askAhead = (prefix: string): void =>
+    reader.ask([prefix + CONTENTS, ...wanted.flatMap((name) => firstKeysOf(prefix + name))]);
+  const pointer = readPointer(store);
+  if (witnesses.lastSeen) askAhead(prefixOf(witnesses.lastSeen.generation));
+  const named = await pointer;
+  if (named) askAhead(prefixOf(named));
+  const contents = named === undefined ? undefined : await readContents(reader, named);
   const outline =
     named && contents ? { ...contents, generation: named } : await rebuildOutline(store, named, witnesses);
   witnesses.saw(outline);
@@ -92,7 +104,7 @@ export async function openStoredDiary(store: KeyValueStore, witnesses: Witnesses
   const damaged = new Set<PartName>();
 
   async function slot<T>(name: PartName, codec: Codec<T>): Promise<Slot<T>> {
-    const read = await readSlot(store, prefix + name, codec, names.includes(name));
+    const read = await readSlot(reader, prefix + name, codec, names.includes(name));
     if (read.damaged) damaged.add(name);
     return read;
   }

@@ -32,6 +32,8 @@ export function openDeviceStore(): KeyValueStore {
         store.transaction.abort();
         throw error;
       }
+      // Or it would first wait to hear that each request has worked.
+      store.transaction.commit();
       return promisifyRequest(store.transaction);
     });
     otherTabs.postMessage([...writes.keys()]);
