@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
@@ -23,7 +23,7 @@ export function App(): ReactElement {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
-      <StatusBar style="light" />
+      {Platform.OS !== 'web' && <StatusBar style="light" />}
       <TouchGuard>
         <ErrorBoundary during="showing the app" fallback={crashScreen}>
           {needsHttps ? <NeedsHttps /> : fontsReady && !opening && <Navigation />}

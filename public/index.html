@@ -11,7 +11,7 @@
     <!-- In place, because Chrome fetches an icon's file again at each change of screen, in the way of the tap's write. -->
     <link
       rel="icon"
-      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='160 160 704 704' fill='none' stroke-linecap='round' stroke-linejoin='round'%3E%3Crect x='160' y='160' width='704' height='704' rx='140' fill='%230D0F1A'/%3E%3Cpath d='M512 262a250 250 0 1 0 250 250' stroke='%23D4A843' stroke-width='60'/%3E%3Cpath d='M512 400v112l-76 56' stroke='%23ECECF1' stroke-width='48'/%3E%3Cpath d='M684 262l78 78-78 78-78-78z' fill='%23B39DDB' stroke='%23B39DDB' stroke-width='24'/%3E%3C/svg%3E"
+      href="data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAACAAAAAgCAMAAABEpIrGAAAARVBMVEUMDhkYGSYlIR5COCSTdjStijofICp3YC/VqELEmz88OU6vmddyZZDHnj9kUiuto8IrKCc/OlXMzdKQkZhRU1zn5+1XRyh5ms7EAAAA60lEQVQ4y81SSxaDIAzkk5SggBQ/9z9qAcEK+ty2swJmkkxCGPs7cPHECgmIkI+vO1ohReiUYxjNlQciC8rJxE/jRSFiOPj9/B4TDO/itasXkwVjI3BEO++H6DArhq5AcR+mGMjnjmeStC+CkDrkpuUZlATM74ILkFSZ5FcgTiY5FotsOASyzLRmyAKxhHXmtS8UfQk+r6upFRRhYxKzICxH1cN3xkY2tfnyx4u3tN0Nqst5GrW1rrnX0Z9snhXOEnS7lb9blvpgmx6LIi4MoXIOQNMlfs+bVy7ComP32CBuLcL2tNrice9/hA+UDwhsWCIAdwAAAABJRU5ErkJggg=="
     />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/180.png" />

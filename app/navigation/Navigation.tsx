@@ -1,9 +1,4 @@
-import {
-  DarkTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-  type Theme,
-} from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { Contained, Task } from '@/components/common/Contained';
@@ -12,6 +7,7 @@ import { SpellRehearsal } from '@/components/logging/spell/SpellRehearsal';
 import { colors } from '@/constants/colors';
 import { UNDATED_PARTS } from '@/data/diary/parts';
 import { isRunning } from '@/domain/logging/episodes';
+import { useStack } from '@/hooks/useScreen';
 import { runClock } from '@/stores/clock';
 import { recordsIn, useDiary } from '@/stores/diary/diary';
 import { loadIcons } from '@/stores/icons';
@@ -57,8 +53,9 @@ function Sheets(): ReactElement | null {
   );
 }
 
-/** A module runs when it is first named, and the clock's costs a tenth of the launch, so these are named only here. */
-function RestOfLaunch({ upkeep }: { upkeep: boolean }): ReactElement | null {
+/** A module runs when it is first named, so these are named only here. */
+function RestOfLaunch(): ReactElement | null {
+  const open = useDiary(({ status }) => status === 'open');
   // What a link has logged is stored first.
   const storing = useDiary(
     ({ status, unsaved }) => status === 'open' && unsaved.some(({ failed }) => !failed),
@@ -74,36 +71,29 @@ function RestOfLaunch({ upkeep }: { upkeep: boolean }): ReactElement | null {
       <AfterPaint>
         <SpellRehearsal />
       </AfterPaint>
-      {upkeep && <Upkeep />}
+      {open && <Upkeep />}
     </Contained>
   );
 }
 
-export function Navigation(): ReactElement {
-  const navigation = useNavigationContainerRef<StackRoutes>();
-  const [ready, setReady] = useState(false);
+/** A relaunch goes straight back to a running timer, unless a link asked for something else. */
+function ResumeSpell(): null {
+  const navigation = useStack();
   const open = useDiary(({ status }) => status === 'open');
   const launched = useRef(false);
-
   useEffect(() => {
-    if (!ready || !open || launched.current) return;
+    if (!open || launched.current) return;
     launched.current = true;
-    // A relaunch goes straight back to a running timer, unless a link asked for something else.
-    if (
-      !navigation.canGoBack() &&
-      recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.some(isRunning)
-    )
-      navigation.navigate('Spell');
-  }, [navigation, open, ready]);
+    const running = recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.some(isRunning);
+    // The navigator takes actions only once it has mounted, which is after this effect.
+    if (running) void Promise.resolve().then(() => navigation.canGoBack() || navigation.navigate('Spell'));
+  }, [navigation, open]);
+  return null;
+}
 
+export function Navigation(): ReactElement {
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={THEME}
-      linking={linking}
-      documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
-    >
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}
         screenLayout={({ children }) => (
@@ -117,9 +107,10 @@ export function Navigation(): ReactElement {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <ResumeSpell />
       <Sheets />
       <AfterPaint>
-        <RestOfLaunch upkeep={ready && open} />
+        <RestOfLaunch />
       </AfterPaint>
     </NavigationContainer>
   );

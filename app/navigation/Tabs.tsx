@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { StorageTrouble } from '@/components/recovery/StorageTrouble';
+import { usePainted } from '@/hooks/usePainted';
 import { useDiary } from '@/stores/diary/diary';
 import { useSettings } from '@/stores/diary/settings';
 import { laterPart, laterScreen } from './later';
 import { createBottomTabNavigator } from './navigators';
 import { TABS, rowsOf, type TabRoutes } from './screens';
-import { TabBar } from './TabBar';
+import { TabBar, type TabBarProps } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const FirstLaunch = laterScreen((code) => code.FirstLaunch);
 const RestoreButton = laterPart((code) => code.RestoreButton);
+
+/** Logging needs no tab, so the bar follows the first paint. */
+function LateTabBar(props: TabBarProps): ReactElement | null {
+  return usePainted(true, false) ? <TabBar {...props} /> : null;
+}
 
 export function Tabs(): ReactElement {
   const open = useDiary(({ status }) => status === 'open');
@@ -21,7 +27,7 @@ export function Tabs(): ReactElement {
   if (!open || (isNew && anyUnread)) return <StorageTrouble restore={<RestoreButton unreadable />} />;
   if (isNew) return <FirstLaunch />;
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <LateTabBar {...props} />}>
       {rowsOf(TABS).map(([name, { component }]) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

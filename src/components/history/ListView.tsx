@@ -1,4 +1,4 @@
-import { startTransition, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { Column } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
@@ -9,8 +9,8 @@ import { space } from '@/constants/layout';
 import type { ShownDay } from '@/domain/access/shownDays';
 import { EVERY_ENTRY, narrows, type EntrySearch } from '@/domain/history/entrySearch';
 import { countListed } from '@/domain/history/listing';
+import { usePainted } from '@/hooks/usePainted';
 import { useStack } from '@/hooks/useScreen';
-import { afterPaint } from '@/services/device/paint';
 import { counted } from '@/wording/formats';
 import { DayCard } from './DayCard';
 import { SearchControls } from './SearchControls';
@@ -34,8 +34,7 @@ export function ListView({ search, onSearch }: Props): ReactElement {
   const { days, unknown, showsLock, readOlder, loading, failed, damaged } = useEntryList(applied);
   const narrowed = narrows(applied);
   // The list would draw several screens of a new result at once. Its first days come first.
-  const [drawn, setDrawn] = useState(applied);
-  useEffect(() => afterPaint(() => startTransition(() => setDrawn(applied))), [applied]);
+  const drawn = usePainted(applied, applied);
   const found = narrowed ? countListed(days) : 0;
   const empty = days.length === 0 && !loading && !readOlder && failed.length + damaged.length === 0;
 

@@ -1,8 +1,10 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Chip } from '@/components/common/Chip';
 import { StartedEarlier } from '@/components/logging/StartedEarlier';
 import { size, space } from '@/constants/layout';
+import { typeStyles } from '@/constants/typography';
 import type { Episode } from '@/domain/records/records';
 import { BackAndDim } from './SpellControls';
 
@@ -33,11 +35,13 @@ export function SpellActions({ spell, onBack, Medicines }: Props): ReactElement 
         />
       </BackAndDim>
       <View style={[styles.below, roomy && styles.roomy]}>
-        {taking ? (
-          <Medicines spell={spell} onTaken={() => setTaking(false)} />
-        ) : (
-          <StartedEarlier episode={spell} />
-        )}
+        <AfterPaint>
+          {taking ? (
+            <Medicines spell={spell} onTaken={() => setTaking(false)} />
+          ) : (
+            <StartedEarlier episode={spell} />
+          )}
+        </AfterPaint>
       </View>
     </>
   );
@@ -45,7 +49,12 @@ export function SpellActions({ spell, onBack, Medicines }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   take: { flexShrink: 1 },
-  below: { gap: space.sm, paddingTop: space.xs },
+  // As high as "Started earlier", so that the timer stays put when that is drawn.
+  below: {
+    gap: space.sm,
+    paddingTop: space.xs,
+    minHeight: typeStyles.label.line + size.target + 2 * space.xs,
+  },
   // Two rows of medicines, so that showing them moves nothing. It also keeps the small buttons away from Stop.
   roomy: { minHeight: 2 * size.stopButton, paddingTop: space.lg },
 });
