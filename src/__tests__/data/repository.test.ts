@@ -3,10 +3,10 @@ import { createRepository } from '@/data/diary/repository';
 import { journaled } from '@/data/diary/storage/journaled';
 import { answerDay, change, logEpisode, put, remove } from '@/domain/records/edits';
 import { rule } from '@/domain/records/fields';
-import type { Episode } from '@/domain/records/records';
+import { noRecords, type Episode } from '@/domain/records/records';
 import { windowEndingToday } from '@/domain/time/dates';
 import { generateDiary } from '../support/generateDiary';
-import { MemoryStorage, recordsIn, storageWith } from '../support/memoryStorage';
+import { MemoryStorage, recordsIn, repositoryOver, storageWith } from '../support/memoryStorage';
 import { NOW, headache, spell } from '../support/samples';
 
 const MARCH = headache('2027-03-02T09:00:00+01:00');
@@ -32,6 +32,34 @@ test('a save reads the pointer once, and no settings', async () => {
   await repository.commit([edit(MARCH, { severity: 1 })]);
   const keys = storage.log.map(({ key }) => key);
   expect(keys.filter((key) => key === 'current' || key.endsWith('settings'))).toEqual(['current']);
+});
+
+describe('reading ahead', () => {
+  test('a save asks for its month without waiting for the pointer, and for no value twice', async () => {
+    const { storage } = await storageWith({ episodes: [MARCH] });
+    const repository = createRepository(journaled(storage));
+    await repository.read([]);
+    let answerPointer = () => {};
+    storage.log = [];
+    storage.before = (_, key) => {
+      if (key === 'current') return new Promise<void>((resolve) => (answerPointer = resolve));
+      if (key === 'diary/2/2027-03') answerPointer();
+    };
+    await repository.commit([logEpisode(headache(NOW))]);
+    const read = storage.log.filter(({ operation }) => operation === 'get').map(({ key }) => key);
+    expect(read).toEqual([...new Set(read)]);
+    expect((await recordsIn(storage)).episodes).toHaveLength(2);
+  });
+
+  test('after a restore elsewhere, what was asked of the old diary is not used, even if it fails', async () => {
+    const { storage, repository } = await storageWith({ episodes: [MARCH] });
+    await repository.read([]);
+    const restored = headache('2027-03-05T09:00:00+01:00');
+    await repositoryOver(storage).replace({ ...noRecords(), episodes: [restored] }, (settings) => settings);
+    storage.fail((operation, key) => operation === 'get' && key.startsWith('diary/2/'));
+    await repository.commit([logEpisode(headache(NOW))]);
+    expect((await recordsIn(storage)).episodes).toMatchObject([restored, { startedAt: NOW }]);
+  });
 });
 
 test('a field that no schema has is not stored, since it would read back as damage', async () => {
