@@ -16,6 +16,7 @@ const BUILD_INPUTS = [
   'public',
   'worker',
   'scripts/finishSite.ts',
+  'scripts/trimLibrary.js',
   'index.ts',
   'app.json',
   'babel.config.js',
