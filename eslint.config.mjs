@@ -126,6 +126,12 @@ const ITERATOR_HELPER = {
     'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
   message: `${NOT_IN_HERMES} Spread the iterator into an array first.`,
 };
+const BARE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name=/^(View|ScrollView|Row|Column|Card)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+  message: 'A browser shows text outside AppText, and a phone refuses it.',
+};
+const RISKY_SYNTAX = [...DROPPED_ERRORS, ITERATOR_HELPER, BARE_TEXT];
 
 export default defineConfig([
   { ignores: ['dist', '.cache', '**/.expo', 'android', 'ios', 'test-results', 'coverage'] },
@@ -181,11 +187,11 @@ export default defineConfig([
   {
     files: ['app/**', 'src/**'],
     ignores: ['**/__tests__/**'],
-    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS, ITERATOR_HELPER] },
+    rules: { 'no-restricted-syntax': ['error', ...RISKY_SYNTAX] },
   },
   {
     files: ['src/{reports,wording,domain,constants}/**'],
-    rules: { 'no-restricted-syntax': ['error', ...DROPPED_ERRORS, ITERATOR_HELPER, LATE_IMPORT] },
+    rules: { 'no-restricted-syntax': ['error', ...RISKY_SYNTAX, LATE_IMPORT] },
   },
   {
     files: ['**/__tests__/**', 'e2e/**', 'bench/**'],
