@@ -1,17 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Platform } from 'react-native';
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { SafeArea } from '@/components/common/SafeArea';
 import { SwitcherCover } from '@/components/common/SwitcherCover';
 import { TouchGuard } from '@/components/common/TouchGuard';
 import { NeedsHttps } from '@/components/install/NeedsHttps';
-import { colors } from '@/constants/colors';
 import { needsHttps } from '@/services/install/offline';
 import { followOtherTabs, useDiary } from '@/stores/diary/diary';
-import { guardUnstored } from '@/stores/diary/typing';
-import { watchSpell } from '@/stores/logging/spellWatch';
 import { keepFailureLog } from '@/stores/recovery/failures';
 import { useFontsReady } from './launch';
 import { crashScreen } from './navigation/crashScreen';
@@ -22,7 +19,7 @@ export function App(): ReactElement {
   const opening = useDiary(({ status }) => status === 'opening');
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
+    <SafeArea>
       {Platform.OS !== 'web' && <StatusBar style="light" />}
       <TouchGuard>
         <ErrorBoundary during="showing the app" fallback={crashScreen}>
@@ -32,12 +29,8 @@ export function App(): ReactElement {
       <Contained quiet during="starting the app">
         <Task run={keepFailureLog} />
         <Task run={followOtherTabs} />
-        <Task run={guardUnstored} />
-        <Task run={watchSpell} />
         <SwitcherCover />
       </Contained>
-    </SafeAreaProvider>
+    </SafeArea>
   );
 }
-
-const styles = StyleSheet.create({ page: { backgroundColor: colors.page } });

@@ -1,24 +1,23 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { Contained, Task } from '@/components/common/Contained';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { SpellRehearsal } from '@/components/logging/spell/SpellRehearsal';
 import { colors } from '@/constants/colors';
-import { UNDATED_PARTS } from '@/data/diary/parts';
-import { isRunning } from '@/domain/logging/episodes';
 import { useStack } from '@/hooks/useScreen';
 import { runClock } from '@/stores/clock';
-import { recordsIn, useDiary } from '@/stores/diary/diary';
-import { loadIcons } from '@/stores/icons';
+import { isSpellRunning, useDiary } from '@/stores/diary/diary';
+import { guardUnstored } from '@/stores/diary/typing';
 import { closeSheet, useSheet } from '@/stores/logging/sheets';
+import { watchSpell } from '@/stores/logging/spellWatch';
 import { showToast } from '@/stores/toast';
 import { crashScreen } from './crashScreen';
 import { laterPart, loadLaterCode } from './later';
-import { linking } from './links';
 import { createNativeStackNavigator } from './navigators';
 import { STACK, rowsOf, type StackRoutes } from './screens';
 import { Tabs } from './Tabs';
+import { useLinks } from './useLinks';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -34,6 +33,7 @@ const THEME: Theme = {
   },
 };
 
+const IconLoader = laterPart((code) => code.IconLoader);
 const SheetHost = laterPart((code) => code.SheetHost);
 const Upkeep = laterPart((code) => code.Upkeep);
 
@@ -54,20 +54,15 @@ function Sheets(): ReactElement | null {
 }
 
 /** A module runs when it is first named, so these are named only here. */
-function RestOfLaunch(): ReactElement | null {
+function RestOfLaunch(): ReactElement {
   const open = useDiary(({ status }) => status === 'open');
-  // What a link has logged is stored first.
-  const storing = useDiary(
-    ({ status, unsaved }) => status === 'open' && unsaved.some(({ failed }) => !failed),
-  );
-  const [begun, setBegun] = useState(false);
-  if (!begun && !storing) setBegun(true);
-  if (!begun) return null;
   return (
     <Contained quiet during="finishing the launch">
       <Task run={loadLaterCode} />
-      <Task run={loadIcons} />
+      <IconLoader />
       <Task run={runClock} />
+      <Task run={guardUnstored} />
+      <Task run={watchSpell} />
       <AfterPaint>
         <SpellRehearsal />
       </AfterPaint>
@@ -84,16 +79,24 @@ function ResumeSpell(): null {
   useEffect(() => {
     if (!open || launched.current) return;
     launched.current = true;
-    const running = recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.some(isRunning);
     // The navigator takes actions only once it has mounted, which is after this effect.
-    if (running) void Promise.resolve().then(() => navigation.canGoBack() || navigation.navigate('Spell'));
+    if (isSpellRunning())
+      void Promise.resolve().then(() => navigation.canGoBack() || navigation.navigate('Spell'));
   }, [navigation, open]);
   return null;
 }
 
+function Container({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} {...useLinks()}>
+      {children}
+    </NavigationContainer>
+  );
+}
+
 export function Navigation(): ReactElement {
   return (
-    <NavigationContainer theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
+    <Container>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}
         screenLayout={({ children }) => (
@@ -112,6 +115,6 @@ export function Navigation(): ReactElement {
       <AfterPaint>
         <RestOfLaunch />
       </AfterPaint>
-    </NavigationContainer>
+    </Container>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Contained } from '@/components/common/Contained';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { useInsets } from '@/components/common/SafeArea';
 import { Tap } from '@/components/common/Tap';
 import { WhileInFront } from '@/components/common/WhileInFront';
 import { SpellBar } from '@/components/logging/spell/SpellBar';
@@ -19,11 +20,12 @@ const ICONS = {
   Settings: 'settings',
 } as const satisfies Record<keyof TabRoutes, IconName>;
 
-export interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'insets'> {
+export interface TabBarProps extends Pick<BottomTabBarProps, 'state'> {
   navigation: { navigate(name: string): void };
 }
 
-export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+export function TabBar({ state, navigation }: TabBarProps): ReactElement {
+  const insets = useInsets();
   return (
     <View role="navigation">
       <Contained quiet during="showing the spell bar">

@@ -1,5 +1,6 @@
 // All that logging does not need. With Metro's inline requires, a part's modules run only when it is first shown.
 export { RestoreButton } from '@/components/backup/RestoreControls';
+export { IconLoader } from '@/components/common/IconLoader';
 export { HomeExtras } from '@/components/home/HomeExtras';
 export { PressureStrip } from '@/components/weather/PressureStrip';
 export { FirstLaunch } from '@/components/firstLaunch/FirstLaunch';

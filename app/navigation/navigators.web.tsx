@@ -9,7 +9,6 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabBarProps } from './TabBar';
 
 interface ScenesProps {
@@ -52,7 +51,7 @@ function Tabs({
   return (
     <NavigationContent>
       <Scenes state={state} descriptors={descriptors} />
-      {tabBar({ state, navigation, insets: useSafeAreaInsets() })}
+      {tabBar({ state, navigation })}
     </NavigationContent>
   );
 }

@@ -1,27 +1,35 @@
 import { create } from 'zustand';
 import type { DateKey } from '@/domain/time/dates';
-import { MINUTE_MS, dateOf, timestampAt, type Timestamp } from '@/domain/time/timestamps';
-import { readDeviceLocale, type DeviceLocale } from '@/services/device/deviceLocale';
+import { MINUTE_MS, dateOf, type Timestamp } from '@/domain/time/timestamps';
+import { readDeviceLocale } from '@/services/device/deviceLocale';
+import { readTime, readWhereabouts, type Whereabouts } from '@/services/device/deviceTime';
 import { onForeground } from '@/services/device/foreground';
+import { useLocale } from './locale';
 
-interface ClockState extends DeviceLocale {
+interface ClockState extends Whereabouts {
   /** Up to a minute old. For a tap's own time, call `now()`. */
   now: Timestamp;
   today: DateKey;
 }
 
-function readClock(locale: DeviceLocale): ClockState {
-  const time = timestampAt(Date.now(), locale.zone);
-  return { ...locale, now: time, today: dateOf(time) };
+function readClock({ zone, region }: Whereabouts): ClockState {
+  const time = readTime(zone);
+  return { zone, region, now: time, today: dateOf(time) };
 }
 
-export const useClock = create<ClockState>(() => readClock(readDeviceLocale()));
+export const useClock = create<ClockState>(() => readClock(readWhereabouts()));
 
-export const now = (): Timestamp => timestampAt(Date.now(), useClock.getState().zone);
+export const now = (): Timestamp => readTime(useClock.getState().zone);
 
 export const syncClock = (): void => useClock.setState(readClock);
 
-/** Keeps the time current, and takes up a new time zone or clock style whenever the app comes to the front. */
+/** Takes up a new time zone or clock style. */
+export function readDeviceAgain(): void {
+  useClock.setState(readClock(readWhereabouts()));
+  useLocale.setState(readDeviceLocale());
+}
+
+/** Keeps the time current, and asks the device again whenever the app comes to the front. */
 export function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {
@@ -31,7 +39,7 @@ export function runClock(): () => void {
   };
   tick();
   const stopListening = onForeground(() => {
-    useClock.setState(readDeviceLocale());
+    readDeviceAgain();
     tick();
   });
   return () => {

@@ -1,10 +1,5 @@
 import { create } from 'zustand';
-import { Ionicons } from '@/services/device/iconFont';
-import { logged } from '@/services/failureLog';
+import type { Ionicons } from '@/services/device/iconFont';
 
-export const useIconsReady = create<boolean>(() => false);
-
-/** Logging needs no icon, so they are loaded after the first paint. */
-export function loadIcons(): void {
-  Ionicons.loadFont().then(() => useIconsReady.setState(true), logged('loading the icons'));
-}
+/** Empty until the icons have been loaded. */
+export const useIcons = create<{ Glyph?: typeof Ionicons }>(() => ({}));

@@ -17,7 +17,10 @@ jest.mock('@/data/diary/deviceRepository', () => {
   return { storage, repository: repositoryOver(storage) };
 });
 jest.mock('@/services/device/files', () => ({ shareFile: jest.fn() }));
-jest.mock('@/services/device/deviceLocale', () => ({ readDeviceLocale: () => ({ zone: 'Europe/Berlin' }) }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+  getLocales: () => [{}],
+}));
 jest.mock('@/services/device/foreground', () => ({}));
 jest.mock('@/stores/access/entitlement', () => ({}));
 jest.mock('@/stores/usage', () => ({ countFeature() {} }));

@@ -15,7 +15,11 @@ const appStateListeners = new Set<(state: string) => void>();
 
 /** Lets promises, and the effects and renders that follow from them, run out. No time passes. */
 export async function settle() {
-  for (let round = 0; round < 6; round++) await act(() => jest.advanceTimersByTimeAsync(0));
+  for (let round = 0; round < 6; round++)
+    await act(async () => {
+      await jest.advanceTimersByTimeAsync(0);
+      for (const callback of phone.afterPaint) if (phone.afterPaint.delete(callback)) callback();
+    });
 }
 
 /** Lets time pass with the app open. */

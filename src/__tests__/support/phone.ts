@@ -16,6 +16,8 @@ const newPhone = () => ({
   awake: false,
   shortcuts: [] as { id: string; title: string }[],
   ids: 0,
+  /** What waits for the next paint. */
+  afterPaint: new Set<() => void>(),
 });
 
 /** The state of the stand-in phone that the native modules in `native/` read and write. It is new for each test. */

@@ -4,6 +4,7 @@ import { PRODUCT_IDS, type ProductId } from '@/services/access/billing';
 import { useEntitlement } from '@/stores/access/entitlement';
 import { useClock } from '@/stores/clock';
 import { useSettings } from '@/stores/diary/settings';
+import { useLocale } from '@/stores/locale';
 import { formatDate, formatTime } from '@/wording/formats';
 
 interface Plan {
@@ -15,7 +16,8 @@ interface Plan {
 }
 
 export function usePlan(): Plan {
-  const { now, zone, conventions } = useClock();
+  const { now, zone } = useClock();
+  const { conventions } = useLocale();
   const settings = useSettings((state) => state.settings);
   const receipt = useEntitlement((state) => state.receipt);
   const isAhead = (instant: number): boolean => instant > instantOf(now);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { iconSize } from '@/constants/layout';
-import { Ionicons, type IconName } from '@/services/device/iconFont';
-import { useIconsReady } from '@/stores/icons';
+import type { IconName } from '@/services/device/iconFont';
+import { useIcons } from '@/stores/icons';
 
 export type { IconName };
 
@@ -15,11 +15,11 @@ interface Props {
 
 /** Decoration only: the words beside it carry the meaning. Its box keeps the layout still while the font loads. */
 export function Icon({ name, color = colors.gold, size = 'medium' }: Props): ReactElement {
-  const ready = useIconsReady();
+  const { Glyph } = useIcons();
   const side = iconSize[size];
   return (
     <View aria-hidden style={{ width: side, height: side, alignItems: 'center', justifyContent: 'center' }}>
-      {ready && <Ionicons name={name} color={color} size={side} />}
+      {Glyph && <Glyph name={name} color={color} size={side} />}
     </View>
   );
 }

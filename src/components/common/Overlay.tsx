@@ -10,10 +10,10 @@ import {
 } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that draws a Modal.
 import { KeyboardAvoidingView, Modal, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { size } from '@/constants/layout';
 import { addOverlay, useIsDrawn } from '@/stores/overlays';
+import { useInsets } from './SafeArea';
 import { TouchShield } from './TouchGuard';
 
 interface Props {
@@ -36,7 +36,7 @@ function useTurn(onClose: () => void): boolean {
 }
 
 function OverScreen({ label, onClose, children }: Props): ReactElement | null {
-  const { top } = useSafeAreaInsets();
+  const { top } = useInsets();
   if (!useTurn(onClose)) return null;
 
   function dismiss(event: GestureResponderEvent): void {

@@ -1,14 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/layout';
 import { useStack } from '@/hooks/useScreen';
 import { useSheetShowing } from '@/stores/logging/sheets';
+import { AfterPaint } from './AfterPaint';
 import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { IconButton } from './Button';
+import { useInsets } from './SafeArea';
 import { ToastBar, UnsavedBar } from './StatusBars';
 
 interface Props {
@@ -28,6 +29,17 @@ interface Props {
 /** Lets a keyboard scroll a region that may hold no control. */
 export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
+function Messages(): ReactElement | null {
+  const focused = useIsFocused();
+  const covered = useSheetShowing() || !focused;
+  return covered ? null : (
+    <>
+      <ToastBar />
+      <UnsavedBar />
+    </>
+  );
+}
+
 /** Every screen's frame. The status bars sit between the content and the footer, so they never cover a control. */
 export function Screen({
   title,
@@ -39,9 +51,7 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const navigation = useStack();
-  const insets = useSafeAreaInsets();
-  const focused = useIsFocused();
-  const onTop = !useSheetShowing() && focused;
+  const insets = useInsets();
   return (
     <View
       role="main"
@@ -71,8 +81,9 @@ export function Screen({
             children
           )}
         </View>
-        {onTop && <ToastBar />}
-        {onTop && <UnsavedBar />}
+        <AfterPaint>
+          <Messages />
+        </AfterPaint>
         {footer !== undefined && (
           <Column gap="sm" style={styles.footer}>
             {footer}

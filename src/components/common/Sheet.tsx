@@ -3,7 +3,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
 import { useSheetShowing } from '@/stores/logging/sheets';
@@ -11,6 +10,7 @@ import { AppText } from './AppText';
 import { Column, Row } from './Box';
 import { Button, IconButton } from './Button';
 import { Overlay } from './Overlay';
+import { useInsets } from './SafeArea';
 import { ToastBar, UnsavedBar } from './StatusBars';
 
 interface Props {
@@ -28,7 +28,7 @@ const FULL_HEIGHT = ['99.99%'];
 
 /** A bottom sheet that appears without sliding, and is on screen for as long as it is mounted. */
 export function Sheet({ title, onClose, done, footer, children }: Props): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom } = useInsets();
   useEffect(() => {
     useSheetShowing.setState(true);
     return () => useSheetShowing.setState(false);

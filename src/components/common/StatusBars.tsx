@@ -7,6 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCurrentToasts } from '@/hooks/useCurrentToasts';
 import { announce } from '@/services/device/screenReader';
 import { useDiary } from '@/stores/diary/diary';
+import { labelOf } from '@/stores/diary/labels';
 import { retrySaving } from '@/stores/diary/saving';
 import { useSettings } from '@/stores/diary/settings';
 import { takeBack } from '@/stores/diary/undo';
@@ -23,7 +24,10 @@ const MAX_SCALE = 1.4;
 export function UnsavedBar(): ReactElement | null {
   const entries = useDiary(useShallow(({ unsaved }) => unsaved.filter(({ failed }) => failed)));
   const settingsFailed = useSettings(({ saveFailed }) => saveFailed);
-  const all = [...entries, ...(settingsFailed ? [{ label: 'Settings', failed: settingsFailed }] : [])];
+  const all = [
+    ...entries.map(({ about, failed }) => ({ label: labelOf(about), failed })),
+    ...(settingsFailed ? [{ label: 'Settings', failed: settingsFailed }] : []),
+  ];
   const what = `Not stored yet: ${[...new Set(all.map(({ label }) => label))].join('; ')}.`;
   const why = [...new Set(all.map(({ failed = 'unknown' }) => UNSTORED_WORDS[failed]))].join(' ');
   useAnnouncement(all.length > 0 ? `${what} ${why}` : undefined);

@@ -89,7 +89,8 @@ export function HourButtons({
   accent,
   ...naming
 }: HourProps): ReactElement {
-  const { now, today, conventions } = useClock();
+  const { now, today } = useClock();
+  const { conventions } = useCalendar();
   const [exact, setExact] = useState(false);
   const [begun, setBegun] = useState(`${UNCHOSEN}:${UNCHOSEN}:${seconds}`);
   const clock = value ?? begun;

@@ -10,12 +10,15 @@ import { OtherRating } from './OtherRating';
 import { TipCard } from './TipCard';
 import { TodayEntries } from './TodayEntries';
 
+function RecentProblems(): ReactElement {
+  return <ReadProblems failed={useRecentRecords().failed} />;
+}
+
 /** The lower part of Home, which is drawn after the log button works. */
 export function HomeExtras(): ReactElement {
-  const { failed } = useRecentRecords();
   return (
     <Contained during="showing Home">
-      <ReadProblems failed={failed} />
+      <RecentProblems />
       <DiaryHealth />
       <HomeQuestion />
       <OtherRating />

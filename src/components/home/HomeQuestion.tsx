@@ -8,6 +8,7 @@ import { AlertsQuestion, useAlertsNeedAllowing } from '@/components/weather/Aler
 import { nextQuestion } from '@/domain/logging/questions';
 import { answerDay, patch } from '@/domain/records/edits';
 import { type Dose } from '@/domain/records/records';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { useRecentRecords } from '@/hooks/useRecords';
 import { useSetting } from '@/hooks/useSetting';
@@ -27,6 +28,7 @@ const YESTERDAY = { vertigo: 'Dizziness yesterday', headache: 'Headache yesterda
 /** One question at a time. An answer makes it go, so each comes with Undo. */
 export function HomeQuestion(): ReactElement | null {
   const clock = useClock();
+  const calendar = useCalendar();
   const openEntry = useOpenEntry();
   const { records, loading, failed } = useRecentRecords();
   const dismissed = useSetting('dismissedQuestions');
@@ -47,7 +49,7 @@ export function HomeQuestion(): ReactElement | null {
     void changeSettings({ dismissedQuestions: [...dismissed, ...question.subjects].slice(-DISMISSALS_KEPT) });
   const nameOf = (dose: Dose): string => medicineName(records.medications, dose);
   const takenWords = (dose: Dose): string =>
-    `${doseName(records.medications, dose)}, ${whenInSentence(dose.takenAt, clock)}`;
+    `${doseName(records.medications, dose)}, ${whenInSentence(dose.takenAt, calendar)}`;
   const effects = (dose: Dose): ReactElement => (
     <EffectChoice
       medicine={nameOf(dose)}
@@ -63,7 +65,7 @@ export function HomeQuestion(): ReactElement | null {
     return (
       <QuestionCard
         title="Yesterday?"
-        detail={formatDate(date, clock.conventions, { weekday: true, long: true })}
+        detail={formatDate(date, calendar.conventions, { weekday: true, long: true })}
         onDismiss={onDismiss}
       >
         <DayRating
@@ -90,7 +92,7 @@ export function HomeQuestion(): ReactElement | null {
   return (
     <QuestionCard
       title="Still hurting?"
-      detail={sinceWords(headache, clock)}
+      detail={sinceWords(headache, calendar)}
       onOpen={() => openEntry({ type: 'episode', record: headache, at: headache.startedAt })}
       onDismiss={onDismiss}
     >

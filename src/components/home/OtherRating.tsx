@@ -17,7 +17,7 @@ export function OtherRating(): ReactElement | null {
   const [, kind] = conditionsInUse(useRecentRecords().records, useSetting('mode'), today);
   return kind ? (
     <Card title={TITLES[kind]}>
-      <DayRating kind={kind} log={log} onAnswer={(answers) => void answerToday(answers)} />
+      <DayRating kind={kind} log={log} onAnswer={answerToday} />
     </Card>
   ) : null;
 }

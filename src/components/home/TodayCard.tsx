@@ -37,7 +37,7 @@ export function TodayCard({ mode }: { mode: Kind }): ReactElement {
           <Icon name="chevron-forward" color={accents[mode].text} size="small" />
         </Tap>
       </Row>
-      <DayRating kind={mode} log={log} onAnswer={(answers) => void answerToday(answers)} />
+      <DayRating kind={mode} log={log} onAnswer={answerToday} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { LockedDateNote } from '@/components/access/LockedDateNote';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Form, SaveButton } from '@/components/common/Form';
@@ -41,13 +42,15 @@ export function EpisodeEditor({ form, onSave, onDelete, children }: Props): Reac
         <OverlapNote episode={episode} />
         <LockedDateNote date={coveredDates(episode).to} />
         <SameAsLastTime episode={episode} onChange={change} />
-        <EpisodeTopics episode={episode} onChange={change} />
-        <Card title="Medicines taken">
-          <EpisodeDoses form={form} inFull />
-          {children}
-        </Card>
-        <NotesCard value={episode.notes} onStore={(notes) => change({ notes })} />
-        <OnsetPressure hpa={episode.pressureHpa} />
+        <AfterPaint>
+          <EpisodeTopics episode={episode} onChange={change} />
+          <Card title="Medicines taken">
+            <EpisodeDoses form={form} inFull />
+            {children}
+          </Card>
+          <NotesCard value={episode.notes} onStore={(notes) => change({ notes })} />
+          <OnsetPressure hpa={episode.pressureHpa} />
+        </AfterPaint>
       </Screen>
     </Form>
   );

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Box';
@@ -18,7 +18,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { counted } from '@/wording/formats';
 import { MEDICATION_DAYS_WORDS } from '@/wording/labels';
 
-function Counter({ row }: { row: MedicationDays }): ReactElement {
+const Counter = memo(function Counter(row: MedicationDays): ReactElement {
   const { type, days, threshold } = row;
   const name = MEDICATION_DAYS_WORDS[type];
   const amber = reachesThreshold(row) ? colors.amber : undefined;
@@ -38,7 +38,7 @@ function Counter({ row }: { row: MedicationDays }): ReactElement {
       )}
     </Column>
   );
-}
+});
 
 export function MedicationDaysCard(): ReactElement | null {
   const { today } = useCalendar();
@@ -55,7 +55,7 @@ export function MedicationDaysCard(): ReactElement | null {
   return (
     <Card title="Medication days" aside={`last ${MEDICATION_WINDOW_DAYS} days`}>
       {rows.map((row) => (
-        <Counter key={row.type} row={row} />
+        <Counter key={row.type} {...row} />
       ))}
       {rows.some(reachesThreshold) && (
         <Note

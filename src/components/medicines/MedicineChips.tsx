@@ -9,6 +9,7 @@ import { size, space } from '@/constants/layout';
 import { lastTaken } from '@/domain/medicines/doses';
 import { isStopped } from '@/domain/medicines/medicines';
 import type { Medication } from '@/domain/records/records';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useRecentRecords, useUndatedRecords } from '@/hooks/useRecords';
 import { useTextScale } from '@/services/device/textScale';
 import { useClock } from '@/stores/clock';
@@ -26,6 +27,7 @@ interface Props {
 /** One tap for each of the user's medicines, and a way to add one in place. */
 export function MedicineChips({ onPick, chosen, accent, large }: Props): ReactElement {
   const clock = useClock();
+  const calendar = useCalendar();
   const { records, failed, damaged } = useUndatedRecords();
   const { doses } = useRecentRecords().records;
   const [adding, setAdding] = useState(false);
@@ -48,7 +50,7 @@ export function MedicineChips({ onPick, chosen, accent, large }: Props): ReactEl
                 key={medicine.id}
                 boxed
                 label={medicine.name}
-                note={last ? `Last ${whenInSentence(last, clock)}` : medicine.strength}
+                note={last ? `Last ${whenInSentence(last, calendar)}` : medicine.strength}
                 selected={chosen?.includes(medicine.id)}
                 accent={accent}
                 style={shape}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { useInsets } from '@/components/common/SafeArea';
 import { EmergencyCard } from '@/components/emergency/EmergencySigns';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
@@ -17,16 +17,13 @@ interface Props {
 
 /** Takes a screen's place when it cannot be shown. The emergency signs and Call work whatever went wrong. */
 export function Trouble({ title, message, onRetry, children }: Props): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useInsets(space.lg);
   useAnnouncement(`${title}. ${message}`);
   return (
     <ScrollView
       role="main"
       style={styles.page}
-      contentContainerStyle={[
-        styles.content,
-        { paddingTop: top + space.lg, paddingBottom: bottom + space.lg },
-      ]}
+      contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
     >
       <EmergencyCard />
       <AppText variant="screenTitle">{title}</AppText>

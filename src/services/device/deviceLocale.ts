@@ -1,11 +1,9 @@
 import type { Conventions } from '@/wording/formats';
+import { readWhereabouts } from './deviceTime';
 import { readPlatformLocale } from './platformLocale';
 
 export interface DeviceLocale {
-  zone: string;
-  /** The region that the user chose for the device, such as `DE`. */
-  region?: string;
-  /** The same, or in a browser that of its language: it says how to write values, not where the user is. */
+  /** The device's region, or in a browser that of its language: it says how to write values, not where the user is. */
   unitsRegion?: string;
   conventions: Conventions;
 }
@@ -23,12 +21,9 @@ function dateOrderOf(languageTag: string): Conventions['dateOrder'] {
 }
 
 export function readDeviceLocale(): DeviceLocale {
-  const { zone, region, languageTag, hour12, firstWeekday } = readPlatformLocale();
-  const unitsRegion = region ?? /-([A-Z]{2})\b/.exec(languageTag)?.[1];
+  const { languageTag, hour12, firstWeekday } = readPlatformLocale();
   return {
-    zone,
-    region,
-    unitsRegion,
+    unitsRegion: readWhereabouts().region ?? /-([A-Z]{2})\b/.exec(languageTag)?.[1],
     conventions: { hour12, firstWeekday, dateOrder: dateOrderOf(languageTag) },
   };
 }

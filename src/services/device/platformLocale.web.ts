@@ -2,11 +2,8 @@ import type { PlatformLocale } from './platformLocale';
 
 export function readPlatformLocale(): PlatformLocale {
   const languageTag = new Intl.DateTimeFormat().resolvedOptions().locale;
-  const { timeZone, hour12 = false } = new Intl.DateTimeFormat(languageTag, {
-    hour: 'numeric',
-  }).resolvedOptions();
+  const { hour12 = false } = new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions();
   // Firefox lacks `getWeekInfo`.
   const locale: Partial<Intl.Locale> = new Intl.Locale(languageTag);
-  // A browser has no region setting. The one in its language says nothing of where it is.
-  return { zone: timeZone, languageTag, hour12, firstWeekday: (locale.getWeekInfo?.().firstDay ?? 1) % 7 };
+  return { languageTag, hour12, firstWeekday: (locale.getWeekInfo?.().firstDay ?? 1) % 7 };
 }

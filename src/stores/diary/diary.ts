@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
-import { partsCovering, withEdits, type PartName, type Parts } from '@/data/diary/parts';
+import { partsCovering, UNDATED_PARTS, withEdits, type PartName, type Parts } from '@/data/diary/parts';
 import { readableParts, type PartReads } from '@/data/diary/repository';
 import type { WriteFailure } from '@/data/diary/writeFailure';
+import { isRunning } from '@/domain/logging/episodes';
 import type { Edit } from '@/domain/records/edits';
 import { mergeRecords, type Records } from '@/domain/records/records';
 import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/time/dates';
@@ -16,8 +17,8 @@ import { forgetUnsavedSettings, receiveSettings } from './settings';
 /** Edits that belong together and are not yet stored. */
 export interface Unsaved {
   edits: readonly Edit[];
-  /** What the user did, such as "Headache at 14:32". */
-  label: string;
+  /** The one that a message names. */
+  about: Edit;
   /** Why the last try failed. */
   failed?: WriteFailure;
 }
@@ -82,7 +83,7 @@ async function readAgain(names: readonly PartName[], replaced = false): Promise<
     SLOW_MS,
   );
   try {
-    // UTC's date is near enough here, and asking for the time zone would cost a browser a tenth of its launch.
+    // UTC's date is near enough here, so Home's first paint needs no time zone.
     const wanted = new Set([...partsCovering(recentRange(dateOf(new Date().toISOString()))), ...names]);
     const { parts, generation, ...settings } = await repository.read([...wanted]);
     const known = useDiary.getState().generation ?? generation;
@@ -132,6 +133,9 @@ export const storedMonths = (): Promise<MonthKey[]> => repository.months();
 
 export const recordsIn = (view: Parts, names: readonly PartName[]): Records =>
   mergeRecords(names.flatMap((name) => view[name] ?? []));
+
+export const isSpellRunning = (): boolean =>
+  recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.some(isRunning);
 
 export const recentRecords = (): Records =>
   recordsIn(useDiary.getState().view, partsCovering(recentRange(useClock.getState().today)));

@@ -1,18 +1,19 @@
 import type { Collection, RecordOf } from '@/domain/records/records';
 import { dateOf, type Timestamp } from '@/domain/time/timestamps';
 import { useClock } from '@/stores/clock';
+import { useLocale } from '@/stores/locale';
 import { formatDate, formatMoment, formatTime } from '@/wording/formats';
 import { EPISODE_WORDS } from '@/wording/labels';
 import { medicineName } from '@/wording/medicines';
 import { recentRecords } from './diary';
 
-export const clockTime = (at: Timestamp): string => formatTime(at, useClock.getState().conventions);
+export const clockTime = (at: Timestamp): string => formatTime(at, useLocale.getState().conventions);
 
 function timed(subject: string, at: Timestamp): string {
-  const { today, conventions } = useClock.getState();
+  const { today } = useClock.getState();
   return dateOf(at) === today
     ? `${subject} at ${clockTime(at)}`
-    : `${subject}, ${formatMoment(at, today, conventions)}`;
+    : `${subject}, ${formatMoment(at, today, useLocale.getState().conventions)}`;
 }
 
 const LABELS: { [C in Collection]: (record: RecordOf<C>) => string } = {
@@ -20,7 +21,7 @@ const LABELS: { [C in Collection]: (record: RecordOf<C>) => string } = {
     timeUnknown ? EPISODE_WORDS[kind] : timed(EPISODE_WORDS[kind], startedAt),
   doses: (dose) => timed(medicineName(recentRecords().medications, dose), dose.takenAt),
   medications: ({ name }) => name,
-  dailyLogs: ({ date }) => `Daily log for ${formatDate(date, useClock.getState().conventions)}`,
+  dailyLogs: ({ date }) => `Daily log for ${formatDate(date, useLocale.getState().conventions)}`,
   warningSigns: ({ at }) => timed('Warning sign', at),
   lookBacks: () => 'Look-back',
   appointments: () => 'Appointment',

@@ -30,7 +30,7 @@ const shareARecord = (one: Unsaved, other: Unsaved): boolean =>
 function markFailed(entry: Unsaved, failed: WriteFailure): void {
   const kept = failed === 'invalid' ? [] : [{ ...entry, failed }];
   updateDiary(({ unsaved }) => ({ unsaved: unsaved.flatMap((other) => (other === entry ? kept : other)) }));
-  if (failed === 'invalid') showToast(`Not saved: ${entry.label} would not be a valid entry.`);
+  if (failed === 'invalid') showToast(`Not saved: ${labelOf(entry.about)} would not be a valid entry.`);
 }
 
 /** Stores edits and shows the result, in place of the unsaved `entry` that they come from. Call it `betweenSaves`. */
@@ -86,7 +86,7 @@ export async function save(...edits: Edit[]): Promise<boolean> {
   if (!edits[0]) return true;
   syncClock();
   const at = now();
-  const entry = { edits: edits.map((edit) => stamped(edit, at)), label: labelOf(edits[0]) };
+  const entry = { edits: edits.map((edit) => stamped(edit, at)), about: edits[0] };
   updateDiary(({ unsaved }) => ({ unsaved: [...unsaved, entry] }));
   saveListeners.forEach((listener) => listener(edits));
   const stored = !(await betweenSaves(() => writeInOrder(entry)));

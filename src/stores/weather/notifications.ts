@@ -16,6 +16,7 @@ import type { Permission } from '@/services/weather/notifierTypes';
 import { useClock } from '@/stores/clock';
 import { recentRecords } from '@/stores/diary/diary';
 import { currentSettings } from '@/stores/diary/settings';
+import { useLocale } from '@/stores/locale';
 import { worded, type NotificationWords } from '@/wording/notifications';
 import { forecastAt, readForecastCache } from './forecast';
 
@@ -56,7 +57,8 @@ async function rebuild(): Promise<void> {
   const settings = currentSettings();
   const remembered = settings.firstLaunchAt ? useNotifications.getState().log : [];
   const known = [...new Map([...stored, ...remembered].map((entry) => [entry.id, entry])).values()];
-  const { today, zone, conventions, unitsRegion } = useClock.getState();
+  const { today, zone } = useClock.getState();
+  const { conventions, unitsRegion } = useLocale.getState();
   const local = { today, zone, conventions, units: unitsOf(settings, unitsRegion) };
   const loggedDates = recentRecords().dailyLogs.map(({ date }) => date);
   const forecast = forecastAt(now);

@@ -2,11 +2,10 @@ import { create } from 'zustand';
 import { findEvenings } from '@/domain/weather/evenings';
 import { isStale, replaces, usableForecast, type FetchFailure } from '@/domain/weather/forecast';
 import { placeOf, samePlace, type Coordinates } from '@/domain/weather/place';
-import { readDeviceLocale } from '@/services/device/deviceLocale';
 import { logFailure } from '@/services/failureLog';
 import { fetchFailureOf, fetchForecast } from '@/services/weather/forecasts';
 import { checkEntitlement } from '@/stores/access/entitlement';
-import { syncClock, useClock } from '@/stores/clock';
+import { readDeviceAgain, useClock } from '@/stores/clock';
 import { openDiary, useDiary } from '@/stores/diary/diary';
 import { currentSettings } from '@/stores/diary/settings';
 import { cacheForecast, forecastAt, readForecastCache, useForecastCache } from './forecast';
@@ -72,8 +71,7 @@ export async function refreshStaleForecast(): Promise<void> {
 
 /** The background task's work. The app may or may not be running. */
 export async function updateInBackground(): Promise<void> {
-  useClock.setState(readDeviceLocale());
-  syncClock();
+  readDeviceAgain();
   if (useDiary.getState().status !== 'open') await openDiary();
   if (useDiary.getState().status !== 'open') throw new Error('The diary could not be opened.');
   await checkEntitlement();

@@ -39,6 +39,20 @@ test('started at 14:00, killed at 14:01 and reopened at 14:20, the timer shows 2
   expect(await episodes()).toHaveLength(1);
 });
 
+test('a write that hangs keeps Call and Stop working, and the timer’s other buttons away for only a moment', async () => {
+  await launch();
+  let finish = () => {};
+  const hanging = new Promise<void>((resolve) => (finish = resolve));
+  phone.storage.before = (operation) => operation === 'set' && hanging;
+  await tap('Dizzy now');
+  for (const name of ['Call 112', 'Stop']) expect(control(name)).toBeOnTheScreen();
+  await wait(300);
+  for (const name of ['Back', 'Dim']) expect(control(name)).toBeOnTheScreen();
+  finish();
+  await settle();
+  expect(await episodes()).toMatchObject([{ startedAt: NOW }]);
+});
+
 test('time in the background counts', async () => {
   await launch();
   await tap('Dizzy now');

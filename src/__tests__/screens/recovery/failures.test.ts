@@ -44,7 +44,9 @@ jest.mock('@/services/weather/connection', () =>
 jest.mock('@/services/logging/shortcuts', () =>
   mockBreakable('@/services/logging/shortcuts', 'installShortcuts'),
 );
-jest.mock('@/stores/icons', () => mockBreakable('@/stores/icons', 'loadIcons'));
+jest.mock('@/components/common/IconLoader', () =>
+  mockBreakable('@/components/common/IconLoader', 'IconLoader'),
+);
 
 const causes = () => useFailureLog.getState().failures.map(({ cause }) => cause);
 const storedLog = () => phone.storage.values.get('device/failureLog');
@@ -72,7 +74,7 @@ describe('a part that fails', () => {
     'useStayAwake',
     'onReconnect',
     'installShortcuts',
-    'loadIcons',
+    'IconLoader',
   ])('%s is logged, and leaves the log button, the timer and Call working', async (name) => {
     mockBroken.add(name);
     await launch();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Scale } from '@/components/common/Choice';
 import type { DailyLog, Kind } from '@/domain/records/records';
 import { HeadacheRating } from './HeadacheRating';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A condition's one-tap rating of a day. */
-export function DayRating({ kind, log, subject, onAnswer }: Props): ReactElement {
+export const DayRating = memo(function DayRating({ kind, log, subject, onAnswer }: Props): ReactElement {
   return kind === 'vertigo' ? (
     <Scale
       title="Dizziness"
@@ -27,4 +27,4 @@ export function DayRating({ kind, log, subject, onAnswer }: Props): ReactElement
       onChange={(headacheLevel) => onAnswer({ headacheLevel })}
     />
   );
-}
+});

@@ -23,38 +23,36 @@ export function SpellActions({ spell, onBack, Medicines }: Props): ReactElement 
   const [taking, setTaking] = useState(false);
   const roomy = useWindowDimensions().height >= TALL;
   return (
-    <>
-      <BackAndDim onBack={onBack}>
-        <Chip
-          boxed
-          icon="medkit-outline"
-          label="Took medicine"
-          selected={taking}
-          style={styles.take}
-          onPress={() => setTaking(!taking)}
-        />
-      </BackAndDim>
-      <View style={[styles.below, roomy && styles.roomy]}>
-        <AfterPaint>
+    <View style={roomy ? styles.roomyPlace : styles.place}>
+      <AfterPaint>
+        <BackAndDim onBack={onBack}>
+          <Chip
+            boxed
+            icon="medkit-outline"
+            label="Took medicine"
+            selected={taking}
+            style={styles.take}
+            onPress={() => setTaking(!taking)}
+          />
+        </BackAndDim>
+        <View style={[styles.below, roomy && styles.roomy]}>
           {taking ? (
             <Medicines spell={spell} onTaken={() => setTaking(false)} />
           ) : (
             <StartedEarlier episode={spell} />
           )}
-        </AfterPaint>
-      </View>
-    </>
+        </View>
+      </AfterPaint>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   take: { flexShrink: 1 },
-  // As high as "Started earlier", so that the timer stays put when that is drawn.
-  below: {
-    gap: space.sm,
-    paddingTop: space.xs,
-    minHeight: typeStyles.label.line + size.target + 2 * space.xs,
-  },
-  // Two rows of medicines, so that showing them moves nothing. It also keeps the small buttons away from Stop.
-  roomy: { minHeight: 2 * size.stopButton, paddingTop: space.lg },
+  // As high as the buttons and "Started earlier", so that the timer stays put when they are drawn.
+  place: { minHeight: 2 * size.target + typeStyles.label.line + 2 * space.xs },
+  // With two rows of medicines, so that showing them moves nothing. It also keeps the small buttons away from Stop.
+  roomyPlace: { minHeight: size.target + 2 * size.stopButton },
+  below: { gap: space.sm, paddingTop: space.xs },
+  roomy: { paddingTop: space.lg },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Contained } from '@/components/common/Contained';
+import { useInsets } from '@/components/common/SafeArea';
 import { KEYBOARD_SCROLLABLE } from '@/components/common/Screen';
 import { UnsavedBar } from '@/components/common/StatusBars';
 import { CallButton } from '@/components/emergency/CallButton';
@@ -20,12 +21,13 @@ function StayAwake(): null {
 
 /** Call is pinned at the top and `footer` at the bottom. With large text, what lies between them scrolls. */
 export function SpellFrame({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { top } = useInsets(space.md);
+  const { bottom } = useInsets();
   const dimmed = useSetting('timerDimmed');
   const header = dimmed && styles.dimmedHeader;
   return (
-    <View role="main" style={[styles.page, { paddingBottom: insets.bottom }]}>
-      <View style={[styles.call, header, { paddingTop: insets.top + space.md }]}>
+    <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
+      <View style={[styles.call, header, { paddingTop: top }]}>
         <CallButton />
       </View>
       <ScrollView
@@ -43,10 +45,12 @@ export function SpellFrame({ footer, children }: { footer?: ReactNode; children:
       >
         <Contained during={DURING}>{children}</Contained>
       </ScrollView>
-      <Contained quiet during={DURING}>
-        <UnsavedBar />
-        <StayAwake />
-      </Contained>
+      <AfterPaint>
+        <Contained quiet during={DURING}>
+          <UnsavedBar />
+          <StayAwake />
+        </Contained>
+      </AfterPaint>
       <View style={styles.footer}>{footer}</View>
       {dimmed && <View style={styles.veil} />}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Box';
 import { UndoButton } from '@/components/common/StatusBars';
@@ -22,15 +23,27 @@ const wasDoneDuring = (spell: Episode, { before, record }: Change): boolean =>
       msBetween(spell.startedAt, record.takenAt) >= 0
     : before !== undefined && keyOf(record) === spell.id;
 
-export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): ReactElement {
+/** When it started, or the dose that was just taken, with the Undo of either. */
+function Caption({ spell }: { spell: Episode }): ReactElement {
   const calendar = useCalendar();
-  const seconds = elapsedSec(spell, spell.endedAt ?? now);
-  // Spoken in whole minutes, so that a screen reader is not made to speak each second.
-  const spoken = seconds < 60 ? 'under a minute' : formatDurationInUnits(seconds - (seconds % 60), 'spoken');
   const latest = useCurrentToasts().find(({ undo }) =>
     undo?.changes.some((change) => wasDoneDuring(spell, change)),
   );
   const dose = latest?.undo?.changes.some(({ collection }) => collection === 'doses') && latest.undo.subject;
+  return (
+    <>
+      <AppText variant="small" muted center digits maxScale={1.4} numberOfLines={2} style={styles.words}>
+        {dose || `Started ${whenInSentence(spell.startedAt, calendar)}`}
+      </AppText>
+      {latest && <UndoButton toast={latest} />}
+    </>
+  );
+}
+
+export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): ReactElement {
+  const seconds = elapsedSec(spell, spell.endedAt ?? now);
+  // Spoken in whole minutes, so that a screen reader is not made to speak each second.
+  const spoken = seconds < 60 ? 'under a minute' : formatDurationInUnits(seconds - (seconds % 60), 'spoken');
   return (
     <View style={styles.face}>
       <View accessible role="timer" aria-label={`Dizzy for ${spoken}`}>
@@ -46,10 +59,9 @@ export function SpellTimer({ spell, now }: { spell: Episode; now: Timestamp }): 
         </AppText>
       </View>
       <Row style={styles.started}>
-        <AppText variant="small" muted center digits maxScale={1.4} numberOfLines={2} style={styles.words}>
-          {dose || `Started ${whenInSentence(spell.startedAt, calendar)}`}
-        </AppText>
-        {latest && <UndoButton toast={latest} />}
+        <AfterPaint>
+          <Caption spell={spell} />
+        </AfterPaint>
       </Row>
     </View>
   );
