@@ -3,6 +3,7 @@ import { Button } from '@/components/common/Button';
 import { QuestionCard } from '@/components/home/QuestionCard';
 import { placeOf } from '@/domain/weather/place';
 import { useMay } from '@/hooks/useAccess';
+import { hasBackend } from '@/services/backend';
 import { useSettings } from '@/stores/diary/settings';
 import { askToNotify, useNotifications } from '@/stores/weather/notifications';
 
@@ -14,7 +15,7 @@ export function useAlertsNeedAllowing(): boolean {
   const undecided = useNotifications(({ permission, failed }) =>
     permission ? permission === 'undecided' : !failed,
   );
-  return useMay('alerts') && wanted && undecided;
+  return useMay('alerts') && hasBackend && wanted && undecided;
 }
 
 export function AlertsQuestion({ onDismiss }: { onDismiss: () => void }): ReactElement | null {
@@ -25,12 +26,7 @@ export function AlertsQuestion({ onDismiss }: { onDismiss: () => void }): ReactE
       detail="They come before a large fall in pressure."
       onDismiss={onDismiss}
     >
-      <Button
-        look="outline"
-
-        label="Allow alerts"
-        onPress={() => void askToNotify()}
-      />
+      <Button look="outline" label="Allow alerts" onPress={() => void askToNotify()} />
     </QuestionCard>
   );
 }

@@ -7,8 +7,18 @@ import { SettingsRow } from '@/components/common/SettingsRow';
 import { TextField } from '@/components/common/TextField';
 import { loadCities } from '@/data/bundled/cityList';
 import { placeNameOf, searchCities, type City } from '@/domain/weather/cities';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { logged } from '@/services/failureLog';
 import { CITIES_CREDIT, formatCoordinates } from '@/wording/weather';
+
+function Status({ text }: { text: string }): ReactElement {
+  useAnnouncement(text);
+  return (
+    <AppText variant="small" muted role="status">
+      {text}
+    </AppText>
+  );
+}
 
 export function CitySearch({ onPick }: { onPick: (city: City, name: string) => void }): ReactElement {
   const [cities, setCities] = useState<City[] | 'failed'>();
@@ -49,9 +59,9 @@ export function CitySearch({ onPick }: { onPick: (city: City, name: string) => v
         </Note>
       )}
       {query !== '' && found.length === 0 && cities !== 'failed' && (
-        <AppText variant="small" muted role="status">
-          {cities ? 'No city of that name. Try the nearest larger town.' : 'Loading the list of cities…'}
-        </AppText>
+        <Status
+          text={cities ? 'No city of that name. Try the nearest larger town.' : 'Loading the list of cities…'}
+        />
       )}
       {found.map((city, index) => (
         <SettingsRow

@@ -8,6 +8,7 @@ import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/layout';
 import { NEAR_HOURS, hoursFrom, type PressureTrend } from '@/domain/weather/forecast';
 import { useStack } from '@/hooks/useScreen';
+import { hasBackend } from '@/services/backend';
 import { stripWords, type StripWords } from '@/wording/pressureStrip';
 import { PRESSURE_UNAVAILABLE } from '@/wording/weather';
 import { Sparkline } from './Sparkline';
@@ -36,6 +37,7 @@ export function PressureStrip(): ReactElement {
   const { now, place, forecast, age, old, loading, failure } = useForecast();
 
   function words(): StripWords {
+    if (!hasBackend) return plain(PRESSURE_UNAVAILABLE, 'No forecast server is set up');
     if (!place) return plain(PRESSURE_UNAVAILABLE, 'Choose a place to see it');
     if (forecast) return stripWords({ forecast, place, now, age: old ? age : undefined }, local);
     if (loading) return plain('Getting the forecast', place);

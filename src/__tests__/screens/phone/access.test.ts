@@ -42,6 +42,14 @@ describe('a screen reader is told of', () => {
     expect(said()).toEqual(Array(2).fill('If no call started, dial 112'));
   });
 
+  test('a city that is not found, once', async () => {
+    await launch({ path: '/settings/place' });
+    await tap('Enter a city');
+    await type('City', 'Qqq');
+    await type('City', 'Qqqq');
+    expect(said()).toEqual(['No city of that name. Try the nearest larger town.']);
+  });
+
   test('the month that a step leads to', async () => {
     await launch({ path: '/history', records: { episodes: [headache('2027-02-01T09:00:00+01:00')] } });
     await tap('Previous month');
