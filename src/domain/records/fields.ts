@@ -58,12 +58,7 @@ export function oneOf<const T extends readonly (string | number)[]>(options: T):
 export function answer<T>(
   schema: v.GenericSchema<unknown, T>,
 ): v.OptionalSchema<v.GenericSchema<unknown, T | undefined>, undefined> {
-  return v.optional(
-    v.pipe(
-      v.nullable(schema),
-      v.transform((value) => value ?? undefined),
-    ),
-  );
+  return v.optional(v.nullish(schema, () => undefined));
 }
 
 export const isObject = (value: unknown): value is Record<string, unknown> =>
@@ -72,9 +67,11 @@ export const isObject = (value: unknown): value is Record<string, unknown> =>
 /** The fields that hold something in `given` and that a schema left out of `parsed`, such as `earLeft.pain`. */
 export function droppedFields(given: unknown, parsed: unknown): string[] {
   if (!isObject(given) || !isObject(parsed)) return [];
-  return Object.keys(given).flatMap((name) => {
-    if (given[name] == null) return [];
-    if (!Object.hasOwn(parsed, name)) return [name];
-    return droppedFields(given[name], parsed[name]).map((inner) => `${name}.${inner}`);
-  });
+  return Object.keys(given)
+    .filter((name) => given[name] != null && given[name] !== parsed[name])
+    .flatMap((name) =>
+      Object.hasOwn(parsed, name)
+        ? droppedFields(given[name], parsed[name]).map((inner) => `${name}.${inner}`)
+        : name,
+    );
 }
