@@ -102,6 +102,7 @@ export function refusalWords(problem: ImportProblem): string {
 
 const CAUSES: Record<CellCause, (value: string) => string> = {
   noDate: () => 'It has no date.',
+  noName: () => 'It has no name.',
   notDate: (value) => `${value} is not a date such as 2027-03-10.`,
   notTime: (value) => `${value} is not a time such as 14:30.`,
   notZone: (value) => `${value} is not an offset from UTC.`,

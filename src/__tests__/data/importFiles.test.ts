@@ -8,7 +8,7 @@ import { takeIn } from '@/domain/records/combining';
 import { changesBetween } from '@/domain/records/differences';
 import { csvArchive } from '@/reports/csv';
 import { failureWords } from '@/wording/backup';
-import { refusalWords } from '@/wording/importing';
+import { refusalWords, unreadableWords } from '@/wording/importing';
 import { backupFile, fixture } from '../support/backups';
 import { foundIn } from '../support/imports';
 
@@ -95,4 +95,28 @@ test('our CSV gives the same after a German spreadsheet has saved it and macOS h
   });
   const zip = zipSync({ ...Object.fromEntries(saved), '__MACOSX/export/._doses.csv': Buffer.of(0, 5) });
   expect(await foundIn(zip)).toEqual(await foundIn(csvArchive(DIARY), {}));
+});
+
+describe('our CSV with a medicine’s name wiped out', () => {
+  const wiped = (name: string) =>
+    Buffer.from(Buffer.from(FILES[name]!).toString().replaceAll('Sumatriptan', ' '));
+  const namesIn = ({ records }: Awaited<ReturnType<typeof foundIn>>) =>
+    records.medications.map(({ name }) => name);
+
+  test('in the list of medicines, names the row and takes the name from the doses', async () => {
+    const found = await foundIn(zipSync({ ...FILES, 'medicines.csv': wiped('medicines.csv') }));
+    expect(found.unreadable.map(unreadableWords)).toEqual(['medicines.csv, line 2: It has no name.']);
+    expect(namesIn(found).sort()).toEqual(DIARY.medications.map(({ name }) => name).sort());
+  });
+
+  test('in the doses, takes the name from the list of medicines', async () => {
+    const found = await foundIn(zipSync({ ...FILES, 'doses.csv': wiped('doses.csv') }));
+    expect(found).toEqual(await foundIn(csvArchive(DIARY)));
+  });
+
+  test('in doses that come alone, keeps them as those of an unknown medicine', async () => {
+    const found = await foundIn(wiped('doses.csv'));
+    expect(found.records.doses).toHaveLength(DIARY.doses.length);
+    expect(namesIn(found)[0]).toBe('Unknown medicine');
+  });
 });

@@ -4,6 +4,7 @@ import { RECORD_SCHEMAS, type Collection, type RecordOf } from '@/domain/records
 
 export type CellCause =
   | 'noDate'
+  | 'noName'
   | 'notDate'
   | 'notTime'
   | 'notZone'
