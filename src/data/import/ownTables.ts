@@ -9,8 +9,9 @@ import {
   type Medication,
   type Records,
 } from '@/domain/records/records';
+import type { OwnRow } from '@/reports/csvCells';
 import { FORMULA } from '@/reports/csvColumns';
-import { OWN_ROWS, type OwnRow } from '@/reports/csvRecords';
+import { OWN_ROWS } from '@/reports/csvRecords';
 import { FACTOR_PREFIX, tableOf } from '@/reports/csvTables';
 import type { Surroundings, Unreadable } from './format';
 import { eachRow, type Table } from './table';
