@@ -7,7 +7,7 @@ import { SpellRehearsal } from '@/components/logging/spell/SpellRehearsal';
 import { colors } from '@/constants/colors';
 import { useStack } from '@/hooks/useScreen';
 import { runClock } from '@/stores/clock';
-import { isSpellRunning, useDiary } from '@/stores/diary/diary';
+import { runningSpell, useDiary } from '@/stores/diary/diary';
 import { guardUnstored } from '@/stores/diary/typing';
 import { closeSheet, useSheet } from '@/stores/logging/sheets';
 import { watchSpell } from '@/stores/logging/spellWatch';
@@ -80,7 +80,7 @@ function ResumeSpell(): null {
     if (!open || launched.current) return;
     launched.current = true;
     // The navigator takes actions only once it has mounted, which is after this effect.
-    if (isSpellRunning())
+    if (runningSpell())
       void Promise.resolve().then(() => navigation.canGoBack() || navigation.navigate('Spell'));
   }, [navigation, open]);
   return null;

@@ -2,7 +2,7 @@ import { getStateFromPath, type InitialState } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePainted } from '@/hooks/usePainted';
 import { logFailure } from '@/services/failureLog';
-import { isSpellRunning } from '@/stores/diary/diary';
+import { runningSpell } from '@/stores/diary/diary';
 import { LINK_PATHS } from './linkPaths';
 import type { Links } from './useLinks';
 
@@ -23,6 +23,6 @@ function stateOfAddress(): InitialState | undefined {
  */
 export function useLinks(): Links {
   const [initialState] = useState(stateOfAddress);
-  const [resuming] = useState(isSpellRunning);
+  const [resuming] = useState(() => runningSpell() !== undefined);
   return { initialState, linking: { ...LINK_PATHS, enabled: usePainted(true, resuming) } };
 }

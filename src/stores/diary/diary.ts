@@ -6,7 +6,7 @@ import { readableParts, type PartReads } from '@/data/diary/repository';
 import type { WriteFailure } from '@/data/diary/writeFailure';
 import { isRunning } from '@/domain/logging/episodes';
 import type { Edit } from '@/domain/records/edits';
-import { mergeRecords, type Records } from '@/domain/records/records';
+import { mergeRecords, type Episode, type Records } from '@/domain/records/records';
 import { windowEndingToday, type DateKey, type DateRange, type MonthKey } from '@/domain/time/dates';
 import { dateOf } from '@/domain/time/timestamps';
 import { logFailure } from '@/services/failureLog';
@@ -134,8 +134,8 @@ export const storedMonths = (): Promise<MonthKey[]> => repository.months();
 export const recordsIn = (view: Parts, names: readonly PartName[]): Records =>
   mergeRecords(names.flatMap((name) => view[name] ?? []));
 
-export const isSpellRunning = (): boolean =>
-  recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.some(isRunning);
+export const runningSpell = (): Episode | undefined =>
+  recordsIn(useDiary.getState().view, UNDATED_PARTS).episodes.find(isRunning);
 
 export const recentRecords = (): Records =>
   recordsIn(useDiary.getState().view, partsCovering(recentRange(useClock.getState().today)));

@@ -1,10 +1,9 @@
-import { isRunning } from '@/domain/logging/episodes';
 import { isInDoubt } from '@/domain/logging/forgottenSpell';
 import type { Episode } from '@/domain/records/records';
 import { MINUTE_MS, msBetween } from '@/domain/time/timestamps';
 import { onTouch } from '@/services/device/touches';
 import { now } from '@/stores/clock';
-import { recentRecords } from '@/stores/diary/diary';
+import { runningSpell } from '@/stores/diary/diary';
 import { changeSettings, currentSettings } from '@/stores/diary/settings';
 
 /** "Still going", said or shown by using the app. */
@@ -13,7 +12,7 @@ export const confirmSpell = ({ id }: Episode): void =>
 
 /** For each touch. Once a spell is in doubt only an answer settles that, and a touch is stored once a minute at most. */
 function attendToSpell(): void {
-  const spell = recentRecords().episodes.find(isRunning);
+  const spell = runningSpell();
   const attended = currentSettings().spellAttended;
   if (!spell || isInDoubt(spell, attended, now())) return;
   const last = attended?.id === spell.id ? attended.at : (spell.createdAt ?? spell.startedAt);
