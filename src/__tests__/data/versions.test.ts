@@ -1,5 +1,5 @@
 import { readBackup } from '@/data/backup/readBackup';
-import { readableParts } from '@/data/diary/repository';
+import { readableParts } from '@/data/diary/reads';
 import { withSecondCopy } from '@/data/diary/secondCopy/keeper';
 import { journaled } from '@/data/diary/storage/journaled';
 import { paged } from '@/data/diary/storage/paged';

@@ -1,4 +1,5 @@
-import { createRepository, readableParts } from '@/data/diary/repository';
+import { readableParts } from '@/data/diary/reads';
+import { createRepository } from '@/data/diary/repository';
 import { journaled } from '@/data/diary/storage/journaled';
 import type { SingleKeyStore } from '@/data/diary/storage/keyValueStore';
 import { paged } from '@/data/diary/storage/paged';

@@ -1,5 +1,8 @@
+import type { Records } from '@/domain/records/records';
+import type { Settings } from '@/domain/records/settings';
 import { logFailure, logged } from '@/services/failureLog';
-import { SETTINGS } from './parts';
+import { contentsCodec, recordsCodec, settingsCodec } from './documents';
+import { SETTINGS, splitIntoParts } from './parts';
 import type { KeyValueStore } from './storage/keyValueStore';
 import type { Reader } from './storage/readAhead';
 import { writeFailureOf } from './writeFailure';
@@ -72,6 +75,16 @@ export async function removeKeys(store: KeyValueStore, unwanted: (key: string) =
 /** Removes whatever does not belong to the given generation: an old diary, or a restore that was cut short. */
 export const removeOtherGenerations = (store: KeyValueStore, generation: number): Promise<void> =>
   removeKeys(store, (key) => PREFIX.test(key) && generationOf(key) !== generation);
+
+/** A whole diary by name, in the order in which it must be written. */
+export function textsOf(records: Records, settings: Settings): NamedTexts {
+  const parts = Object.entries(splitIntoParts(records));
+  return [
+    ...parts.map(([name, part]): [string, string] => [name, recordsCodec.encode(part)]),
+    [SETTINGS, settingsCodec.encode(settings)],
+    [CONTENTS, contentsCodec.encode({ names: [...parts.map(([name]) => name), SETTINGS], vital: settings })],
+  ];
+}
 
 const keyed = (generation: number, values: NamedTexts): [string, string][] =>
   values.map(([name, text]) => [prefixOf(generation) + name, text]);

@@ -8,40 +8,19 @@ import { planAmendment, type Amendment } from './amendment';
 import { likelyPartsOf, planCommit } from './commit';
 import { clearShelf, dismissals, healthOf, mend, type CopyReader, type Health } from './damage';
 import { getDeviceValue, isDeviceKey, setDeviceValue } from './deviceValues';
-import { contentsCodec, recordsCodec, settingsCodec } from './documents';
+import { settingsCodec } from './documents';
 import {
-  CONTENTS,
   removeKeys,
   removeOtherGenerations,
   startAfresh,
   switchGeneration,
+  textsOf,
   type Progress,
 } from './generations';
-import { SETTINGS, splitIntoParts, UNDATED_PARTS, type PartName, type Parts } from './parts';
-import type { Slot } from './slots';
+import { SETTINGS, type PartName } from './parts';
+import { asRead, readDiary, type DiaryRead, type PartReads } from './reads';
 import type { KeyValueStore } from './storage/keyValueStore';
 import { nameOf, openStoredDiary, type Outline, type StoredDiary } from './storedDiary';
-
-/** A part that could not be read is `failed`; one that is missing or partly invalid is `damaged`. */
-export type PartRead = { state: 'whole' | 'damaged'; records: Records } | { state: 'failed'; cause: unknown };
-export type PartReads = Record<PartName, PartRead>;
-
-export interface SettingsRead {
-  settings: Settings;
-  damaged: boolean;
-}
-
-export interface DiaryRead extends SettingsRead {
-  parts: PartReads;
-  /** Grows each time the whole diary is replaced or erased. */
-  generation: number;
-}
-
-/** The records of the parts that could be read. */
-export const readableParts = (reads: PartReads): Parts =>
-  Object.fromEntries(
-    Object.entries(reads).flatMap(([name, read]) => (read.state === 'failed' ? [] : [[name, read.records]])),
-  );
 
 /** The only door to storage. Each call is one step that no other call, in any tab, can interleave with. */
 export interface Repository {
@@ -96,37 +75,6 @@ export interface Spare {
 const MENDS_PER_CALL = 2;
 
 const NO_SPARE: Spare = { names: async () => [], reader: async () => () => undefined, changed() {} };
-
-const asRead = ({ value, damaged }: Slot<Records>): PartRead => ({
-  state: damaged ? 'damaged' : 'whole',
-  records: value,
-});
-
-async function readDiary(diary: StoredDiary, names: readonly PartName[] | 'all'): Promise<DiaryRead> {
-  const wanted = names === 'all' ? [...UNDATED_PARTS, ...(await diary.months())] : names;
-  const readPart = async (name: PartName): Promise<[PartName, PartRead]> => [
-    name,
-    await diary.part(name).then(asRead, (cause: unknown): PartRead => {
-      logFailure('reading a part', cause);
-      return { state: 'failed', cause };
-    }),
-  ];
-  const [{ value, damaged }, parts] = await Promise.all([
-    diary.settings(),
-    Promise.all(wanted.map(readPart)),
-  ]);
-  return { settings: value, damaged, parts: Object.fromEntries(parts), generation: diary.generation };
-}
-
-/** A whole diary by name, in the order in which it must be written. */
-function textsOf(records: Records, settings: Settings): [string, string][] {
-  const parts = Object.entries(splitIntoParts(records));
-  return [
-    ...parts.map(([name, part]): [string, string] => [name, recordsCodec.encode(part)]),
-    [SETTINGS, settingsCodec.encode(settings)],
-    [CONTENTS, contentsCodec.encode({ names: [...parts.map(([name]) => name), SETTINGS], vital: settings })],
-  ];
-}
 
 export function createRepository(store: KeyValueStore, spare = NO_SPARE): Repository {
   let lastSeen: Outline | undefined;

@@ -2,7 +2,7 @@ import { FORMAT } from '@/data/backup/format';
 import { writeBackup } from '@/data/backup/writeBackup';
 import { repository } from '@/data/diary/deviceRepository';
 import { SETTINGS, withEdits, type PartName } from '@/data/diary/parts';
-import { readableParts } from '@/data/diary/repository';
+import { readableParts } from '@/data/diary/reads';
 import { combineRecords } from '@/domain/records/combining';
 import { mergeRecords, type Records } from '@/domain/records/records';
 import { dateOf } from '@/domain/time/timestamps';

@@ -1,6 +1,6 @@
 import type { Amendment } from '@/data/diary/amendment';
 import { repository } from '@/data/diary/deviceRepository';
-import { readableParts } from '@/data/diary/repository';
+import { readableParts } from '@/data/diary/reads';
 import { countEntries, type Amended } from '@/domain/records/differences';
 import { mergeRecords } from '@/domain/records/records';
 import { forgetOldDiary, openDiary, openNewDiary, recentRecords, storedMonths } from '@/stores/diary/diary';

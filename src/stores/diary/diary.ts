@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
 import { partsCovering, UNDATED_PARTS, withEdits, type PartName, type Parts } from '@/data/diary/parts';
-import { readableParts, type PartReads } from '@/data/diary/repository';
+import { readableParts, type PartReads } from '@/data/diary/reads';
 import type { WriteFailure } from '@/data/diary/writeFailure';
 import { isRunning } from '@/domain/logging/episodes';
 import type { Edit } from '@/domain/records/edits';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { repository } from '@/data/diary/deviceRepository';
-import type { SettingsRead } from '@/data/diary/repository';
+import type { SettingsRead } from '@/data/diary/reads';
 import { writeFailureOf, type WriteFailure } from '@/data/diary/writeFailure';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
 import { logFailure } from '@/services/failureLog';

@@ -1,6 +1,6 @@
 import { repository, secondCopy } from '@/data/diary/deviceRepository';
 import { partsCovering, withEdits, type PartName } from '@/data/diary/parts';
-import { readableParts } from '@/data/diary/repository';
+import { readableParts } from '@/data/diary/reads';
 import { readCopies, type FoundCopy } from '@/data/diary/secondCopy/foundCopy';
 import { combineSettings, takeIn } from '@/domain/records/combining';
 import { countRecords, mergeRecords } from '@/domain/records/records';

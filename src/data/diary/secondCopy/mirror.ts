@@ -1,6 +1,7 @@
 import { recordsCodec, settingsCodec } from '@/data/diary/documents';
 import { SETTINGS, UNDATED_PARTS, isMonthPart, type PartName } from '@/data/diary/parts';
-import type { PartRead, Repository } from '@/data/diary/repository';
+import type { PartRead } from '@/data/diary/reads';
+import type { Repository } from '@/data/diary/repository';
 import { combineRecords } from '@/domain/records/combining';
 import { countRecords } from '@/domain/records/records';
 import type { CopyFolder } from './copies';
